@@ -1,0 +1,12 @@
+MAX_PUSH_RECORD_COUNT = 500
+MAX_PUSH_BYTES = 5 * 1024 * 1024
+
+DEFAULT_PAGE_RECORD_COUNT = 500
+MAX_PAGE_RECORD_COUNT = 1000
+# A page ends with the record that reaches this size, so that it downloads within the app's request timeout.
+TARGET_PAGE_BYTES = 2 * 1024 * 1024
+
+MAX_RECORD_BYTES = 256 * 1024
+MAX_DATA_DEPTH = 32
+MAX_IDENTIFIER_LENGTH = 128
+MAX_CLOCK_SKEW_MS = 5 * 60 * 1000
