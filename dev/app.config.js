@@ -1,0 +1,3 @@
+const { createAppConfig } = require("../scripts/create-app-config");
+
+module.exports = createAppConfig({ repositoryRoot: "..", variant: "development" });

@@ -1,0 +1,45 @@
+const moduleNameMapper = {
+    "^@/(.*)$": "<rootDir>/src/$1",
+    "^@dev/(.*)$": "<rootDir>/dev/$1",
+    "^@tests/(.*)$": "<rootDir>/tests/$1",
+};
+const roots = ["<rootDir>/src", "<rootDir>/dev", "<rootDir>/tests"];
+
+// These packages are published as untranspiled source or ES modules.
+const TRANSFORMED_PACKAGES = [
+    "(jest-)?react-native",
+    "@react-native",
+    "@?expo",
+    "@react-navigation",
+    "@gluestack-",
+    "@legendapp",
+    "@shopify/flash-list",
+];
+
+function createPhoneProject(platform) {
+    return {
+        displayName: platform,
+        preset: `jest-expo/${platform}`,
+        roots,
+        moduleNameMapper,
+        testMatch: ["**/*.test.tsx"],
+        setupFilesAfterEnv: ["<rootDir>/tests/support/phone-setup.ts"],
+        transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGES.join("|")})`],
+    };
+}
+
+// A .test.ts file runs once in Node. A .test.tsx file runs under both phone presets.
+module.exports = {
+    testTimeout: 120_000,
+    workerIdleMemoryLimit: "1500MB",
+    projects: [
+        {
+            displayName: "node",
+            roots,
+            moduleNameMapper,
+            testMatch: ["**/*.test.ts"],
+        },
+        createPhoneProject("ios"),
+        createPhoneProject("android"),
+    ],
+};

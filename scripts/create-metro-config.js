@@ -1,0 +1,12 @@
+const { getDefaultConfig } = require("expo/metro-config");
+
+/** Returns the Metro config shared by the production and dev project roots. */
+function createMetroConfig(projectRoot) {
+    const config = getDefaultConfig(projectRoot);
+    config.resolver.sourceExts.push("sql");
+    // expo-sqlite runs as WebAssembly in the web version.
+    config.resolver.assetExts.push("wasm");
+    return config;
+}
+
+module.exports = { createMetroConfig };
