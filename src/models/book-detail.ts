@@ -1,0 +1,39 @@
+import type { Book } from "./book";
+import { getBookLength, getPositionUnit, type PositionUnit } from "./position";
+import type { Read } from "./read";
+import type { Session } from "./session";
+
+/** A book with its Reads and Sessions, each oldest first, and the ratings derived from them. */
+export interface BookDetail {
+    book: Book;
+    rating: number | null;
+    narrationRating: number | null;
+    reads: Read[];
+    sessions: Session[];
+}
+
+export interface ReadProgress {
+    unit: PositionUnit;
+    /** Null when unknown. */
+    length: number | null;
+    position: number;
+    sessions: Session[];
+}
+
+/** Returns the progress of `read`. Without one, it is that of a Read about to start in the book's format. */
+export function getReadProgress(detail: BookDetail, read: Read | undefined): ReadProgress {
+    const unit = getPositionUnit(read?.format ?? detail.book.format);
+    const sessions = detail.sessions.filter((session) => session.readId === read?.id);
+    return {
+        unit,
+        length: getBookLength(detail.book, unit),
+        position: sessions.at(-1)?.toPos ?? read?.startPos ?? 0,
+        sessions,
+    };
+}
+
+/** Returns the Read whose `field` the book shows: the latest, skipping an open unrated one unless it is the only one. */
+export function findRatedRead(reads: readonly Read[], field: "rating" | "narrationRating"): Read | undefined {
+    const candidates = reads.filter((read) => field === "rating" || read.format === "audio");
+    return candidates.findLast((read) => read.outcome !== "in_progress" || read[field] !== null) ?? candidates.at(-1);
+}

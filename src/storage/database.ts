@@ -1,0 +1,70 @@
+import { Mutex } from "async-mutex";
+import { drizzle } from "drizzle-orm/sqlite-proxy";
+
+import type { Clock } from "@/services/clock";
+import type { SqlDriver } from "@/services/sql-driver";
+
+import { recomputeDerivedProgress } from "./derived-progress";
+import type { Connection, Transaction } from "./transaction";
+
+export type CommitListener = (commit: Pick<Transaction, "changedScopes" | "hasLocalChanges">) => void;
+
+export interface Database {
+    /** For queries outside a transaction. Each waits for the running write, so it sees only committed data. */
+    connection: Connection;
+    /** The one write path: runs `operation` in a transaction, and rolls everything back when it throws. */
+    write: <Result>(operation: (transaction: Transaction) => Promise<Result>) => Promise<Result>;
+    /** Calls `listener` after each commit. Returns the function that unsubscribes it. */
+    subscribe: (listener: CommitListener) => () => void;
+}
+
+export interface DatabaseDependencies {
+    driver: SqlDriver;
+    clock: Clock;
+    createId: () => string;
+}
+
+/** Returns a Drizzle connection that runs its statements through `executeSql`. */
+export function createConnection(executeSql: SqlDriver["executeSql"]): Connection {
+    return drizzle(async (statement, parameters, method) => {
+        const rows = await executeSql(statement, parameters);
+        return { rows: method === "get" ? (rows[0] as unknown[]) : rows };
+    });
+}
+
+/** Wraps `driver`, whose schema is already migrated. */
+export function createDatabase({ driver, clock, createId }: DatabaseDependencies): Database {
+    // Statements on one SQLite connection join whichever transaction is open, so all access is serialized.
+    const mutex = new Mutex();
+    const listeners = new Set<CommitListener>();
+    const transactionConnection = createConnection(driver.executeSql);
+
+    async function runTransaction<Result>(operation: (transaction: Transaction) => Promise<Result>): Promise<Result> {
+        const transaction: Transaction = {
+            connection: transactionConnection,
+            now: clock.getTime(),
+            createId,
+            changedScopes: new Set(),
+            changedBookIds: new Set(),
+            hasLocalChanges: false,
+        };
+        const result = await transactionConnection.transaction(async () => {
+            const operationResult = await operation(transaction);
+            await recomputeDerivedProgress(transaction);
+            return operationResult;
+        });
+        listeners.forEach((listener) => listener(transaction));
+        return result;
+    }
+
+    return {
+        connection: createConnection((statement, parameters) =>
+            mutex.runExclusive(() => driver.executeSql(statement, parameters)),
+        ),
+        write: (operation) => mutex.runExclusive(() => runTransaction(operation)),
+        subscribe: (listener) => {
+            listeners.add(listener);
+            return () => listeners.delete(listener);
+        },
+    };
+}

@@ -1,0 +1,90 @@
+import type { BookStatus } from "@/models/book";
+import type { Read } from "@/models/read";
+import type { ReadFields } from "@/models/read-form";
+import { findOpenRead } from "@/models/read-order";
+import type { Session } from "@/models/session";
+import { UserFacingError } from "@/models/user-facing-error";
+
+import { reconcileBookWithReads } from "./book-status-storage";
+import { setLocalValue } from "./local-value-storage";
+import { getTimerValue } from "./reading-timer-storage";
+import { getRecord, listBookChildren } from "./record-queries";
+import { deleteRecords, insertRecord, updateRecord, updateRecords } from "./record-writes";
+import type { Transaction } from "./transaction";
+
+export interface ReadEntry {
+    bookId: string;
+    /** Absent for a new Read. */
+    readId?: string;
+    fields: ReadFields;
+}
+
+export interface FinishEntry extends ReadEntry {
+    /** The Session that logs the remaining pages or minutes, if the reader asked for one. */
+    finalSession: Pick<Session, "date" | "toPos"> | null;
+}
+
+/** What `deleteRead` removed, in the form that `restoreRead` takes. */
+export interface DeletedRead {
+    read: Read;
+    sessions: Session[];
+    bookStatus: BookStatus;
+}
+
+async function writeRead(transaction: Transaction, { bookId, readId, fields }: ReadEntry): Promise<string> {
+    const reads = await listBookChildren(transaction.connection, "read", [bookId]);
+    if (fields.outcome === "in_progress" && !reads.some((read) => read.id === readId) && findOpenRead(reads)) {
+        throw new UserFacingError("You're already reading this book.");
+    }
+    if (readId === undefined) {
+        return (await insertRecord(transaction, "read", { ...fields, bookId, readIndex: reads.length })).id;
+    }
+    await updateRecord(transaction, "read", { ...fields, id: readId, deleted: false });
+    return readId;
+}
+
+/** Edits a Read, or adds a past one. */
+export async function saveRead(transaction: Transaction, entry: ReadEntry): Promise<void> {
+    await writeRead(transaction, entry);
+    await reconcileBookWithReads(transaction, entry.bookId);
+}
+
+/** Opens a first Read or a re-read. The book moves to Reading and takes the Read's format. */
+export async function startRead(transaction: Transaction, entry: ReadEntry): Promise<void> {
+    await updateRecord(transaction, "book", { id: entry.bookId, status: "reading", format: entry.fields.format });
+    await saveRead(transaction, entry);
+}
+
+/** Closes a Read as finished or not finished, or adds one that is already closed, and moves the book to match. */
+export async function finishRead(transaction: Transaction, entry: FinishEntry): Promise<void> {
+    const { bookId, fields, finalSession } = entry;
+    const readId = await writeRead(transaction, entry);
+    if (finalSession) {
+        await insertRecord(transaction, "session", { ...finalSession, bookId, readId });
+    }
+    await setLocalValue(transaction, getTimerValue(bookId), null);
+    await reconcileBookWithReads(transaction, bookId, fields.outcome === "dnf" ? "dnf" : "finished");
+}
+
+/** Deletes a Read with its Sessions. */
+export async function deleteRead(transaction: Transaction, readId: string): Promise<DeletedRead> {
+    const read = await getRecord(transaction.connection, "read", readId);
+    const book = await getRecord(transaction.connection, "book", read.bookId);
+    const bookSessions = await listBookChildren(transaction.connection, "session", [book.id]);
+    const sessionIds = bookSessions.filter((session) => session.readId === readId).map((session) => session.id);
+
+    const sessions = await deleteRecords(transaction, "session", sessionIds);
+    await deleteRecords(transaction, "read", [readId]);
+    await reconcileBookWithReads(transaction, book.id);
+    return { read, sessions, bookStatus: book.status };
+}
+
+/** Undoes `deleteRead`. */
+export async function restoreRead(
+    transaction: Transaction,
+    { read, sessions, bookStatus }: DeletedRead,
+): Promise<void> {
+    await writeRead(transaction, { bookId: read.bookId, readId: read.id, fields: read });
+    await updateRecords(transaction, "session", sessions);
+    await reconcileBookWithReads(transaction, read.bookId, bookStatus);
+}

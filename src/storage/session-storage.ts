@@ -1,0 +1,85 @@
+import { desc, eq, sql } from "drizzle-orm";
+
+import { getBookLength, getPositionUnit } from "@/models/position";
+import type { Read } from "@/models/read";
+import { findOpenRead } from "@/models/read-order";
+import { type CalendarDate, isDateBefore, toCalendarDate } from "@/utils/dates";
+
+import { changeBookStatuses } from "./book-status-storage";
+import { setLocalValue } from "./local-value-storage";
+import { getTimerValue } from "./reading-timer-storage";
+import { getRecord, listBookChildren } from "./record-queries";
+import { insertRecord, updateRecord, updateRecords } from "./record-writes";
+import { sessions } from "./schema/progress";
+import type { Connection, Transaction } from "./transaction";
+
+export interface ProgressEntry {
+    bookId: string;
+    /** The Session to edit. Absent for a new one. */
+    sessionId?: string;
+    date: CalendarDate;
+    position: number;
+    minutes: number | null;
+    /** Saved as a Note at `position` when it is not blank. */
+    noteText?: string;
+    /** Mistyped Sessions, and the `toPos` that each should have had. */
+    corrections?: { id: string; toPos: number }[];
+    /** True when `minutes` came from the book's timer, which is then cleared. */
+    isFromTimer?: boolean;
+}
+
+async function findEntryRead(connection: Connection, { bookId, sessionId }: ProgressEntry): Promise<Read | undefined> {
+    if (sessionId === undefined) {
+        return findOpenRead(await listBookChildren(connection, "read", [bookId]));
+    }
+    const session = await getRecord(connection, "session", sessionId);
+    return getRecord(connection, "read", session.readId);
+}
+
+/** Creates or edits a Session. A new one starts or resumes the book's Read, and otherwise leaves the Book unchanged. */
+export async function saveProgress(transaction: Transaction, entry: ProgressEntry): Promise<void> {
+    const { connection } = transaction;
+    const { bookId, sessionId, date, position, minutes, noteText = "" } = entry;
+    const book = await getRecord(connection, "book", bookId);
+    let read = await findEntryRead(connection, entry);
+    if (sessionId === undefined && (!read || book.status !== "reading")) {
+        await changeBookStatuses(transaction, [bookId], "reading");
+        read = await findEntryRead(connection, entry);
+    }
+    if (!read) {
+        throw new Error(`Book has no open Read: bookId=${bookId}`);
+    }
+
+    const positionUnit = getPositionUnit(read.format);
+    const length = getBookLength(book, positionUnit);
+    if ((length !== null && position > length) || date > toCalendarDate(transaction.now)) {
+        throw new RangeError(`Progress is out of range: position=${position} length=${length} date=${date}`);
+    }
+
+    await updateRecords(transaction, "session", entry.corrections ?? []);
+    if (sessionId === undefined) {
+        await insertRecord(transaction, "session", { bookId, readId: read.id, date, toPos: position, minutes });
+    } else {
+        await updateRecord(transaction, "session", { id: sessionId, date, toPos: position, minutes });
+    }
+    if (read.startedAt !== null && isDateBefore(date, read.startedAt)) {
+        await updateRecord(transaction, "read", { id: read.id, startedAt: date });
+    }
+    if (noteText.trim() !== "") {
+        await insertRecord(transaction, "note", { bookId, date, position, positionUnit, text: noteText });
+    }
+    if (entry.isFromTimer) {
+        await setLocalValue(transaction, getTimerValue(bookId), null);
+    }
+}
+
+/** Returns every date on which a book that is not deleted has a Session, newest first. */
+export async function listSessionDates(connection: Connection): Promise<CalendarDate[]> {
+    const days = connection.selectDistinct({ date: sessions.date }).from(sessions).as("days");
+    // Testing each distinct date stops at its first live Session, where a join would visit all of them.
+    const hasLiveSession = sql`exists (
+        select 1 from sessions join books on books.id = sessions.book_id
+        where ${eq(sessions.date, days.date)} and not sessions.deleted and not books.deleted)`;
+    const rows = await connection.select().from(days).where(hasLiveSession).orderBy(desc(days.date));
+    return rows.map((row) => row.date);
+}

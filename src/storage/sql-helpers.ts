@@ -1,0 +1,48 @@
+import { and, getTableColumns, type SQL, sql, type SQLWrapper } from "drizzle-orm";
+import type { SQLiteTable } from "drizzle-orm/sqlite-core";
+
+import { splitIntoBatches } from "@/utils/collections";
+import { normalizeText } from "@/utils/text";
+
+import type { Connection } from "./transaction";
+
+const UPSERT_BATCH_SIZE = 2000;
+
+/** Like Drizzle's `inArray`, but binds one JSON parameter, so `values` can exceed SQLite's parameter limit. */
+export function isInList(column: SQLWrapper, values: readonly string[]): SQL {
+    return sql`${column} in (select value from json_each(${JSON.stringify(values)}))`;
+}
+
+/** Matches rows whose normalized `column` contains every word of `query`. Undefined when `query` is blank. */
+export function matchSearchText(column: SQLWrapper, query: string): SQL | undefined {
+    const words = normalizeText(query).split(" ").filter(Boolean);
+    return and(...words.map((word) => sql`instr(${column}, ${word}) > 0`));
+}
+
+/**
+ * Inserts `rows`, which all have the same fields, and updates those fields of the rows that exist.
+ * Each batch is one JSON parameter, which avoids building and binding a placeholder per cell.
+ */
+export async function upsertRows(
+    connection: Connection,
+    table: SQLiteTable,
+    rows: readonly Record<string, unknown>[],
+): Promise<void> {
+    const [firstRow] = rows;
+    if (!firstRow) {
+        return;
+    }
+    const columns = Object.entries(getTableColumns(table)).filter(([field]) => field in firstRow);
+    const names = columns.map(([, column]) => `"${column.name}"`);
+    const nameList = sql.raw(names.join(", "));
+    const valueList = sql.raw(names.map((_, index) => `value ->> ${index}`).join(", "));
+    const assignments = sql.raw(names.map((name) => `${name} = excluded.${name}`).join(", "));
+
+    for (const batch of splitIntoBatches(rows, UPSERT_BATCH_SIZE)) {
+        const json = JSON.stringify(batch.map((row) => columns.map(([field]) => row[field])));
+        // SQLite's parser needs a WHERE clause between SELECT and ON CONFLICT.
+        await connection.run(sql`
+            insert into ${table} (${nameList}) select ${valueList} from json_each(${json}) where true
+            on conflict do update set ${assignments}`);
+    }
+}

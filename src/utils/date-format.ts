@@ -1,0 +1,41 @@
+import { type CalendarDate, countDaysBetween, getDatePrecision, parseDate, type PartialDate } from "./dates";
+
+const DATE_STYLES = {
+    day: { day: "numeric", month: "short", year: "numeric" },
+    month: { month: "long", year: "numeric" },
+    year: { year: "numeric" },
+    dayAndMonth: { day: "numeric", month: "short" },
+    dayAndLongMonth: { day: "numeric", month: "long" },
+    weekdayAndDay: { weekday: "long", day: "numeric", month: "long" },
+    weekday: { weekday: "long" },
+    weekdayInitial: { weekday: "narrow" },
+    monthName: { month: "long" },
+    shortMonthName: { month: "short" },
+    monthInitial: { month: "narrow" },
+} satisfies Record<string, Intl.DateTimeFormatOptions>;
+
+type DateStyle = keyof typeof DATE_STYLES;
+
+// Constructing a DateTimeFormat costs far more than using one.
+const formatterByStyle = new Map<DateStyle, Intl.DateTimeFormat>();
+
+/** Formats `date` in the device's locale. `style` defaults to the date's own precision. */
+export function formatDate(date: PartialDate, style: DateStyle = getDatePrecision(date)): string {
+    // A cached formatter keeps its time zone when the device's changes, so both sides are pinned to UTC.
+    const formatter =
+        formatterByStyle.get(style) ?? new Intl.DateTimeFormat(undefined, { ...DATE_STYLES[style], timeZone: "UTC" });
+    formatterByStyle.set(style, formatter);
+    const localDate = parseDate(date);
+    return formatter.format(Date.UTC(localDate.getFullYear(), localDate.getMonth(), localDate.getDate()));
+}
+
+/** Formats `date`, leaving out the year of a day that is in the year of `today`. */
+export function formatShortDate(date: PartialDate, today: CalendarDate): string {
+    const isDayInCurrentYear = getDatePrecision(date) === "day" && date.slice(0, 4) === today.slice(0, 4);
+    return isDayInCurrentYear ? formatDate(date, "dayAndMonth") : formatDate(date);
+}
+
+/** Returns "Today", "Yesterday" or the short date. */
+export function formatRelativeDate(date: CalendarDate, today: CalendarDate): string {
+    return ["Today", "Yesterday"][countDaysBetween(date, today)] ?? formatShortDate(date, today);
+}

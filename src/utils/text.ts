@@ -1,0 +1,33 @@
+const UNDECOMPOSED_LETTERS: Record<string, string> = { ø: "o", ł: "l", đ: "d", ı: "i", ß: "ss", æ: "ae", œ: "oe" };
+
+/** Returns the form of `text` that search and tag matching compare: no case, accents, hyphens or curly apostrophes. */
+export function normalizeText(text: string): string {
+    return text
+        .normalize("NFKD")
+        .toLowerCase()
+        .replace(/[\u0300-\u036f]/g, "")
+        .replace(/[øłđıßæœ]/g, (letter) => UNDECOMPOSED_LETTERS[letter] ?? letter)
+        .replace(/[‘’]/g, "'")
+        .replace(/[\s\u2010-\u2015-]+/g, " ")
+        .trim();
+}
+
+/** Removes U+0000 and lone surrogates from `text`, because PostgreSQL's jsonb refuses them. */
+export function removeInvalidCharacters(text: string): string {
+    return text.replace(/([\ud800-\udbff][\udc00-\udfff])|[\0\ud800-\udfff]/g, "$1");
+}
+
+/** Returns `labels` without those that normalize to the same text as an earlier one. */
+export function deduplicateLabels(labels: readonly string[]): string[] {
+    const keys = labels.map(normalizeText);
+    return labels.filter((label, index) => keys.indexOf(normalizeText(label)) === index);
+}
+
+/** Returns the 32-bit FNV-1a hash of `text`, which is equal on every platform. */
+export function hashText(text: string): number {
+    let hash = 0x811c9dc5;
+    for (let index = 0; index < text.length; index += 1) {
+        hash = Math.imul(hash ^ text.charCodeAt(index), 0x01000193);
+    }
+    return hash >>> 0;
+}
