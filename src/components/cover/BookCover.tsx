@@ -1,0 +1,38 @@
+import type { ReactNode } from "react";
+import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
+
+import type { BookCoverFields } from "@/models/book";
+import { SHADOWS } from "@/styles/colors";
+import { COVER_ASPECT_RATIO, getCoverDesign } from "@/styles/cover-design";
+
+import { GeneratedCover } from "./GeneratedCover";
+import { StoredCoverImage } from "./StoredCoverImage";
+
+interface BookCoverProps {
+    book: BookCoverFields;
+    width: number;
+    style?: StyleProp<ViewStyle>;
+}
+
+const styles = StyleSheet.create({ cover: { overflow: "hidden", boxShadow: SHADOWS.cover } });
+
+/** A 2:3 cover: the book's stored image, or a generated one. It is decorative, and never loads a `coverUrl`. */
+export function BookCover({ book, width, style }: BookCoverProps): ReactNode {
+    const generatedCover = <GeneratedCover book={book} width={width} />;
+    const frameStyle = {
+        width,
+        height: width / COVER_ASPECT_RATIO,
+        borderRadius: Math.max(3, width * 0.04),
+        backgroundColor: getCoverDesign(book).background,
+    };
+
+    return (
+        <View aria-hidden style={[styles.cover, frameStyle, style]}>
+            {book.coverLocalPath ? (
+                <StoredCoverImage coverLocalPath={book.coverLocalPath} fallback={generatedCover} />
+            ) : (
+                generatedCover
+            )}
+        </View>
+    );
+}

@@ -1,0 +1,68 @@
+import type { ReactNode } from "react";
+import { StyleSheet, Text, View } from "react-native";
+
+import type { BookCoverFields } from "@/models/book";
+import { COVER_EDGE_COLORS, getCoverDesign } from "@/styles/cover-design";
+import { FONT_FAMILIES } from "@/styles/typography";
+import { estimateTextWidth, fitFontSize, removeSubtitle } from "@/utils/text-fit";
+
+import { CoverPattern } from "./CoverPattern";
+
+const MIN_WIDTH_FOR_TITLE = 44;
+const MIN_WIDTH_FOR_AUTHOR = 68;
+const TITLE_LINE_HEIGHT = 1.22;
+
+const styles = StyleSheet.create({
+    edge: {
+        position: "absolute",
+        width: "5.5%",
+        height: "100%",
+        borderRightWidth: 1,
+        borderColor: COVER_EDGE_COLORS.highlight,
+        backgroundColor: COVER_EDGE_COLORS.shade,
+    },
+    title: { position: "absolute", top: "7%", left: "13%", right: "5%", fontFamily: FONT_FAMILIES.serif },
+    author: { position: "absolute", bottom: "5%", left: "13%", right: "4%", fontWeight: "600" },
+});
+
+function getInitial(title: string): string {
+    return ([...title.replace(/^(the|an|a) |^["'“‘¿¡([]+/i, "")][0] ?? "").toUpperCase();
+}
+
+/** Fills its parent, which is `width` wide, with a cover designed from the book's title and author. */
+export function GeneratedCover({ book, width }: { book: BookCoverFields; width: number }): ReactNode {
+    const { background, foreground, pattern, patternColor } = getCoverDesign(book);
+    const hasTitle = width >= MIN_WIDTH_FOR_TITLE;
+    const title = hasTitle ? removeSubtitle(book.title) : getInitial(book.title);
+    const titleBox = {
+        width: width * 0.82,
+        height: width * 0.58,
+        maxFontSize: width * (hasTitle ? 0.145 : 0.38),
+        lineHeight: TITLE_LINE_HEIGHT,
+    };
+    const fontSize = fitFontSize(title, titleBox);
+    const author = (book.authors[0] ?? "").toUpperCase();
+    const authorFontSize = width * Math.max(0.048, Math.min(0.066, 0.83 / estimateTextWidth(author)));
+
+    return (
+        <View style={[StyleSheet.absoluteFill, { backgroundColor: background }]}>
+            <CoverPattern pattern={pattern} color={patternColor} width={width} />
+            <View style={styles.edge} />
+            <Text
+                allowFontScaling={false}
+                style={[styles.title, { color: foreground, fontSize, lineHeight: fontSize * TITLE_LINE_HEIGHT }]}
+            >
+                {title}
+            </Text>
+            {width >= MIN_WIDTH_FOR_AUTHOR && (
+                <Text
+                    allowFontScaling={false}
+                    numberOfLines={1}
+                    style={[styles.author, { color: foreground, fontSize: authorFontSize }]}
+                >
+                    {author}
+                </Text>
+            )}
+        </View>
+    );
+}

@@ -1,0 +1,35 @@
+import { Image } from "expo-image";
+import { type ReactNode, useState } from "react";
+import { StyleSheet } from "react-native";
+
+import { useCoverUri } from "@/hooks/book/use-cover-uri";
+import { COVER_ASPECT_RATIO } from "@/styles/cover-design";
+
+// An image this close to 2:3 fills the frame. Any other, such as a square audiobook cover, is fitted whole.
+const ASPECT_RATIO_TOLERANCE = 0.09;
+
+/** Fills its parent with the image at `coverLocalPath`, or with `fallback` while there is none. */
+export function StoredCoverImage({
+    coverLocalPath,
+    fallback,
+}: {
+    coverLocalPath: string;
+    fallback: ReactNode;
+}): ReactNode {
+    const uri = useCoverUri(coverLocalPath);
+    const [aspectRatio, setAspectRatio] = useState(COVER_ASPECT_RATIO);
+    if (uri === null) {
+        return fallback;
+    }
+    return (
+        <Image
+            source={{ uri }}
+            recyclingKey={uri}
+            alt=""
+            cachePolicy="memory"
+            contentFit={Math.abs(aspectRatio - COVER_ASPECT_RATIO) <= ASPECT_RATIO_TOLERANCE ? "cover" : "contain"}
+            onLoad={({ source }) => setAspectRatio(source.width / source.height)}
+            style={StyleSheet.absoluteFill}
+        />
+    );
+}

@@ -1,0 +1,47 @@
+import { type ReactElement, type ReactNode, useCallback, useRef, useState } from "react";
+import { Keyboard, Platform, StyleSheet, View } from "react-native";
+
+import { CloseSheetContext, OpenSheetContext } from "@/context/sheet-context";
+
+interface OpenSheet {
+    id: number;
+    element: ReactElement;
+    close: () => void;
+}
+
+/** Provides `useOpenSheet`, and stacks the open sheets above `children`. Only the top layer is accessible. */
+export function SheetHost({ children }: { children: ReactNode }): ReactNode {
+    const [sheets, setSheets] = useState<OpenSheet[]>([]);
+    const lastId = useRef(0);
+
+    const openSheet = useCallback((element: ReactElement) => {
+        lastId.current += 1;
+        const id = lastId.current;
+        const close = (): void => setSheets((openSheets) => openSheets.filter((sheet) => sheet.id !== id));
+        if (Platform.OS !== "web") {
+            Keyboard.dismiss();
+        }
+        // A second request for the kind of sheet that is already on top is a double tap.
+        setSheets((openSheets) =>
+            openSheets.at(-1)?.element.type === element.type ? openSheets : [...openSheets, { id, element, close }],
+        );
+    }, []);
+
+    return (
+        <OpenSheetContext value={openSheet}>
+            <View aria-hidden={sheets.length > 0} collapsable={false} style={StyleSheet.absoluteFill}>
+                {children}
+            </View>
+            {sheets.map((sheet, index) => (
+                <View
+                    key={sheet.id}
+                    aria-hidden={index < sheets.length - 1}
+                    collapsable={false}
+                    style={StyleSheet.absoluteFill}
+                >
+                    <CloseSheetContext value={sheet.close}>{sheet.element}</CloseSheetContext>
+                </View>
+            ))}
+        </OpenSheetContext>
+    );
+}

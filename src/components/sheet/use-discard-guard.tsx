@@ -1,0 +1,28 @@
+import { useNavigation, usePreventRemove } from "@react-navigation/native";
+import { useRef } from "react";
+
+import { useOpenSheet } from "@/context/sheet-context";
+
+import { DiscardSheet } from "./DiscardSheet";
+
+/** Asks before the screen closes while `hasUnsavedInput` is true. Call `disableGuard` after saving, before leaving. */
+export function useDiscardGuard(hasUnsavedInput: boolean): { disableGuard: () => void } {
+    const navigation = useNavigation();
+    const openSheet = useOpenSheet();
+    const isDisabled = useRef(false);
+
+    usePreventRemove(hasUnsavedInput, ({ data }) => {
+        const leaveScreen = (): void => navigation.dispatch(data.action);
+        if (isDisabled.current) {
+            leaveScreen();
+        } else {
+            openSheet(<DiscardSheet onDiscard={leaveScreen} />);
+        }
+    });
+
+    function disableGuard(): void {
+        isDisabled.current = true;
+    }
+
+    return { disableGuard };
+}

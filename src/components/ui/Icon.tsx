@@ -1,0 +1,1 @@
+export { FontIcon as Icon, type IconName } from "./FontIcon";

@@ -1,0 +1,18 @@
+import { createContext } from "react";
+
+import { useRequiredContext } from "./use-required-context";
+
+export interface ToastContent {
+    message: string;
+    /** Adds an Undo button. */
+    onUndo?: () => void;
+}
+
+type ShowToast = (content: ToastContent) => void;
+
+export const ToastContext = createContext<ShowToast | null>(null);
+
+/** Returns the function that shows a toast, replacing the current one. */
+export function useShowToast(): ShowToast {
+    return useRequiredContext(ToastContext, "ToastHost");
+}

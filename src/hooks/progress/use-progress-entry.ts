@@ -1,0 +1,68 @@
+import { useState } from "react";
+
+import { useToday } from "@/context/today-context";
+import type { ReadProgress } from "@/models/book-detail";
+import { noteSchema } from "@/models/note";
+import {
+    type ParsedPosition,
+    parsePositionText,
+    parseRelativePositionText,
+    type PositionText,
+    toPositionText,
+} from "@/models/position-text";
+import { type Session, sessionMinutesSchema } from "@/models/session";
+import type { CalendarDate } from "@/utils/dates";
+
+export interface ProgressEntryOptions {
+    /** The Session to edit. Absent for a new one. */
+    session?: Session;
+    initialDate?: CalendarDate;
+    /** The minutes counted by the book's timer, which is cleared when the entry is saved. */
+    timerMinutes?: number;
+}
+
+export interface ProgressEntryValues {
+    /** True when `positionText` is a percentage or the time left. */
+    isRelative: boolean;
+    positionText: PositionText;
+    date: CalendarDate;
+    minutesText: string;
+    noteText: string;
+}
+
+export interface ProgressEntryState {
+    values: ProgressEntryValues;
+    updateValues: (changes: Partial<ProgressEntryValues>) => void;
+    position: ParsedPosition;
+    minutes: number | null;
+    minutesError?: string;
+    noteError?: string;
+}
+
+/** Holds the Log Progress inputs, and parses them on every change so that the sheet can preview the result. */
+export function useProgressEntry(
+    { unit, length }: ReadProgress,
+    { session, initialDate, timerMinutes }: ProgressEntryOptions,
+): ProgressEntryState {
+    const today = useToday();
+    const [values, setValues] = useState<ProgressEntryValues>({
+        isRelative: false,
+        positionText: toPositionText(session?.toPos ?? null, unit),
+        date: session?.date ?? initialDate ?? today,
+        minutesText: String(session?.minutes ?? timerMinutes ?? ""),
+        noteText: "",
+    });
+    const minutes = values.minutesText.trim() === "" ? null : Number(values.minutesText);
+
+    return {
+        values,
+        updateValues: (changes) => setValues((previousValues) => ({ ...previousValues, ...changes })),
+        position:
+            values.isRelative && length !== null
+                ? parseRelativePositionText(values.positionText, unit, length)
+                : parsePositionText(values.positionText, unit, length),
+        minutes,
+        minutesError: sessionMinutesSchema.safeParse(minutes ?? 0).error?.issues[0]?.message,
+        noteError: noteSchema.shape.text.safeParse(values.noteText).error?.issues[0]?.message,
+    };
+}

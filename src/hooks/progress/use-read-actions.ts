@@ -1,0 +1,49 @@
+import { useShowToast } from "@/context/toast-context";
+import type { Action } from "@/hooks/library/use-action";
+import { useLibraryMutation } from "@/hooks/library/use-library-mutation";
+import type { Read } from "@/models/read";
+import {
+    deleteRead,
+    type FinishEntry,
+    finishRead,
+    type ReadEntry,
+    restoreRead,
+    saveRead,
+    startRead,
+} from "@/storage/read-storage";
+import { updateRecord } from "@/storage/record-writes";
+
+type RatingChange = Pick<Read, "id"> & Partial<Pick<Read, "rating" | "narrationRating">>;
+
+/** Returns the action that opens a first Read or a re-read. */
+export function useStartRead(): Action<ReadEntry> {
+    return useLibraryMutation(startRead);
+}
+
+/** Returns the action that closes a Read. */
+export function useFinishRead(): Action<FinishEntry> {
+    return useLibraryMutation(finishRead);
+}
+
+/** Returns the action that edits a Read or adds a past one. */
+export function useSaveRead(): Action<ReadEntry> {
+    return useLibraryMutation(saveRead);
+}
+
+/** Returns the action that changes a Read's ratings. */
+export function useRateRead(): Action<RatingChange> {
+    return useLibraryMutation((transaction, change: RatingChange) => updateRecord(transaction, "read", change));
+}
+
+/** Returns a function that deletes a Read with its Sessions and offers Undo. */
+export function useDeleteRead(): (readId: string, onDeleted: () => void) => void {
+    const showToast = useShowToast();
+    const deletion = useLibraryMutation(deleteRead);
+    const undo = useLibraryMutation(restoreRead);
+
+    return (readId, onDeleted) =>
+        deletion.run(readId, (deletedRead) => {
+            onDeleted();
+            showToast({ message: "Read deleted", onUndo: () => undo.run(deletedRead) });
+        });
+}

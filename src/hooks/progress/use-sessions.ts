@@ -1,0 +1,17 @@
+import type { UseQueryResult } from "@tanstack/react-query";
+
+import type { Action } from "@/hooks/library/use-action";
+import { useLibraryMutation } from "@/hooks/library/use-library-mutation";
+import { useLibraryQuery } from "@/hooks/library/use-library-query";
+import { listSessionDates, type ProgressEntry, saveProgress } from "@/storage/session-storage";
+import type { CalendarDate } from "@/utils/dates";
+
+/** Loads every date that has a Session, newest first. */
+export function useSessionDates(): UseQueryResult<CalendarDate[]> {
+    return useLibraryQuery({ queryKey: ["sessionDates"], scopes: ["book", "session"], loadData: listSessionDates });
+}
+
+/** Returns the action that creates or edits a Session. */
+export function useSaveProgress(): Action<ProgressEntry> {
+    return useLibraryMutation(saveProgress);
+}

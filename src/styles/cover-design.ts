@@ -1,0 +1,23 @@
+import type { BookCoverFields } from "@/models/book";
+import { hashText } from "@/utils/text";
+
+import coverColors from "./cover-colors.json";
+
+export const COVER_ASPECT_RATIO = 2 / 3;
+export const COVER_PATTERNS = ["moon", "arch", "leaves", "circles", "peaks", "diamond", "sunset", "waves"] as const;
+export const COVER_COLOR_SETS = coverColors;
+
+/** The shade and the highlight along a cover's bound edge. */
+export const COVER_EDGE_COLORS = { shade: "#00000026", highlight: "#FFFFFF24" };
+
+export type CoverPatternName = (typeof COVER_PATTERNS)[number];
+export type CoverColorSet = (typeof coverColors)[number];
+
+/** Returns the colors and pattern of the generated cover of `book`. They depend only on its title and first author. */
+export function getCoverDesign(book: BookCoverFields): CoverColorSet & { pattern: CoverPatternName } {
+    const hash = hashText(`${book.title}\n${book.authors[0] ?? ""}`);
+    return {
+        ...(coverColors[hash % coverColors.length] as CoverColorSet),
+        pattern: COVER_PATTERNS[Math.floor(hash / coverColors.length) % COVER_PATTERNS.length] as CoverPatternName,
+    };
+}
