@@ -1,0 +1,6 @@
+import type { ServerTransport } from "@/services/server-transport";
+
+// SLOT
+export function createDevServerTransport(networkTransport: ServerTransport): ServerTransport {
+    return networkTransport;
+}

@@ -1,0 +1,30 @@
+import { useLocalSearchParams } from "expo-router";
+import type { ReactNode } from "react";
+
+import { BookScreenLoader } from "@/components/book/BookScreenLoader";
+import { FinishReadForm } from "@/components/read/FinishReadForm";
+import { Screen } from "@/components/ui/Screen";
+import { useToday } from "@/context/today-context";
+import { STATUS_LABELS } from "@/models/book-labels";
+import { calendarDateSchema } from "@/models/fields";
+
+export default function FinishReadScreen(): ReactNode {
+    const params = useLocalSearchParams<{ bookId: string; outcome?: string; date?: string }>();
+    const today = useToday();
+    const outcome = params.outcome === "dnf" ? "dnf" : "finished";
+    const date = calendarDateSchema.safeParse(params.date).data;
+
+    return (
+        <BookScreenLoader bookId={params.bookId}>
+            {(detail) => (
+                <Screen title={STATUS_LABELS[outcome]}>
+                    <FinishReadForm
+                        detail={detail}
+                        outcome={outcome}
+                        initialDate={date && date < today ? date : today}
+                    />
+                </Screen>
+            )}
+        </BookScreenLoader>
+    );
+}

@@ -1,0 +1,7 @@
+import type { ReactElement } from "react";
+import type { RefreshControlProps } from "react-native";
+
+// SLOT
+export function useSyncRefreshControl(): ReactElement<RefreshControlProps> | undefined {
+    return undefined;
+}

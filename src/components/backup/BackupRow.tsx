@@ -1,0 +1,6 @@
+import type { ReactNode } from "react";
+
+// SLOT
+export function BackupRow(): ReactNode {
+    return null;
+}

@@ -1,0 +1,78 @@
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
+
+import { Button } from "@/components/controls/Button";
+import { LogProgressSheet } from "@/components/progress/LogProgressSheet";
+import { StartReadSheet } from "@/components/read/StartReadSheet";
+import { ActionSheet } from "@/components/sheet/ActionSheet";
+import { StartTimerButton } from "@/components/timer/StartTimerButton";
+import { ActionFooter } from "@/components/ui/ActionFooter";
+import { useOpenSheet } from "@/context/sheet-context";
+import { useChangeStatus } from "@/hooks/book/use-change-status";
+import { BOOK_STATUSES, type BookStatus } from "@/models/book";
+import type { BookDetail } from "@/models/book-detail";
+import { STATUS_LABELS } from "@/models/book-labels";
+import { findOpenRead } from "@/models/read-order";
+import { SPACING } from "@/styles/layout";
+
+import { STATUS_ICONS } from "./status-icons";
+
+const styles = StyleSheet.create({
+    footer: { flexDirection: "row", flexWrap: "wrap" },
+    statusButton: { paddingHorizontal: SPACING.md },
+    mainButton: { flexGrow: 1, paddingHorizontal: SPACING.sm },
+});
+
+/** Book Detail's pinned actions: change the status, and log progress or start a Read. */
+export function BookFooter({ detail }: { detail: BookDetail }): ReactNode {
+    const { book, reads } = detail;
+    const openSheet = useOpenSheet();
+    const changeStatus = useChangeStatus();
+
+    function selectStatus(status: BookStatus): void {
+        const closesRead = (status === "finished" || status === "dnf") && reads.at(-1)?.outcome !== status;
+        if (closesRead) {
+            router.navigate(`/book/${book.id}/finish?outcome=${status}`);
+        } else {
+            changeStatus.run({ bookIds: [book.id], status });
+        }
+    }
+
+    function openStatusSheet(): void {
+        const actions = BOOK_STATUSES.map((status) => ({
+            label: STATUS_LABELS[status],
+            icon: STATUS_ICONS[status],
+            isSelected: status === book.status,
+            onPress: () => selectStatus(status),
+        }));
+        openSheet(<ActionSheet title="Status" actions={actions} />);
+    }
+
+    return (
+        <ActionFooter style={styles.footer}>
+            <Button
+                label={STATUS_LABELS[book.status]}
+                accessibilityLabel={`Status: ${STATUS_LABELS[book.status]}`}
+                variant="secondary"
+                trailingIcon="chevron-down"
+                style={styles.statusButton}
+                onPress={openStatusSheet}
+            />
+            {findOpenRead(reads) ? (
+                <Button
+                    label="Log progress"
+                    style={styles.mainButton}
+                    onPress={() => openSheet(<LogProgressSheet bookId={book.id} />)}
+                />
+            ) : (
+                <Button
+                    label={reads.some((read) => read.outcome === "finished") ? "Start a re-read" : "Start reading"}
+                    style={styles.mainButton}
+                    onPress={() => openSheet(<StartReadSheet detail={detail} />)}
+                />
+            )}
+            {book.status === "reading" && <StartTimerButton book={book} />}
+        </ActionFooter>
+    );
+}

@@ -1,0 +1,49 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { Touchable, type TouchableProps } from "@/components/controls/Touchable";
+import { BookCover } from "@/components/cover/BookCover";
+import { AppText } from "@/components/ui/AppText";
+import type { BookCoverFields } from "@/models/book";
+import { formatAuthors } from "@/models/book-labels";
+import { SPACING } from "@/styles/layout";
+
+interface BookRowProps extends Omit<TouchableProps, "label" | "children"> {
+    book: BookCoverFields;
+    /** A third line, such as the status or the length. */
+    detail?: string;
+    trailing?: ReactNode;
+}
+
+const styles = StyleSheet.create({
+    row: { paddingVertical: SPACING.sm, flexDirection: "row", alignItems: "center", gap: SPACING.md },
+    text: { flex: 1, gap: 1 },
+});
+
+/** A book in a list: its cover, title and authors. BookRowsSkeleton is its loading state. */
+export function BookRow({ book, detail, trailing, style, ...props }: BookRowProps): ReactNode {
+    const authors = formatAuthors(book.authors);
+    return (
+        <Touchable
+            label={[book.title, authors, detail].filter(Boolean).join(", ")}
+            style={[styles.row, style]}
+            {...props}
+        >
+            <BookCover book={book} width={48} />
+            <View style={styles.text}>
+                <AppText variant="title" numberOfLines={2}>
+                    {book.title}
+                </AppText>
+                <AppText variant="secondary" color="textMuted" numberOfLines={1}>
+                    {authors}
+                </AppText>
+                {Boolean(detail) && (
+                    <AppText variant="caption" color="textMuted" numberOfLines={1}>
+                        {detail}
+                    </AppText>
+                )}
+            </View>
+            {trailing}
+        </Touchable>
+    );
+}

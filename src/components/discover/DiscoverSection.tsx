@@ -1,0 +1,6 @@
+import type { ReactNode } from "react";
+
+// SLOT
+export function DiscoverSection(_props: { genre: string | null }): ReactNode {
+    return null;
+}

@@ -1,0 +1,89 @@
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { Button } from "@/components/controls/Button";
+import { Touchable } from "@/components/controls/Touchable";
+import { BookCover } from "@/components/cover/BookCover";
+import { LogProgressSheet } from "@/components/progress/LogProgressSheet";
+import { StartTimerButton } from "@/components/timer/StartTimerButton";
+import { TimerBar } from "@/components/timer/TimerBar";
+import { AppText } from "@/components/ui/AppText";
+import { Card } from "@/components/ui/Card";
+import { ProgressBar } from "@/components/ui/ProgressBar";
+import { useOpenSheet } from "@/context/sheet-context";
+import { useToday } from "@/context/today-context";
+import { type BookDetail, getReadProgress } from "@/models/book-detail";
+import { estimateDaysLeft } from "@/models/pace";
+import { computePercent, formatProgress } from "@/models/position";
+import { findOpenRead } from "@/models/read-order";
+import { SPACING } from "@/styles/layout";
+import { formatCount } from "@/utils/number-format";
+
+export const CURRENT_READ_COVER_WIDTH = 88;
+
+const styles = StyleSheet.create({
+    card: { flexGrow: 1, flexBasis: 320, flexShrink: 1, gap: SPACING.md },
+    row: { flexDirection: "row", gap: SPACING.md + 2 },
+    body: { flex: 1, justifyContent: "space-between", gap: SPACING.sm },
+    position: { flexDirection: "row", gap: SPACING.sm, marginVertical: SPACING.xs + 1 },
+    fill: { flex: 1 },
+    actions: { flexDirection: "row", gap: SPACING.sm },
+});
+
+/** A book being read: its progress, Log progress and the timer. */
+export function CurrentReadCard({ detail }: { detail: BookDetail }): ReactNode {
+    const { book } = detail;
+    const today = useToday();
+    const openSheet = useOpenSheet();
+    const progress = getReadProgress(detail, findOpenRead(detail.reads));
+    const { position, length, unit } = progress;
+    const percent = length === null ? null : computePercent(position, length);
+    const progressText =
+        position === 0 && length === null ? "Nothing logged yet" : formatProgress(position, length, unit);
+    const daysLeft = estimateDaysLeft(progress, today);
+    const subtitle = [book.authors[0], daysLeft !== null && `about ${formatCount(daysLeft, "day")} left`]
+        .filter(Boolean)
+        .join(" · ");
+    const openBook = (): void => router.navigate(`/book/${book.id}`);
+
+    return (
+        <Card style={styles.card}>
+            <View style={styles.row}>
+                <Touchable label={book.title} aria-hidden tabIndex={-1} onPress={openBook}>
+                    <BookCover book={book} width={CURRENT_READ_COVER_WIDTH} />
+                </Touchable>
+                <View style={styles.body}>
+                    <Touchable
+                        label={[book.title, subtitle, progressText].filter(Boolean).join(", ")}
+                        onPress={openBook}
+                    >
+                        <AppText variant="title" numberOfLines={2}>
+                            {book.title}
+                        </AppText>
+                        <AppText variant="secondary" color="textMuted" numberOfLines={2}>
+                            {subtitle}
+                        </AppText>
+                        <View style={styles.position}>
+                            <AppText variant="secondary" color="textMuted" style={styles.fill}>
+                                {progressText}
+                            </AppText>
+                            {percent !== null && <AppText variant="secondaryStrong">{`${percent}%`}</AppText>}
+                        </View>
+                        {percent !== null && <ProgressBar percent={percent} label={`Progress in ${book.title}`} />}
+                    </Touchable>
+                    <View style={styles.actions}>
+                        <Button
+                            label="Log progress"
+                            accessibilityLabel={`Log progress in ${book.title}`}
+                            style={styles.fill}
+                            onPress={() => openSheet(<LogProgressSheet bookId={book.id} />)}
+                        />
+                        <StartTimerButton book={book} />
+                    </View>
+                </View>
+            </View>
+            <TimerBar bookId={book.id} />
+        </Card>
+    );
+}

@@ -1,0 +1,49 @@
+import { type ReactNode, useState } from "react";
+
+import { Button } from "@/components/controls/Button";
+import { PositionField } from "@/components/form/PositionField";
+import { Sheet } from "@/components/sheet/Sheet";
+import { useCloseSheet } from "@/context/sheet-context";
+import { useSetBookLength } from "@/hooks/book/use-set-book-length";
+import type { PositionUnit } from "@/models/position";
+import { parsePositionText, toPositionText } from "@/models/position-text";
+
+interface BookLengthSheetProps {
+    bookId: string;
+    unit: PositionUnit;
+    length: number | null;
+    onSaved?: () => void;
+}
+
+/** Sets a book's page count or runtime without leaving Log Progress. */
+export function BookLengthSheet({ bookId, unit, length, onSaved }: BookLengthSheetProps): ReactNode {
+    const closeSheet = useCloseSheet();
+    const setBookLength = useSetBookLength();
+    const [text, setText] = useState(toPositionText(length, unit));
+    const [error, setError] = useState<string>();
+
+    function handleSave(): void {
+        const parsed = parsePositionText(text, unit);
+        if (!parsed.value) {
+            setError(parsed.error ?? "Enter the book's length.");
+            return;
+        }
+        setBookLength.run({ bookId, unit, length: parsed.value }, () => {
+            closeSheet();
+            onSaved?.();
+        });
+    }
+
+    return (
+        <Sheet title="How long is this book?" footer={<Button label="Save length" onPress={handleSave} />}>
+            <PositionField
+                label={unit === "pages" ? "Pages" : "Runtime"}
+                unit={unit}
+                value={text}
+                error={error}
+                autoFocus
+                onChange={setText}
+            />
+        </Sheet>
+    );
+}

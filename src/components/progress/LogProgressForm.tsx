@@ -1,0 +1,132 @@
+import { type ReactNode, useState } from "react";
+
+import { BookHeading } from "@/components/book/BookHeading";
+import { Button } from "@/components/controls/Button";
+import { SegmentedControl } from "@/components/controls/SegmentedControl";
+import { FormSheet } from "@/components/sheet/FormSheet";
+import { useCloseSheet, useOpenSheet } from "@/context/sheet-context";
+import { useUndoableDelete } from "@/hooks/library/use-undoable-delete";
+import { type ProgressEntryOptions, useProgressEntry } from "@/hooks/progress/use-progress-entry";
+import { type BookDetail, getReadProgress } from "@/models/book-detail";
+import { formatPosition } from "@/models/position";
+import { EMPTY_POSITION_TEXT } from "@/models/position-text";
+import { findOpenRead } from "@/models/read-order";
+import { splitSessions } from "@/models/session-order";
+
+import { BookLengthSheet } from "./BookLengthSheet";
+import { PositionEntry } from "./PositionEntry";
+import { SessionDetailFields } from "./SessionDetailFields";
+import { useSubmitProgress } from "./use-submit-progress";
+
+const ENTRY_MODES = {
+    pages: [
+        { value: "absolute", label: "Page" },
+        { value: "relative", label: "%" },
+    ],
+    minutes: [
+        { value: "absolute", label: "Time" },
+        { value: "relative", label: "Left" },
+    ],
+};
+
+/** The Log Progress sheet for a loaded book. */
+export function LogProgressForm({ detail, options }: { detail: BookDetail; options: ProgressEntryOptions }): ReactNode {
+    const { book, reads } = detail;
+    const { session, timerMinutes } = options;
+    const read = session ? reads.find(({ id }) => id === session.readId) : findOpenRead(reads);
+    const progress = getReadProgress(detail, read);
+    const { unit, length } = progress;
+
+    const openSheet = useOpenSheet();
+    const closeSheet = useCloseSheet();
+    const entry = useProgressEntry(progress, options);
+    const submitProgress = useSubmitProgress(progress, !read || read.outcome === "in_progress");
+    const deleteSession = useUndoableDelete("session", "Session deleted");
+    const [isSubmitted, setIsSubmitted] = useState(false);
+
+    const { date, noteText, isRelative } = entry.values;
+    const position = entry.position.value;
+    const { earlierSessions } = splitSessions(progress.sessions, date, session);
+    const previousPosition = earlierSessions.at(-1)?.toPos ?? read?.startPos ?? 0;
+
+    function openLengthSheet(onSaved?: () => void): void {
+        openSheet(<BookLengthSheet bookId={book.id} unit={unit} length={length} onSaved={onSaved} />);
+    }
+
+    function handleModeChange(mode: string): void {
+        const applyMode = (): void =>
+            entry.updateValues({ isRelative: mode === "relative", positionText: EMPTY_POSITION_TEXT });
+        if (mode === "relative" && length === null) {
+            openLengthSheet(applyMode);
+        } else {
+            applyMode();
+        }
+    }
+
+    function handleSave(): void {
+        if (position === null || entry.minutesError || entry.noteError) {
+            setIsSubmitted(true);
+            return;
+        }
+        submitProgress({
+            bookId: book.id,
+            sessionId: session?.id,
+            date,
+            position,
+            minutes: entry.minutes,
+            noteText,
+            isFromTimer: timerMinutes !== undefined,
+        });
+    }
+
+    function handleDelete(sessionId: string): void {
+        closeSheet();
+        deleteSession(sessionId);
+    }
+
+    return (
+        <FormSheet
+            title={session ? "Edit session" : "Log progress"}
+            hasUnsavedInput={noteText.trim() !== ""}
+            header={
+                <BookHeading
+                    book={book}
+                    subtitle={
+                        previousPosition > 0
+                            ? `Last at ${formatPosition(previousPosition, unit)}`
+                            : "From the beginning"
+                    }
+                    trailing={
+                        <SegmentedControl
+                            label="Enter progress as"
+                            options={ENTRY_MODES[unit]}
+                            value={isRelative ? "relative" : "absolute"}
+                            isCompact
+                            onChange={handleModeChange}
+                        />
+                    }
+                />
+            }
+            footer={
+                <>
+                    <Button label="Save" onPress={handleSave} />
+                    {session && (
+                        <Button label="Delete session" variant="danger" onPress={() => handleDelete(session.id)} />
+                    )}
+                </>
+            }
+        >
+            <PositionEntry
+                progress={progress}
+                entry={entry}
+                previousPosition={previousPosition}
+                error={
+                    entry.position.error ?? (isSubmitted && position === null ? "Enter where you are now." : undefined)
+                }
+                onEditLength={() => openLengthSheet()}
+                onSubmit={handleSave}
+            />
+            <SessionDetailFields entry={entry} />
+        </FormSheet>
+    );
+}

@@ -1,0 +1,6 @@
+import type { ReactNode } from "react";
+
+// SLOT
+export function ReaderCardRow(): ReactNode {
+    return null;
+}

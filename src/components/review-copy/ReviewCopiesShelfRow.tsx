@@ -1,0 +1,6 @@
+import type { ReactNode } from "react";
+
+// SLOT
+export function ReviewCopiesShelfRow(): ReactNode {
+    return null;
+}
