@@ -1,0 +1,146 @@
+import { fireEvent, screen } from "@testing-library/react-native";
+
+import { createFinishedBook, createReadingBook, createRecord, listLiveRecords } from "@tests/support/factories";
+import { chooseAction, enterText, pickDate, pressButton, pressControl, tapStars } from "@tests/support/interactions";
+import { renderApp } from "@tests/support/render-app";
+import { createTestDevice, TODAY } from "@tests/support/test-device";
+
+let device;
+
+beforeEach(async () => {
+    device = await createTestDevice();
+});
+
+test("acceptance 5: a finished re-read is listed beside the first read and sets the book's rating", async () => {
+    const { book } = await createFinishedBook(device.database, {}, { rating: 4 });
+    await renderApp(device, `/book/${book.id}`);
+
+    await pressButton("Start a re-read");
+    await pressButton("Start");
+    await pressButton("Status: Reading");
+    await chooseAction("Finished");
+    await tapStars("Rating", 5);
+    await pressButton("Save");
+
+    expect(await screen.findByRole("button", { name: "Book rating: 5 of 5 stars" })).toBeOnTheScreen();
+    expect(screen.getByRole("button", { name: /^First read, Finished.*4 of 5 stars/ })).toBeOnTheScreen();
+    expect(screen.getByRole("button", { name: /^Second read, Finished.*5 of 5 stars/ })).toBeOnTheScreen();
+});
+
+test("stores the narration rating and review of a finished audiobook", async () => {
+    const { book } = await createReadingBook(device.database, { format: "audio" });
+    await renderApp(device, `/book/${book.id}/finish`);
+
+    await tapStars("Narration", 3.5);
+    await enterText("Review", "Beautifully read.");
+    await pressButton("Save");
+
+    expect(await listLiveRecords(device.database, "read")).toMatchObject([
+        { outcome: "finished", finishedAt: TODAY, narrationRating: 3.5, review: "Beautifully read." },
+    ]);
+});
+
+test("logs the remaining pages by default when the read has sessions", async () => {
+    const { book, ids } = await createReadingBook(device.database);
+    await createRecord(device.database, "session", { ...ids, toPos: 350 });
+    await renderApp(device, `/book/${book.id}/finish`);
+
+    expect(await screen.findByRole("switch", { name: "Log the remaining 50 pages" })).toBeChecked();
+    await pressButton("Save");
+
+    expect(await listLiveRecords(device.database, "session")).toMatchObject([{}, { fromPos: 350, toPos: 400 }]);
+});
+
+test("logs no pages by default when the read has no sessions", async () => {
+    const { book } = await createReadingBook(device.database);
+    await renderApp(device, `/book/${book.id}/finish`);
+
+    await pressButton("Save");
+
+    expect(await listLiveRecords(device.database, "session")).toEqual([]);
+});
+
+test("accepts a finish date that is only a year", async () => {
+    const book = await createRecord(device.database, "book");
+    await renderApp(device, `/book/${book.id}/finish`);
+
+    await pressButton("Finished, Today");
+    await chooseAction("Only the month or year");
+    await enterText("Year", "2019");
+    await pressButton("Done");
+    await pressButton("Save");
+
+    expect(await listLiveRecords(device.database, "read")).toMatchObject([{ finishedAt: "2019" }]);
+});
+
+test("refuses a finish date before the start date", async () => {
+    const { book } = await createReadingBook(device.database, {}, { startedAt: "2026-06-10" });
+    await renderApp(device, `/book/${book.id}/finish`);
+
+    await pressButton("Finished, Today");
+    await pickDate(() => chooseAction("Choose a day"), "2026-06-01");
+    await pressButton("Save");
+
+    expect(await screen.findByText("This is before you started.")).toBeOnTheScreen();
+});
+
+test("asks before discarding a typed review", async () => {
+    const { book } = await createReadingBook(device.database);
+    await renderApp(device, `/book/${book.id}`);
+    await pressButton(/^First read/);
+
+    await enterText("Review", "Half a thought");
+    await pressButton("Back");
+    await pressButton("Keep editing");
+
+    expect(screen.getByLabelText("Review")).toHaveDisplayValue("Half a thought");
+});
+
+test("starts a read part-way through without a session", async () => {
+    const book = await createRecord(device.database, "book", { pageCount: 400 });
+    await renderApp(device, `/book/${book.id}`);
+
+    await pressButton("Start reading");
+    await enterText("Already part-way through", "120");
+    await pressButton("Start");
+
+    expect(await screen.findByText("Page 120")).toBeOnTheScreen();
+    expect(await listLiveRecords(device.database, "session")).toEqual([]);
+});
+
+test("changes the book's status when its only read becomes unfinished", async () => {
+    const { book } = await createFinishedBook(device.database);
+    await renderApp(device, `/book/${book.id}`);
+
+    await pressButton(/^First read/);
+    await pressControl("radio", "Did not finish");
+    await pressButton("Save");
+
+    expect(await screen.findByRole("button", { name: "Status: Did not finish" })).toBeOnTheScreen();
+});
+
+test("restores a deleted read with Undo", async () => {
+    const { book } = await createFinishedBook(device.database, {}, { rating: 4 });
+    await renderApp(device, `/book/${book.id}`);
+
+    await pressButton(/^First read/);
+    await pressButton("Delete this read");
+    await screen.findByRole("button", { name: "Status: Want to read" });
+    await pressButton("Undo");
+
+    expect(await screen.findByRole("button", { name: "Book rating: 4 of 5 stars" })).toBeOnTheScreen();
+});
+
+test("sets a quarter star by dragging", async () => {
+    const { book } = await createFinishedBook(device.database);
+    await renderApp(device, `/book/${book.id}`);
+    await pressButton("Book rating: Not rated");
+
+    const slider = await screen.findByRole("slider", { name: "Rating" });
+    fireEvent(slider, "responderGrant", { nativeEvent: { pageX: 20, locationX: 20 } });
+    fireEvent(slider, "responderMove", { nativeEvent: { pageX: 148 } });
+    fireEvent(slider, "responderRelease", { nativeEvent: { pageX: 148 } });
+    await pressButton("Save");
+
+    expect(await screen.findByRole("button", { name: "Book rating: 3.75 of 5 stars" })).toBeOnTheScreen();
+});
