@@ -1,0 +1,84 @@
+import JSZip from "jszip";
+
+import { UserFacingError } from "@/models/user-facing-error";
+
+declare module "jszip" {
+    interface JSZipObject {
+        /** Documented in JSZip's API reference, but missing from its type declarations. */
+        internalStream(type: "uint8array"): JSZipStreamHelper<Uint8Array>;
+    }
+}
+
+/** The largest archive that is opened. */
+export interface ArchiveLimits {
+    maxEntryCount: number;
+    maxEntryMegabytes: number;
+}
+
+export const ARCHIVE_LIMITS: ArchiveLimits = { maxEntryCount: 100_000, maxEntryMegabytes: 200 };
+
+const BYTES_PER_MEGABYTE = 1024 * 1024;
+const DAMAGED_ARCHIVE_MESSAGE = "This file isn’t a zip file, or it’s damaged. Copy or export it again, then retry.";
+
+/** A zip file whose entries are unpacked on demand. */
+export interface ZipArchive {
+    /** The names of the file entries. They are untrusted, and must never be used as file paths. */
+    entryNames: string[];
+    /** Unpacks one entry. Throws a UserFacingError when it is missing, damaged or past the size limit. */
+    readEntry: (name: string) => Promise<Uint8Array>;
+}
+
+function concatenateChunks(chunks: Uint8Array[], byteCount: number): Uint8Array {
+    const bytes = new Uint8Array(byteCount);
+    let offset = 0;
+    for (const chunk of chunks) {
+        bytes.set(chunk, offset);
+        offset += chunk.length;
+    }
+    return bytes;
+}
+
+// The size in an entry's header can be false, so the bytes are counted while they are unpacked.
+function unpackEntry(entry: JSZip.JSZipObject, maxMegabytes: number): Promise<Uint8Array> {
+    return new Promise((resolve, reject) => {
+        const chunks: Uint8Array[] = [];
+        let byteCount = 0;
+        const stream = entry.internalStream("uint8array");
+        stream.on("data", (chunk) => {
+            byteCount += chunk.length;
+            if (byteCount > maxMegabytes * BYTES_PER_MEGABYTE) {
+                stream.pause();
+                reject(new UserFacingError(`Part of this file unpacks to more than ${maxMegabytes} MB, the limit.`));
+                return;
+            }
+            chunks.push(chunk);
+        });
+        stream.on("error", () => reject(new UserFacingError(DAMAGED_ARCHIVE_MESSAGE)));
+        stream.on("end", () => resolve(concatenateChunks(chunks, byteCount)));
+        stream.resume();
+    });
+}
+
+/** Reads the directory of the zip file in `bytes`. Throws a UserFacingError when it is damaged or past `limits`. */
+export async function openZipArchive(bytes: Uint8Array, limits: ArchiveLimits = ARCHIVE_LIMITS): Promise<ZipArchive> {
+    const zip = await JSZip.loadAsync(bytes).catch(() => {
+        throw new UserFacingError(DAMAGED_ARCHIVE_MESSAGE);
+    });
+    const entries = Object.values(zip.files);
+    if (entries.length > limits.maxEntryCount) {
+        const maxCount = limits.maxEntryCount.toLocaleString("en-US");
+        throw new UserFacingError(`This zip file holds more than ${maxCount} files, the limit.`);
+    }
+    const entriesByName = new Map(entries.filter((entry) => !entry.dir).map((entry) => [entry.name, entry]));
+
+    return {
+        entryNames: [...entriesByName.keys()],
+        readEntry: async (name) => {
+            const entry = entriesByName.get(name);
+            if (!entry) {
+                throw new UserFacingError(`This file is incomplete: “${name}” is missing. Export it again.`);
+            }
+            return unpackEntry(entry, limits.maxEntryMegabytes);
+        },
+    };
+}
