@@ -1,0 +1,22 @@
+import { formatDate } from "@/utils/date-format";
+import type { PartialDate } from "@/utils/dates";
+
+export const ALL_TIME = "all";
+
+/** The span that a statistic covers: a year (`2026`), a month (`2026-12`), a day, or ALL_TIME. */
+export type Period = PartialDate;
+
+/** Returns the year of `date` as `YYYY`. */
+export function getYearPeriod(date: PartialDate): Period {
+    return date.slice(0, "YYYY".length);
+}
+
+/** Returns the month of `date` as `YYYY-MM`. */
+export function getMonthPeriod(date: PartialDate): Period {
+    return date.slice(0, "YYYY-MM".length);
+}
+
+/** Formats `period` as a heading: "2026", "December 2026" or "All time". */
+export function formatPeriod(period: Period): string {
+    return period === ALL_TIME ? "All time" : formatDate(period);
+}
