@@ -1,0 +1,19 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+
+import { SHELF_BOARD_COLORS } from "@/styles/spine-design";
+
+/** The board under a row of BookSpines of the same `scale`. It fills its parent's width. */
+export function ShelfBoard({ scale = 1 }: { scale?: number }): ReactNode {
+    return (
+        <View
+            style={{
+                alignSelf: "stretch",
+                height: 9 * scale,
+                borderRadius: 2 * scale,
+                backgroundColor: SHELF_BOARD_COLORS.face,
+                boxShadow: `0 ${4 * scale}px ${5 * scale}px ${-scale}px ${SHELF_BOARD_COLORS.shadow}`,
+            }}
+        />
+    );
+}
