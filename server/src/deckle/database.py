@@ -1,3 +1,4 @@
+import asyncio
 import logging
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
@@ -7,6 +8,7 @@ from functools import partial
 from typing import Any, ClassVar
 
 import asyncpg
+from pydantic_core import from_json
 from sqlalchemy import DateTime, MetaData, Text, exc
 from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession, create_async_engine
 from sqlalchemy.orm import DeclarativeBase
@@ -59,9 +61,9 @@ async def open_engine(settings: DatabaseSettings) -> AsyncIterator[AsyncEngine]:
         async_creator=partial(open_connection, settings.database_url),
         pool_size=settings.database_pool_size,
         max_overflow=0,
-        pool_timeout=POOL_TIMEOUT_SECONDS,
         pool_pre_ping=True,
         hide_parameters=True,
+        json_deserializer=from_json,
     )
     try:
         yield engine
@@ -69,20 +71,44 @@ async def open_engine(settings: DatabaseSettings) -> AsyncIterator[AsyncEngine]:
         await engine.dispose()
 
 
-@asynccontextmanager
-async def open_database_session(engine: AsyncEngine) -> AsyncIterator[AsyncSession]:
-    """Yield a session that rolls back whatever the caller does not commit.
+class SessionPool:
+    """Opens database sessions in arrival order, at most one for each pooled connection.
 
-    An exhausted pool or a lost connection raises `DatabaseUnavailableError`.
+    The engine's own queue lets a new request take a connection ahead of a waiting one, which starves it under load.
     """
-    try:
-        async with AsyncSession(engine, expire_on_commit=False) as database:
-            yield database
-    except exc.TimeoutError as error:
-        logger.warning("No pooled connection became available within %d s", POOL_TIMEOUT_SECONDS)
-        raise DatabaseUnavailableError from error
-    except exc.DBAPIError as error:
-        if not error.connection_invalidated:
-            raise
-        logger.warning("Lost a PostgreSQL connection during a transaction")
-        raise DatabaseUnavailableError from error
+
+    def __init__(self, engine: AsyncEngine, size: int) -> None:
+        self._engine = engine
+        self._semaphore = asyncio.Semaphore(size)
+
+    @asynccontextmanager
+    async def open_session(self) -> AsyncIterator[AsyncSession]:
+        """Yield a session that rolls back whatever the caller does not commit.
+
+        An exhausted pool or a lost connection raises `DatabaseUnavailableError`.
+        """
+        await self._acquire_semaphore()
+        try:
+            async with AsyncSession(self._engine, expire_on_commit=False) as database:
+                yield database
+        except exc.DBAPIError as error:
+            if not error.connection_invalidated:
+                raise
+            logger.warning("Lost a PostgreSQL connection during a transaction")
+            raise DatabaseUnavailableError from error
+        finally:
+            self._semaphore.release()
+
+    async def _acquire_semaphore(self) -> None:
+        try:
+            async with asyncio.timeout(POOL_TIMEOUT_SECONDS):
+                await self._semaphore.acquire()
+        except TimeoutError as error:
+            logger.warning("No pooled connection became available within %d s", POOL_TIMEOUT_SECONDS)
+            raise DatabaseUnavailableError from error
+
+
+@asynccontextmanager
+async def open_session_pool(settings: DatabaseSettings) -> AsyncIterator[SessionPool]:
+    async with open_engine(settings) as engine:
+        yield SessionPool(engine, settings.database_pool_size)

@@ -5,9 +5,9 @@ from typing import Annotated, cast
 
 from fastapi import Depends
 from fastapi.requests import HTTPConnection
-from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession
+from sqlalchemy.ext.asyncio import AsyncSession
 
-from deckle.database import open_database_session
+from deckle.database import SessionPool
 from deckle.mailer import Mailer
 from deckle.settings import Settings
 
@@ -20,17 +20,17 @@ async def get_mailer(connection: HTTPConnection) -> Mailer:
     return cast(Mailer, connection.state.mailer)
 
 
-async def get_engine(connection: HTTPConnection) -> AsyncEngine:
-    return cast(AsyncEngine, connection.state.engine)
+async def get_pool(connection: HTTPConnection) -> SessionPool:
+    return cast(SessionPool, connection.state.pool)
 
 
 SettingsDep = Annotated[Settings, Depends(get_settings)]
 MailerDep = Annotated[Mailer, Depends(get_mailer)]
-EngineDep = Annotated[AsyncEngine, Depends(get_engine)]
+PoolDep = Annotated[SessionPool, Depends(get_pool)]
 
 
-async def get_database(engine: EngineDep) -> AsyncIterator[AsyncSession]:
-    async with open_database_session(engine) as database:
+async def get_database(pool: PoolDep) -> AsyncIterator[AsyncSession]:
+    async with pool.open_session() as database:
         yield database
 
 

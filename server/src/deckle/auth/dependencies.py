@@ -6,7 +6,7 @@ from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 from deckle.auth import rate_limits, sessions
 from deckle.auth.errors import UnauthorizedError
 from deckle.auth.tokens import Principal, decode_token
-from deckle.dependencies import DatabaseDep, SettingsDep
+from deckle.dependencies import DatabaseDep, PoolDep, SettingsDep
 
 bearer_scheme = HTTPBearer(scheme_name="sessionToken", bearerFormat="JWT", auto_error=False)
 
@@ -23,8 +23,9 @@ async def get_principal(
     return principal
 
 
-async def enforce_ip_limit(request: Request, database: DatabaseDep, settings: SettingsDep) -> None:
-    await rate_limits.count_ip_request(database, settings, request.client.host if request.client else "unknown")
+async def enforce_ip_limit(request: Request, pool: PoolDep, settings: SettingsDep) -> None:
+    async with pool.open_session() as database:
+        await rate_limits.count_ip_request(database, settings, request.client.host if request.client else "unknown")
 
 
 PrincipalDep = Annotated[Principal, Depends(get_principal)]

@@ -10,7 +10,7 @@ from deckle.auth.errors import (
     UnauthorizedError,
 )
 from deckle.auth.schemas import CodeRequest, CodeResponse, SignInRequest, SignInResponse
-from deckle.dependencies import DatabaseDep, MailerDep, SettingsDep
+from deckle.dependencies import DatabaseDep, MailerDep, PoolDep, SettingsDep
 from deckle.errors import DatabaseUnavailableError, InvalidRequestError, PayloadTooLargeError, describe_errors
 from deckle.mailer import MailUnavailableError
 
@@ -25,11 +25,9 @@ router = APIRouter(prefix="/auth", tags=["auth"])
         PayloadTooLargeError, InvalidRequestError, RateLimitedError, MailUnavailableError, DatabaseUnavailableError
     ),
 )
-async def request_code(
-    body: CodeRequest, database: DatabaseDep, settings: SettingsDep, mailer: MailerDep
-) -> CodeResponse:
+async def request_code(body: CodeRequest, pool: PoolDep, settings: SettingsDep, mailer: MailerDep) -> CodeResponse:
     """Email a one-time code and invalidate the previous one. Known and unknown addresses get the same response."""
-    return await service.send_code(database, settings, mailer, body.email)
+    return await service.send_code(pool, settings, mailer, body.email)
 
 
 @router.post(

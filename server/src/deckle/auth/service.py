@@ -17,6 +17,7 @@ from deckle.auth.rate_limits import reject_until
 from deckle.auth.schemas import CodeResponse, SignInResponse
 from deckle.auth.sessions import add_session
 from deckle.auth.tokens import encode_token
+from deckle.database import SessionPool
 from deckle.mailer import Mailer, MailUnavailableError
 from deckle.settings import Settings
 
@@ -33,24 +34,19 @@ If you didn't ask for it, you can ignore this email.
 """
 
 
-async def send_code(database: AsyncSession, settings: Settings, mailer: Mailer, email: str) -> CodeResponse:
-    challenge = await _lock_or_create_challenge(database, email)
-    _enforce_failure_limit(challenge, settings)
-    if challenge.sent_at is not None:
-        reject_until(challenge.sent_at + timedelta(seconds=settings.code_resend_interval_seconds))
-
+async def send_code(pool: SessionPool, settings: Settings, mailer: Mailer, email: str) -> CodeResponse:
+    """Store and email a new code. No database session is open during delivery, so slow SMTP cannot stall sync."""
     code = str(secrets.randbelow(10**CODE_DIGIT_COUNT)).zfill(CODE_DIGIT_COUNT)
-    challenge.code_hash = _hash_code(settings, email, code)
-    challenge.sent_at = datetime.now(UTC)
-    challenge.attempt_count = 0
-    # Committing first keeps a slow SMTP server from holding a row lock and a pooled connection.
-    await database.commit()
+    code_hash = _hash_code(settings, email, code)
+    async with pool.open_session() as database:
+        await _store_code(database, settings, email, code_hash)
 
     body = EMAIL_BODY_TEMPLATE.format(code=code, minutes=CODE_LIFETIME // timedelta(minutes=1))
     try:
         await mailer.send_message(recipient=email, subject=EMAIL_SUBJECT, body=body)
     except MailUnavailableError:
-        await _discard_undelivered_code(database, challenge)
+        async with pool.open_session() as database:
+            await _discard_undelivered_code(database, email, code_hash)
         raise
     return CodeResponse(
         expires_in_seconds=int(CODE_LIFETIME.total_seconds()),
@@ -99,11 +95,23 @@ async def _lock_or_create_challenge(database: AsyncSession, email: str) -> SignI
     return (await database.scalars(statement.returning(SignInChallenge))).one()
 
 
-async def _discard_undelivered_code(database: AsyncSession, challenge: SignInChallenge) -> None:
+async def _store_code(database: AsyncSession, settings: Settings, email: str, code_hash: str) -> None:
+    challenge = await _lock_or_create_challenge(database, email)
+    _enforce_failure_limit(challenge, settings)
+    if challenge.sent_at is not None:
+        reject_until(challenge.sent_at + timedelta(seconds=settings.code_resend_interval_seconds))
+
+    challenge.code_hash = code_hash
+    challenge.sent_at = datetime.now(UTC)
+    challenge.attempt_count = 0
+    await database.commit()
+
+
+async def _discard_undelivered_code(database: AsyncSession, email: str, code_hash: str) -> None:
     """Clear the code and its resend interval, unless a concurrent request has replaced the code."""
     await database.execute(
         update(SignInChallenge)
-        .where(SignInChallenge.email == challenge.email, SignInChallenge.code_hash == challenge.code_hash)
+        .where(SignInChallenge.email == email, SignInChallenge.code_hash == code_hash)
         .values(code_hash=None, sent_at=None)
     )
     await database.commit()

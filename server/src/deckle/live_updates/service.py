@@ -2,12 +2,11 @@ import asyncio
 
 from fastapi import WebSocket, WebSocketDisconnect
 from pydantic import ValidationError
-from sqlalchemy.ext.asyncio import AsyncEngine
 
 from deckle.auth.errors import UnauthorizedError
 from deckle.auth.sessions import verify_session
 from deckle.auth.tokens import decode_token
-from deckle.database import open_database_session
+from deckle.database import SessionPool
 from deckle.errors import DatabaseUnavailableError
 from deckle.live_updates.broker import EventBroker
 from deckle.live_updates.schemas import AuthenticateMessage, CloseCode, ServerMessage
@@ -17,7 +16,7 @@ from deckle.settings import Settings
 AUTHENTICATION_TIMEOUT_SECONDS = 10
 
 
-async def serve_connection(websocket: WebSocket, engine: AsyncEngine, settings: Settings, broker: EventBroker) -> None:
+async def serve_connection(websocket: WebSocket, pool: SessionPool, settings: Settings, broker: EventBroker) -> None:
     """Run the protocol on an accepted `websocket` until the server closes it.
 
     If the client closes it first, this raises `WebSocketDisconnect`, possibly in an exception group.
@@ -26,7 +25,7 @@ async def serve_connection(websocket: WebSocket, engine: AsyncEngine, settings: 
         principal = decode_token(await _receive_token(websocket), settings.jwt_secret)
         # Subscribing first leaves no interval in which a revocation could be missed.
         async with broker.open_subscription(principal) as subscription:
-            async with open_database_session(engine) as database:
+            async with pool.open_session() as database:
                 await verify_session(database, principal)
             async with asyncio.TaskGroup() as tasks:
                 tasks.create_task(_send_messages(websocket, subscription))

@@ -2,10 +2,11 @@
 
 import math
 import re
+from contextlib import suppress
 from dataclasses import dataclass
 from typing import Any
 
-from pydantic_core import to_json
+from pydantic_core import PydanticSerializationError, to_json
 
 from deckle.sync.limits import MAX_CLOCK_SKEW_MS, MAX_DATA_DEPTH, MAX_IDENTIFIER_LENGTH, MAX_RECORD_BYTES
 from deckle.sync.schemas import RejectionReason, SyncRecord
@@ -23,7 +24,7 @@ class RecordRejectedError(Exception):
 @dataclass(frozen=True)
 class ValidatedRecord:
     record: SyncRecord
-    size_bytes: int
+    data_json: bytes
 
 
 def validate_record(record: SyncRecord, server_time: int) -> ValidatedRecord:
@@ -37,11 +38,26 @@ def validate_record(record: SyncRecord, server_time: int) -> ValidatedRecord:
     if record.updated_at > server_time + MAX_CLOCK_SKEW_MS:
         raise RecordRejectedError("clock_ahead", f"updatedAt is over {MAX_CLOCK_SKEW_MS} ms ahead of serverTime.")
 
-    data = _sanitize_value(record.data, depth=0)
-    size_bytes = len(to_json(data))
+    validated = _sanitize_record(record)
+    size_bytes = len(validated.data_json)
     if size_bytes > MAX_RECORD_BYTES:
         raise RecordRejectedError("record_too_large", f"data is {size_bytes} bytes; the limit is {MAX_RECORD_BYTES}.")
-    return ValidatedRecord(record.model_copy(update={"data": data}), size_bytes)
+    return validated
+
+
+def _sanitize_record(record: SyncRecord) -> ValidatedRecord:
+    # Visiting every value is slow, and most records' JSON shows that it is unnecessary. A lone surrogate fails to_json.
+    with suppress(PydanticSerializationError):
+        data_json = to_json(record.data)
+        if not _may_need_sanitizing(data_json):
+            return ValidatedRecord(record, data_json)
+    data = _sanitize_value(record.data, depth=0)
+    return ValidatedRecord(record.model_copy(update={"data": data}), to_json(data))
+
+
+def _may_need_sanitizing(data_json: bytes) -> bool:
+    container_count = data_json.count(b"{") + data_json.count(b"[")
+    return container_count > MAX_DATA_DEPTH or any(token in data_json for token in (rb"\u0000", b"NaN", b"Infinity"))
 
 
 def _sanitize_value(value: Any, depth: int) -> Any:
