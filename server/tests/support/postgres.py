@@ -86,3 +86,9 @@ def restore_database_on_exit(database_name: str) -> Iterator[None]:
         finally:
             admin.execute(f"DROP DATABASE {database_name} WITH (FORCE)")
             admin.execute(f"ALTER DATABASE {database_name}_backup RENAME TO {database_name}")
+
+
+def count_blocked_queries(database_name: str) -> int:
+    with open_sql_connection() as admin:
+        query = "SELECT count(*) FROM pg_stat_activity WHERE datname = $1 AND wait_event_type = 'Lock'"
+        return int(admin.fetch_value(query, database_name))

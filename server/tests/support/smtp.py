@@ -3,6 +3,7 @@ from collections.abc import Iterator
 from contextlib import contextmanager
 from email import message_from_bytes, policy
 from email.message import EmailMessage
+from typing import Any
 
 from aiosmtpd.controller import Controller
 from aiosmtpd.smtp import Envelope
@@ -36,10 +37,15 @@ class Inbox:
 
 
 @contextmanager
-def run_smtp_listener() -> Iterator[Inbox]:
+def run_smtp_listener(**smtp_options: Any) -> Iterator[Inbox]:
     inbox = Inbox(find_free_port())
     controller = Controller(
-        inbox, hostname=LOOPBACK_HOST, port=inbox.port, server_hostname="localhost", ready_timeout=TIMEOUT_SECONDS
+        inbox,
+        hostname=LOOPBACK_HOST,
+        port=inbox.port,
+        server_hostname="localhost",
+        ready_timeout=TIMEOUT_SECONDS,
+        **smtp_options,
     )
     controller.start()
     try:
