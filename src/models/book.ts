@@ -62,6 +62,8 @@ export const bookSchema = recordMetadataSchema
         publisherType: z.enum(PUBLISHER_TYPES).default("unknown"),
         publicationYear: allowNull(createIntegerSchema(1, 2100)),
         isOwned: z.boolean().default(false),
+        /** Hashes of the source rows that imports have applied, so that a repeated import skips them. */
+        importKeys: z.array(idSchema).default([]),
         /** False while a deleted book is in Recently deleted; true once its content is gone. */
         isErased: z.boolean().default(false),
     })

@@ -9,8 +9,8 @@ export function getTitleKey(title: string): string {
     return normalizeText(title);
 }
 
-// Sources space and punctuate initials differently: "J.R.R. Tolkien" and "J. R. R. Tolkien".
-function getAuthorKey(author: string): string {
+/** Returns the key on which authors are matched, which is equal for "J.R.R. Tolkien" and "J. R. R. Tolkien". */
+export function getAuthorKey(author: string): string {
     return normalizeText(author).replace(/[. ]/g, "");
 }
 

@@ -4,7 +4,7 @@ const EMPTY_DATE = "1970-01-01";
 
 /** For each type, the fields of a tombstone. Every field that is not listed returns to its default. */
 const TOMBSTONE_FACTORIES: { [Type in RecordType]: (record: RecordByType[Type]) => RecordInput<Type> } = {
-    book: () => ({ title: "", isErased: true }),
+    book: ({ importKeys }) => ({ importKeys, title: "", isErased: true }),
     read: ({ bookId, importKey, outcome, format }) => ({ bookId, importKey, outcome, format }),
     session: ({ bookId, readId, importKey }) => ({ bookId, readId, importKey, date: EMPTY_DATE, toPos: 0 }),
     shelf: () => ({ name: "" }),

@@ -41,6 +41,7 @@ CREATE TABLE `books` (
 	`publisher_type` text NOT NULL,
 	`publication_year` integer,
 	`is_owned` integer NOT NULL,
+	`import_keys` text NOT NULL,
 	`is_erased` integer NOT NULL,
 	`search_text` text NOT NULL,
 	`title_key` text NOT NULL,
@@ -227,4 +228,21 @@ CREATE TABLE `shelves` (
 	`sync_error` text,
 	`name` text NOT NULL,
 	`sort_order` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `synced_covers` (
+	`book_id` text PRIMARY KEY NOT NULL,
+	`cover_hash` text NOT NULL,
+	`sync_error` text
+);
+--> statement-breakpoint
+CREATE TABLE `unknown_records` (
+	`type` text NOT NULL,
+	`id` text NOT NULL,
+	`updated_at` integer NOT NULL,
+	`change_id` text NOT NULL,
+	`deleted` integer NOT NULL,
+	`data` text NOT NULL,
+	`is_dirty` integer NOT NULL,
+	PRIMARY KEY(`type`, `id`)
 );

@@ -40,6 +40,7 @@ export const books = sqliteTable(
         publisherType: text("publisher_type", { enum: PUBLISHER_TYPES }).notNull(),
         publicationYear: integer("publication_year"),
         isOwned: integer("is_owned", { mode: "boolean" }).notNull(),
+        importKeys: text("import_keys", { mode: "json" }).$type<string[]>().notNull(),
         isErased: integer("is_erased", { mode: "boolean" }).notNull(),
 
         // Derived from the record by derived-columns.ts.
