@@ -1,0 +1,65 @@
+import { FlashList } from "@shopify/flash-list";
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { BookRow } from "@/components/book/BookRow";
+import { AppText } from "@/components/ui/AppText";
+import { Icon } from "@/components/ui/Icon";
+import { useToday } from "@/context/today-context";
+import {
+    describeReviewStatus,
+    getReviewGroup,
+    REVIEW_GROUP_LABELS,
+    REVIEW_GROUPS,
+    type ReviewCopyWithBook,
+} from "@/models/review-deadline";
+import { SCREEN_MARGIN, SPACING } from "@/styles/layout";
+import { groupByKey } from "@/utils/collections";
+import { formatNumber } from "@/utils/number-format";
+
+/** `copies` under the headings Overdue, Due soon, Later, Posted and Declined. */
+export function ReviewCopyList({ copies }: { copies: ReviewCopyWithBook[] }): ReactNode {
+    const today = useToday();
+    const insets = useSafeAreaInsets();
+    const copiesByGroup = groupByKey(copies, ({ reviewCopy }) => getReviewGroup(reviewCopy, today));
+    const items = REVIEW_GROUPS.flatMap((group) => {
+        const groupCopies = copiesByGroup.get(group);
+        // Open copies read from the nearest deadline, and posted ones from the most recent.
+        return groupCopies
+            ? [
+                  { group, copyCount: groupCopies.length },
+                  ...(group === "posted" ? [...groupCopies].reverse() : groupCopies),
+              ]
+            : [];
+    });
+
+    return (
+        <FlashList
+            data={items}
+            keyExtractor={(item) => ("group" in item ? item.group : item.reviewCopy.id)}
+            getItemType={(item) => ("group" in item ? "heading" : "copy")}
+            contentContainerStyle={{ paddingHorizontal: SCREEN_MARGIN, paddingBottom: insets.bottom + SPACING.lg }}
+            renderItem={({ item }) =>
+                "group" in item ? (
+                    <AppText
+                        role="heading"
+                        aria-level={2}
+                        variant="label"
+                        color={item.group === "overdue" ? "danger" : "textMuted"}
+                        style={{ paddingTop: SPACING.lg }}
+                    >
+                        {`${REVIEW_GROUP_LABELS[item.group]} · ${formatNumber(item.copyCount)}`}
+                    </AppText>
+                ) : (
+                    <BookRow
+                        book={item.book}
+                        detail={`${item.reviewCopy.source} · ${describeReviewStatus(item.reviewCopy, today)}`}
+                        trailing={<Icon name="chevron-forward" size={17} color="textMuted" />}
+                        onPress={() => router.navigate(`/book/${item.book.id}`)}
+                    />
+                )
+            }
+        />
+    );
+}

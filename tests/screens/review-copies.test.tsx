@@ -1,0 +1,105 @@
+import { screen } from "@testing-library/react-native";
+
+import { createRecord, listLiveRecords } from "@tests/support/factories";
+import { chooseAction, enterText, pickDate, pressButton, pressControl } from "@tests/support/interactions";
+import { renderApp } from "@tests/support/render-app";
+import { createTestDevice, TODAY } from "@tests/support/test-device";
+
+const YESTERDAY = "2026-06-16";
+
+let device;
+let book;
+
+beforeEach(async () => {
+    device = await createTestDevice();
+    book = await createRecord(device.database, "book", { title: "Passing" });
+});
+
+function createReviewCopy(fields) {
+    return createRecord(device.database, "reviewCopy", { bookId: book.id, dueAt: YESTERDAY, ...fields });
+}
+
+test("acceptance 3: an overdue review copy shows on Home until it is posted", async () => {
+    await renderApp(device);
+    await pressButton(/^Passing/);
+    await pressButton("Track a review deadline");
+    await pressButton("NetGalley");
+    await pickDate(() => pressButton(/^Review due/), YESTERDAY);
+    await pressButton("Save");
+    await pressButton("Back");
+
+    await pressButton("Review overdue: Passing, NetGalley · due yesterday");
+    await pressButton("Mark as posted");
+    await pressButton("Save");
+    await pressButton("Back");
+
+    expect(await screen.findByText("Reading now")).toBeOnTheScreen();
+    expect(screen.queryByText(/Review overdue/)).not.toBeOnTheScreen();
+});
+
+test("stores where and when a review was posted", async () => {
+    await createReviewCopy({});
+    await renderApp(device, `/book/${book.id}`);
+
+    await pressButton("Mark as posted");
+    await pressControl("checkbox", "Blog");
+    await enterText("Somewhere else", "Newsletter");
+    await pressButton("Save");
+
+    expect(await listLiveRecords(device.database, "reviewCopy")).toMatchObject([
+        { state: "posted", postedAt: TODAY, postedWhere: ["Blog", "Newsletter"] },
+    ]);
+});
+
+test("returns a posted copy to pending", async () => {
+    await createReviewCopy({ state: "posted", postedAt: TODAY });
+    await renderApp(device, `/book/${book.id}`);
+
+    await pressButton("Review copy options");
+    await chooseAction("Undo posted");
+
+    expect(await screen.findByText("Review due yesterday")).toBeOnTheScreen();
+});
+
+test("declines a pending copy", async () => {
+    await createReviewCopy({});
+    await renderApp(device, `/book/${book.id}`);
+
+    await pressButton("Review copy options");
+    await chooseAction("Decline to review");
+
+    expect(await screen.findByText("Review declined")).toBeOnTheScreen();
+});
+
+test("requires a due date and keeps the typed source", async () => {
+    await renderApp(device, `/book/${book.id}`);
+
+    await pressButton("Track a review deadline");
+    await enterText("Source", "A friend");
+    await pressButton("Save");
+
+    expect(await screen.findByRole("alert")).toHaveTextContent("Choose a date.");
+    expect(screen.getByLabelText("Source")).toHaveDisplayValue("A friend");
+});
+
+test("limits the banner to three rows and a link to the rest", async () => {
+    await Promise.all([1, 2, 3, 4].map((day) => createReviewCopy({ dueAt: `2026-06-0${day}` })));
+    await renderApp(device);
+
+    expect(await screen.findAllByText("Review overdue: Passing")).toHaveLength(3);
+    expect(screen.getByRole("button", { name: "See all 4 overdue" })).toBeOnTheScreen();
+});
+
+test("groups the Review copies screen by deadline", async () => {
+    await Promise.all([{}, { dueAt: TODAY }, { dueAt: "2026-09-01" }, { state: "posted" }].map(createReviewCopy));
+    await renderApp(device, "/review-copies");
+
+    const headings = await screen.findAllByRole("heading", { name: / · 1$/ });
+
+    expect(headings.map((heading) => heading.props.children)).toEqual([
+        "Overdue · 1",
+        "Due soon · 1",
+        "Later · 1",
+        "Posted · 1",
+    ]);
+});
