@@ -10,6 +10,7 @@ jest.mock("@react-native-community/datetimepicker", () => ({
     default: "DateTimePicker",
     DateTimePickerAndroid: { open: jest.fn() },
 }));
+jest.mock("expo-text-extractor", () => ({ isSupported: true, extractTextFromImage: jest.fn(async () => []) }));
 jest.mock("expo-font", () => ({
     ...jest.requireActual("expo-font"),
     useFonts: () => [true, null],

@@ -1,0 +1,61 @@
+import { createFinishedBook, createReadingBook, createRecord } from "@tests/support/factories";
+import { createTestDevice, TODAY } from "@tests/support/test-device";
+
+import { findBookDetail } from "./book-detail-storage";
+import { changeBookStatuses } from "./book-status-storage";
+
+let database;
+
+beforeEach(async () => {
+    ({ database } = await createTestDevice());
+});
+
+async function changeStatus(book, status) {
+    await database.write((transaction) => changeBookStatuses(transaction, [book.id], status));
+    return findBookDetail(database.connection, book.id);
+}
+
+test("opens a re-read when a finished book moves to Reading", async () => {
+    const { book } = await createFinishedBook(database);
+
+    const { reads } = await changeStatus(book, "reading");
+
+    expect(reads).toMatchObject([{ isReread: false }, { isReread: true, readIndex: 1, startedAt: TODAY }]);
+});
+
+test("keeps the book's rating while an unrated re-read is open", async () => {
+    const { book } = await createFinishedBook(database, {}, { rating: 4 });
+
+    expect(await changeStatus(book, "reading")).toMatchObject({ rating: 4 });
+});
+
+test("closes the open read today on Did not finish", async () => {
+    const { book } = await createReadingBook(database);
+
+    expect(await changeStatus(book, "dnf")).toMatchObject({ reads: [{ outcome: "dnf", finishedAt: TODAY }] });
+});
+
+test("gives an unstarted book an undated read on Finished", async () => {
+    const book = await createRecord(database, "book");
+
+    expect(await changeStatus(book, "finished")).toMatchObject({ reads: [{ outcome: "finished", finishedAt: null }] });
+});
+
+test("keeps the read open on Paused", async () => {
+    const { book, read } = await createReadingBook(database);
+
+    expect(await changeStatus(book, "paused")).toMatchObject({ book: { status: "paused" }, reads: [read] });
+});
+
+test("removes an empty open read on Want to Read", async () => {
+    const { book } = await createReadingBook(database);
+
+    expect(await changeStatus(book, "want")).toMatchObject({ reads: [] });
+});
+
+test("keeps an open read that has sessions on Want to Read", async () => {
+    const { book, read, ids } = await createReadingBook(database);
+    await createRecord(database, "session", ids);
+
+    expect(await changeStatus(book, "want")).toMatchObject({ reads: [read] });
+});

@@ -1,0 +1,260 @@
+import { screen } from "@testing-library/react-native";
+
+import { createReadingBook, createRecord, listLiveRecords } from "@tests/support/factories";
+import { enterText, pickDate, pressButton, pressControl } from "@tests/support/interactions";
+import { advanceTimers, renderApp, restartApp } from "@tests/support/render-app";
+import { createTestDevice, failStatements, TODAY } from "@tests/support/test-device";
+
+const MINUTE_MS = 60_000;
+
+let device;
+
+beforeEach(async () => {
+    device = await createTestDevice();
+});
+
+async function openHome(bookFields = {}, sessions = []) {
+    const { ids } = await createReadingBook(device.database, bookFields);
+    for (const session of sessions) {
+        await createRecord(device.database, "session", { ...ids, ...session });
+    }
+    await renderApp(device);
+}
+
+async function openLogProgress(bookFields = {}, sessions = []) {
+    await openHome(bookFields, sessions);
+    await pressButton("Log progress in Middlemarch");
+}
+
+async function savePage(page) {
+    await enterText("Page number", page);
+    await pressButton("Save");
+}
+
+function listSessions() {
+    return listLiveRecords(device.database, "session");
+}
+
+describe("Log Progress", () => {
+    test("logs a page with one tap, the number and Save", async () => {
+        await openLogProgress();
+        await savePage("120");
+
+        expect(await screen.findByText("Page 120 of 400")).toBeOnTheScreen();
+    });
+
+    test("converts a percentage to a page after asking for the length", async () => {
+        await openLogProgress({ pageCount: null });
+
+        await pressControl("radio", "%");
+        await enterText("Pages", "300");
+        await pressButton("Save length");
+        await enterText("Percent", "50");
+        await pressButton("Save");
+
+        expect(await screen.findByText("Page 150 of 300")).toBeOnTheScreen();
+    });
+
+    test("converts time left to an audio position", async () => {
+        await openLogProgress({ format: "audio", runtimeMinutes: 600 });
+
+        await pressControl("radio", "Left");
+        await enterText("Hours", "2");
+        await enterText("Minutes", "30");
+        await pressButton("Save");
+
+        expect(await screen.findByText("7h 30m of 10h")).toBeOnTheScreen();
+    });
+
+    test("refuses a page past the end and keeps what was typed", async () => {
+        await openLogProgress();
+        await savePage("450");
+
+        expect(screen.getByRole("alert")).toHaveTextContent("This book is only 400 pages long.");
+        expect(screen.getByLabelText("Page number")).toHaveDisplayValue("450");
+    });
+
+    test("accepts that page once the length is corrected", async () => {
+        await openLogProgress();
+        await enterText("Page number", "450");
+
+        await pressButton("Change the book's length");
+        await enterText("Pages", "500");
+        await pressButton("Save length");
+        await pressButton("Save");
+
+        expect(await screen.findByText("Page 450 of 500")).toBeOnTheScreen();
+    });
+
+    test("back-dates an entry", async () => {
+        await openLogProgress();
+
+        await pickDate(() => pressButton("Another day"), "2026-06-02");
+        await savePage("30");
+
+        expect(await listSessions()).toMatchObject([{ date: "2026-06-02", toPos: 30 }]);
+    });
+
+    test("fixes a typo from the same day in place", async () => {
+        await openLogProgress({}, [{ toPos: 310 }]);
+
+        await savePage("130");
+        await pressButton("Fix that entry");
+
+        expect(await listSessions()).toMatchObject([{ fromPos: 0, toPos: 130 }]);
+    });
+
+    test("fixes an earlier day's typo and logs today's pages", async () => {
+        await openLogProgress({}, [{ date: "2026-06-16", toPos: 310 }]);
+
+        await savePage("150");
+        await enterText("It should have been page", "130");
+        await pressButton("Fix that entry");
+
+        expect(await listSessions()).toMatchObject([{ toPos: 130 }, { date: TODAY, fromPos: 130, toPos: 150 }]);
+    });
+
+    test("keeps both entries when the reader went back", async () => {
+        await openLogProgress({}, [{ toPos: 310 }]);
+
+        await savePage("130");
+        await pressButton("I went back");
+
+        expect(await listSessions()).toMatchObject([{ toPos: 310 }, { fromPos: 310, toPos: 130 }]);
+    });
+
+    test("offers to finish the book at its last page", async () => {
+        await openLogProgress();
+
+        await savePage("400");
+        await pressButton("Mark as finished");
+        await pressButton("Save");
+
+        expect(await listLiveRecords(device.database, "read")).toMatchObject([
+            { outcome: "finished", finishedAt: TODAY },
+        ]);
+    });
+
+    test("saves a thought as a note at the logged page", async () => {
+        await openLogProgress();
+
+        await enterText("Add a thought", "Poor Dorothea.");
+        await savePage("88");
+
+        expect(await listLiveRecords(device.database, "note")).toMatchObject([
+            { text: "Poor Dorothea.", position: 88 },
+        ]);
+    });
+
+    test("reports a failed write and changes nothing", async () => {
+        jest.spyOn(console, "warn").mockImplementationOnce(jest.fn());
+        await openLogProgress();
+        failStatements(device, /insert into "notes"/);
+
+        await enterText("Add a thought", "Poor Dorothea.");
+        await savePage("88");
+
+        expect(await screen.findByText("Couldn't save. Nothing was changed.")).toBeOnTheScreen();
+        expect(screen.getByLabelText("Add a thought")).toHaveDisplayValue("Poor Dorothea.");
+        expect(await listSessions()).toEqual([]);
+    });
+});
+
+describe("Sessions", () => {
+    async function openSession() {
+        await openHome({}, [{ toPos: 50 }]);
+        await pressButton(/^Middlemarch, /);
+        await pressButton("Sessions");
+        await pressButton(/^Today, To page 50/);
+    }
+
+    test("edits a session", async () => {
+        await openSession();
+        await savePage("60");
+
+        expect(await screen.findByText("To page 60")).toBeOnTheScreen();
+    });
+
+    test("restores a deleted session with Undo", async () => {
+        await openSession();
+
+        await pressButton("Delete session");
+        await screen.findByText("No sessions");
+        await pressButton("Undo");
+
+        expect(await screen.findByText("To page 50")).toBeOnTheScreen();
+    });
+});
+
+describe("Timer", () => {
+    beforeEach(async () => {
+        await openHome();
+        await pressButton("Start timer for Middlemarch");
+    });
+
+    test("keeps counting while the app is closed", async () => {
+        device.clock.advanceTime(25 * MINUTE_MS);
+        await restartApp(device);
+
+        expect(await screen.findByText("25:00")).toBeOnTheScreen();
+    });
+
+    test("logs its minutes, leaving out a pause", async () => {
+        device.clock.advanceTime(10 * MINUTE_MS);
+        await pressButton("Pause timer");
+        device.clock.advanceTime(60 * MINUTE_MS);
+        await pressButton("Resume timer");
+        device.clock.advanceTime(5 * MINUTE_MS);
+
+        await pressButton("Stop timer");
+        await savePage("20");
+
+        expect(await listSessions()).toMatchObject([{ minutes: 15 }]);
+    });
+
+    test("is cleared once its entry is saved", async () => {
+        await pressButton("Stop timer");
+        await savePage("20");
+
+        expect(await screen.findByRole("button", { name: "Start timer for Middlemarch" })).toBeOnTheScreen();
+    });
+
+    test("stays paused when Log Progress is dismissed", async () => {
+        device.clock.advanceTime(10 * MINUTE_MS);
+        await pressButton("Stop timer");
+        await pressButton("Close");
+
+        expect(await screen.findByText("10:00 · paused")).toBeOnTheScreen();
+    });
+
+    test("asks to confirm a time of several hours", async () => {
+        device.clock.advanceTime(9 * 60 * MINUTE_MS);
+
+        await pressButton("Stop timer");
+        await enterText("Time spent, hours", "1");
+        await pressButton("Use this time");
+        await savePage("20");
+
+        expect(await listSessions()).toMatchObject([{ minutes: 60 }]);
+    });
+});
+
+describe("Home", () => {
+    const THREE_DAYS = [14, 15, 16].map((day, index) => ({ date: `2026-06-${day}`, toPos: 20 * (index + 1) }));
+
+    test("estimates the days left from the recent pace", async () => {
+        await openHome({}, THREE_DAYS);
+
+        expect(await screen.findByText("George Eliot · about 17 days left")).toBeOnTheScreen();
+    });
+
+    test("resets the streak at midnight after a missed day", async () => {
+        await openHome({}, THREE_DAYS);
+        await screen.findByText("3-day streak");
+
+        device.clock.advanceTime(12 * 60 * MINUTE_MS);
+        await advanceTimers(12 * 60 * MINUTE_MS);
+
+        expect(await screen.findByText("This week")).toBeOnTheScreen();
+    });
+});
