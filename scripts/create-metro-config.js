@@ -6,6 +6,8 @@ function createMetroConfig(projectRoot) {
     config.resolver.sourceExts.push("sql");
     // expo-sqlite runs as WebAssembly in the web version.
     config.resolver.assetExts.push("wasm");
+    // Babel inlines this value, and Metro's cache key would otherwise ignore it and reuse another build's address.
+    config.cacheVersion = `${config.cacheVersion}${process.env.EXPO_PUBLIC_API_URL ?? ""}`;
     return config;
 }
 

@@ -5,6 +5,7 @@ import { ToastHost } from "@/components/ui/ToastHost";
 import { SyncProvider } from "@/context/sync-context";
 import { ThemeProvider } from "@/context/theme-context";
 import { TodayProvider } from "@/context/today-context";
+import { usePersistentStorage } from "@/hooks/library/use-persistent-storage";
 import { useStartupCleanup } from "@/hooks/library/use-startup-cleanup";
 import { useSettings } from "@/hooks/settings/use-settings";
 
@@ -12,6 +13,7 @@ import { useSettings } from "@/hooks/settings/use-settings";
 export function AppProviders({ children }: { children: ReactNode }): ReactNode {
     const { palette, theme } = useSettings();
     useStartupCleanup();
+    usePersistentStorage();
 
     return (
         <ThemeProvider palette={palette} mode={theme}>

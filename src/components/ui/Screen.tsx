@@ -14,6 +14,8 @@ export interface ScreenProps {
     /** Defaults to a back button; null leaves the side empty. */
     headerLeft?: ReactNode;
     headerRight?: ReactNode;
+    /** How many icon buttons wide `headerRight` is. A long title is truncated to leave that room. */
+    headerRightButtonCount?: number;
     /** Drawn behind the header and the status bar. */
     background?: ReactNode;
     /** The content's largest width on tablets and the web. */
@@ -35,6 +37,7 @@ export function Screen({
     title,
     headerLeft,
     headerRight,
+    headerRightButtonCount = 1,
     background,
     width = "narrow",
     children,
@@ -65,7 +68,11 @@ export function Screen({
                             {title}
                         </AppText>
                     )}
-                    <View style={[styles.side, styles.rightSide]}>{headerRight}</View>
+                    <View
+                        style={[styles.side, styles.rightSide, { minWidth: headerRightButtonCount * MIN_TOUCH_SIZE }]}
+                    >
+                        {headerRight}
+                    </View>
                 </View>
                 {children}
             </View>
