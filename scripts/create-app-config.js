@@ -36,6 +36,11 @@ function createAppConfig({ repositoryRoot, variant }) {
         android: {
             package: identifier,
             allowBackup: false,
+            // Added by Expo's template and by expo-media-library. Deckle draws no overlay and only adds photos.
+            blockedPermissions: [
+                "android.permission.SYSTEM_ALERT_WINDOW",
+                "android.permission.READ_MEDIA_VISUAL_USER_SELECTED",
+            ],
             predictiveBackGestureEnabled: false,
             adaptiveIcon: {
                 backgroundColor: parchment.light.accent,
