@@ -5,6 +5,15 @@ import type { CoverStore } from "@/services/cover-store";
 import { books } from "./schema/books";
 import type { Connection } from "./transaction";
 
+/** Returns each cover path that a book refers to, including books in Recently deleted. */
+export async function listUsedCoverPaths(connection: Connection): Promise<string[]> {
+    const rows = await connection
+        .selectDistinct({ path: books.coverLocalPath })
+        .from(books)
+        .where(isNotNull(books.coverLocalPath));
+    return rows.flatMap((row) => row.path ?? []);
+}
+
 /**
  * Deletes the files among `candidatePaths` that no book refers to. A book in Recently deleted keeps its cover.
  * Pass only paths that no unfinished import, restore or form still needs.
@@ -17,10 +26,6 @@ export async function deleteUnusedCovers(
     if (candidatePaths.length === 0) {
         return;
     }
-    const rows = await connection
-        .selectDistinct({ path: books.coverLocalPath })
-        .from(books)
-        .where(isNotNull(books.coverLocalPath));
-    const usedPaths = new Set(rows.map((row) => row.path));
+    const usedPaths = new Set(await listUsedCoverPaths(connection));
     await Promise.all(candidatePaths.filter((path) => !usedPaths.has(path)).map(coverStore.deleteCover));
 }

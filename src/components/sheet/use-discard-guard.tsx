@@ -6,17 +6,21 @@ import { useOpenSheet } from "@/context/sheet-context";
 import { DiscardSheet } from "./DiscardSheet";
 
 /** Asks before the screen closes while `hasUnsavedInput` is true. Call `disableGuard` after saving, before leaving. */
-export function useDiscardGuard(hasUnsavedInput: boolean): { disableGuard: () => void } {
+export function useDiscardGuard(hasUnsavedInput: boolean, onDiscard?: () => void): { disableGuard: () => void } {
     const navigation = useNavigation();
     const openSheet = useOpenSheet();
     const isDisabled = useRef(false);
 
     usePreventRemove(hasUnsavedInput, ({ data }) => {
         const leaveScreen = (): void => navigation.dispatch(data.action);
+        const discardInput = (): void => {
+            onDiscard?.();
+            leaveScreen();
+        };
         if (isDisabled.current) {
             leaveScreen();
         } else {
-            openSheet(<DiscardSheet onDiscard={leaveScreen} />);
+            openSheet(<DiscardSheet onDiscard={discardInput} />);
         }
     });
 

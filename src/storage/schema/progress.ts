@@ -1,3 +1,4 @@
+import { sql } from "drizzle-orm";
 import { index, integer, real, sqliteTable, text } from "drizzle-orm/sqlite-core";
 
 import { BOOK_FORMATS } from "@/models/book";
@@ -27,6 +28,9 @@ export const reads = sqliteTable(
     (table) => [
         index("reads_book").on(table.bookId, table.readIndex),
         index("reads_finished_at").on(table.finishedAt),
+        index("reads_review")
+            .on(table.bookId)
+            .where(sql`review is not null`),
         createDirtyIndex("reads", table.id),
     ],
 );

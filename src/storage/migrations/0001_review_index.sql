@@ -1,0 +1,1 @@
+CREATE INDEX `reads_review` ON `reads` (`book_id`) WHERE review is not null;
