@@ -7,6 +7,7 @@ import { SegmentedControl } from "@/components/controls/SegmentedControl";
 import { useDiscardGuard } from "@/components/sheet/use-discard-guard";
 import { FormBody } from "@/components/ui/FormBody";
 import { navigateBack } from "@/components/ui/navigate-back";
+import { useReviewDraft } from "@/hooks/journal/use-review-draft";
 import { useDeleteRead, useSaveRead } from "@/hooks/progress/use-read-actions";
 import { useReadForm } from "@/hooks/progress/use-read-form";
 import { type BookDetail, getReadProgress } from "@/models/book-detail";
@@ -26,14 +27,14 @@ const CLOSED_OUTCOME_OPTIONS = (["finished", "dnf"] as const).map((value) => ({ 
 export function EditReadForm({ detail, read }: { detail: BookDetail; read?: Read }): ReactNode {
     const saveRead = useSaveRead();
     const deleteRead = useDeleteRead();
-    const { control, handleSubmit, formState } = useReadForm(
-        detail,
-        toReadFormValues(detail, read, read?.outcome ?? "finished"),
-    );
-    const { disableGuard } = useDiscardGuard(formState.isDirty);
+    const form = useReadForm(detail, toReadFormValues(detail, read, read?.outcome ?? "finished"));
+    const { control, handleSubmit, formState } = form;
+    const { clearDraft } = useReviewDraft(form, detail.book.id, read);
+    const { disableGuard } = useDiscardGuard(formState.isDirty, clearDraft);
 
     function leaveScreen(): void {
         playHaptic();
+        clearDraft();
         disableGuard();
         navigateBack();
     }

@@ -8,6 +8,7 @@ import { useDiscardGuard } from "@/components/sheet/use-discard-guard";
 import { FormBody } from "@/components/ui/FormBody";
 import { navigateBack } from "@/components/ui/navigate-back";
 import { RowGroup } from "@/components/ui/RowGroup";
+import { useReviewDraft } from "@/hooks/journal/use-review-draft";
 import { useFinishRead } from "@/hooks/progress/use-read-actions";
 import { useReadForm } from "@/hooks/progress/use-read-form";
 import { type BookDetail, getReadProgress } from "@/models/book-detail";
@@ -32,11 +33,13 @@ export function FinishReadForm({ detail, outcome, initialDate }: FinishReadFormP
     // Held in state, because the Read is no longer open once it is saved.
     const [read] = useState(findOpenRead(detail.reads));
     const finishRead = useFinishRead();
-    const { control, handleSubmit, formState } = useReadForm(detail, {
+    const form = useReadForm(detail, {
         ...toReadFormValues(detail, read, outcome),
         finishedAt: initialDate,
     });
-    const { disableGuard } = useDiscardGuard(formState.isDirty);
+    const { control, handleSubmit, formState } = form;
+    const { clearDraft } = useReviewDraft(form, detail.book.id, read);
+    const { disableGuard } = useDiscardGuard(formState.isDirty, clearDraft);
 
     const progress = getReadProgress(detail, read);
     const finishedAt = useWatch({ control, name: "finishedAt" });
@@ -51,6 +54,7 @@ export function FinishReadForm({ detail, outcome, initialDate }: FinishReadFormP
         };
         finishRead.run(entry, () => {
             playHaptic();
+            clearDraft();
             disableGuard();
             navigateBack();
         });
