@@ -1,5 +1,7 @@
 import { addCalendarDays, type CalendarDate } from "@/utils/dates";
 
+const DAY_MS = 24 * 60 * 60 * 1000;
+
 /** Counts the consecutive days in `sessionDates` that end on `today` or on the day before it. */
 export function countCurrentStreak(sessionDates: ReadonlySet<CalendarDate>, today: CalendarDate): number {
     let date = sessionDates.has(today) ? today : addCalendarDays(today, -1);
@@ -13,6 +15,13 @@ export function countCurrentStreak(sessionDates: ReadonlySet<CalendarDate>, toda
 
 /** Counts the longest run of consecutive days in `sessionDates`. */
 export function countLongestStreak(sessionDates: ReadonlySet<CalendarDate>): number {
-    const streakEndDates = [...sessionDates].filter((date) => !sessionDates.has(addCalendarDays(date, 1)));
-    return Math.max(0, ...streakEndDates.map((endDate) => countCurrentStreak(sessionDates, endDate)));
+    // Date.parse reads `YYYY-MM-DD` as UTC, where consecutive dates are always DAY_MS apart.
+    const times = [...sessionDates].sort().map((date) => Date.parse(date));
+    let dayCount = 0;
+    let longestDayCount = 0;
+    for (const [index, time] of times.entries()) {
+        dayCount = times[index - 1] === time - DAY_MS ? dayCount + 1 : 1;
+        longestDayCount = Math.max(longestDayCount, dayCount);
+    }
+    return longestDayCount;
 }

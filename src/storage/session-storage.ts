@@ -17,6 +17,8 @@ export interface ProgressEntry {
     bookId: string;
     /** The Session to edit. Absent for a new one. */
     sessionId?: string;
+    /** The closed Read that a new Session joins. Absent for the open Read. */
+    readId?: string;
     date: CalendarDate;
     position: number;
     minutes: number | null;
@@ -28,7 +30,11 @@ export interface ProgressEntry {
     isFromTimer?: boolean;
 }
 
-async function findEntryRead(connection: Connection, { bookId, sessionId }: ProgressEntry): Promise<Read | undefined> {
+async function findEntryRead(connection: Connection, entry: ProgressEntry): Promise<Read | undefined> {
+    const { bookId, sessionId, readId } = entry;
+    if (readId !== undefined) {
+        return getRecord(connection, "read", readId);
+    }
     if (sessionId === undefined) {
         return findOpenRead(await listBookChildren(connection, "read", [bookId]));
     }
@@ -42,7 +48,7 @@ export async function saveProgress(transaction: Transaction, entry: ProgressEntr
     const { bookId, sessionId, date, position, minutes, noteText = "" } = entry;
     const book = await getRecord(connection, "book", bookId);
     let read = await findEntryRead(connection, entry);
-    if (sessionId === undefined && (!read || book.status !== "reading")) {
+    if (sessionId === undefined && entry.readId === undefined && (!read || book.status !== "reading")) {
         await changeBookStatuses(transaction, [bookId], "reading");
         read = await findEntryRead(connection, entry);
     }

@@ -1,4 +1,3 @@
-import { startOfWeek } from "date-fns/startOfWeek";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { View } from "react-native";
@@ -9,11 +8,11 @@ import { Icon } from "@/components/ui/Icon";
 import { useToday } from "@/context/today-context";
 import { useSessionDates } from "@/hooks/progress/use-sessions";
 import { createStylesHook } from "@/hooks/theme/create-styles-hook";
+import { listWeekDates } from "@/models/calendar";
 import { countCurrentStreak } from "@/models/streak";
 import { getFirstWeekday } from "@/services/first-weekday";
 import { MIN_TOUCH_SIZE, RADII, SPACING } from "@/styles/layout";
 import { formatDate } from "@/utils/date-format";
-import { addCalendarDays, parseDate, toCalendarDate } from "@/utils/dates";
 import { formatCount, formatNumber } from "@/utils/number-format";
 
 const useStyles = createStylesHook((colors) => ({
@@ -45,7 +44,6 @@ const useStyles = createStylesHook((colors) => ({
 export function StreakStrip(): ReactNode {
     const styles = useStyles();
     const today = useToday();
-    const weekStartsOn = getFirstWeekday();
     const { data } = useSessionDates();
     if (!data) {
         return <View style={styles.strip} />;
@@ -54,8 +52,7 @@ export function StreakStrip(): ReactNode {
     const sessionDates = new Set(data);
     const dayCount = countCurrentStreak(sessionDates, today);
     const title = dayCount > 0 ? `${formatNumber(dayCount)}-day streak` : "This week";
-    const weekStart = toCalendarDate(startOfWeek(parseDate(today), { weekStartsOn }));
-    const weekDates = Array.from({ length: 7 }, (_, index) => addCalendarDays(weekStart, index));
+    const weekDates = listWeekDates(today, getFirstWeekday());
     const readDayCount = weekDates.filter((date) => sessionDates.has(date)).length;
 
     return (

@@ -33,7 +33,8 @@ const ENTRY_MODES = {
 export function LogProgressForm({ detail, options }: { detail: BookDetail; options: ProgressEntryOptions }): ReactNode {
     const { book, reads } = detail;
     const { session, timerMinutes } = options;
-    const read = session ? reads.find(({ id }) => id === session.readId) : findOpenRead(reads);
+    const readId = session?.readId ?? options.readId;
+    const read = readId ? reads.find(({ id }) => id === readId) : findOpenRead(reads);
     const progress = getReadProgress(detail, read);
     const { unit, length } = progress;
 
@@ -71,6 +72,7 @@ export function LogProgressForm({ detail, options }: { detail: BookDetail; optio
         submitProgress({
             bookId: book.id,
             sessionId: session?.id,
+            readId: options.readId,
             date,
             position,
             minutes: entry.minutes,

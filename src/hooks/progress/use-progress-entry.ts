@@ -14,6 +14,8 @@ import { type Session, sessionMinutesSchema } from "@/models/session";
 import type { CalendarDate } from "@/utils/dates";
 
 export interface ProgressEntryOptions {
+    /** The closed Read to log in, in place of the open one. */
+    readId?: string;
     /** The Session to edit. Absent for a new one. */
     session?: Session;
     initialDate?: CalendarDate;
