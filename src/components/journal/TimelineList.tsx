@@ -1,0 +1,88 @@
+import { FlashList, type FlashListRef } from "@shopify/flash-list";
+import { type ReactElement, type ReactNode, useEffect, useRef } from "react";
+import { Platform, StyleSheet, View } from "react-native";
+
+import { AppText } from "@/components/ui/AppText";
+import { useToday } from "@/context/today-context";
+import type { EntryDraft } from "@/models/entry-draft";
+import type { JournalEntry } from "@/models/journal-entry";
+import { formatTimelineHeading } from "@/models/journal-labels";
+import type { Timeline } from "@/storage/journal/timeline-storage";
+import { ADD_BUTTON_CLEARANCE, SCREEN_MARGIN, SPACING } from "@/styles/layout";
+
+import { DraftList } from "./DraftList";
+import { EntryCard } from "./EntryCard";
+import { useEntryMenu } from "./use-entry-menu";
+
+interface TimelineListProps {
+    timeline: Timeline;
+    /** Listed above the entries. */
+    drafts: EntryDraft[];
+    showsBook: boolean;
+    emptyState: ReactElement;
+    onEndReached: () => void;
+}
+
+const styles = StyleSheet.create({
+    content: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: ADD_BUTTON_CLEARANCE },
+    row: { paddingBottom: SPACING.md },
+    heading: { paddingTop: SPACING.sm, paddingBottom: SPACING.md },
+});
+
+function TimelineRow({ heading, children }: { heading?: string; children: ReactNode }): ReactNode {
+    return (
+        <View style={styles.row}>
+            {heading !== undefined && (
+                <AppText role="heading" aria-level={2} variant="label" color="textMuted" style={styles.heading}>
+                    {heading}
+                </AppText>
+            )}
+            {children}
+        </View>
+    );
+}
+
+/** The virtualized entries of `timeline`, under a heading for each date. */
+export function TimelineList({ timeline, drafts, showsBook, emptyState, onEndReached }: TimelineListProps): ReactNode {
+    const { entries } = timeline;
+    const { kind, bookId, searchText } = timeline.filter;
+    const today = useToday();
+    const openEntryMenu = useEntryMenu();
+    const listRef = useRef<FlashListRef<JournalEntry>>(null);
+
+    useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [kind, bookId, searchText]);
+
+    return (
+        <FlashList
+            ref={listRef}
+            testID="timeline"
+            data={entries}
+            keyExtractor={(entry) => entry.id}
+            getItemType={(entry) => entry.kind}
+            renderItem={({ item, index }) => (
+                <TimelineRow
+                    heading={
+                        item.date === entries[index - 1]?.date ? undefined : formatTimelineHeading(item.date, today)
+                    }
+                >
+                    <EntryCard entry={item} showsBook={showsBook} searchText={searchText} onOpenMenu={openEntryMenu} />
+                </TimelineRow>
+            )}
+            ListHeaderComponent={
+                drafts.length > 0 ? (
+                    <TimelineRow heading="Drafts">
+                        <DraftList drafts={drafts} />
+                    </TimelineRow>
+                ) : null
+            }
+            ListEmptyComponent={emptyState}
+            onEndReached={onEndReached}
+            onEndReachedThreshold={1}
+            // On the web, "on-drag" would also blur the search field when a new result scrolls to the top.
+            keyboardDismissMode={Platform.OS === "web" ? "none" : "on-drag"}
+            keyboardShouldPersistTaps="handled"
+            maintainVisibleContentPosition={{ disabled: true }}
+            contentContainerStyle={styles.content}
+        />
+    );
+}

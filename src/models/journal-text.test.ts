@@ -1,0 +1,25 @@
+import { addQuotationMarks, createExcerpt, splitSearchMatches } from "./journal-text";
+
+test("does not add quotation marks to dialogue that has them", () => {
+    expect(addQuotationMarks("“Go,” she said.")).toBe("“Go,” she said.");
+});
+
+test("ends an excerpt at a word boundary", () => {
+    expect(createExcerpt("orchard. ".repeat(100))).toMatch(/^(orchard\. ){34}orchard\.…$/);
+});
+
+test("does not shorten text that is only slightly long", () => {
+    expect(createExcerpt("a".repeat(399))).toHaveLength(399);
+});
+
+test("does not split an emoji at the end of an excerpt", () => {
+    expect(createExcerpt(`a${"📚".repeat(400)}`)).toBe(`a${"📚".repeat(159)}…`);
+});
+
+test("marks a matching word whatever its case and accents", () => {
+    expect(splitSearchMatches("Pure Brontë, again.", "bronte")).toEqual([
+        { text: "Pure ", isMatch: false },
+        { text: "Brontë", isMatch: true },
+        { text: ", again.", isMatch: false },
+    ]);
+});

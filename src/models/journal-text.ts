@@ -1,0 +1,47 @@
+import { normalizeText } from "@/utils/text";
+
+const EXCERPT_LENGTH = 320;
+const EXCERPT_LINE_COUNT = 8;
+
+/** Text is not shortened to hide fewer characters than this. */
+const MIN_HIDDEN_LENGTH = 80;
+
+export interface TextSegment {
+    text: string;
+    isMatch: boolean;
+}
+
+/** Puts `text` in quotation marks, unless it already opens with one. */
+export function addQuotationMarks(text: string): string {
+    return /^["“„«‘「]/.test(text) ? text : `“${text}”`;
+}
+
+/** Returns the opening of a long `text`, ending at a word boundary with an ellipsis. Short text is returned unchanged. */
+export function createExcerpt(text: string): string {
+    const opening = text.slice(0, EXCERPT_LENGTH).split("\n").slice(0, EXCERPT_LINE_COUNT).join("\n");
+    if (text.length - opening.length < MIN_HIDDEN_LENGTH) {
+        return text;
+    }
+    // Removes a partial last word, or half of a surrogate pair.
+    return `${opening.replace(/\s+\S{0,30}$|[\ud800-\udbff]$/, "")}…`;
+}
+
+/** Splits `text` into segments, marking each word that contains a word of `searchText`. */
+export function splitSearchMatches(text: string, searchText: string): TextSegment[] {
+    const searchWords = normalizeText(searchText).match(/\S+/g);
+    if (!searchWords) {
+        return [{ text, isMatch: false }];
+    }
+    const segments: TextSegment[] = [];
+    for (const token of text.split(/([\s.,;:!?"“”()—…、。]+)/).filter(Boolean)) {
+        const normalizedToken = normalizeText(token);
+        const isMatch = searchWords.some((word) => normalizedToken.includes(word));
+        const lastSegment = segments.at(-1);
+        if (lastSegment?.isMatch === isMatch) {
+            lastSegment.text += token;
+        } else {
+            segments.push({ text: token, isMatch });
+        }
+    }
+    return segments;
+}
