@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, Text, View } from "react-native";
 
 import type { BookSummary } from "@/models/book";
+import { getSpineWidth } from "@/models/spine-packing";
 import { getCoverDesign } from "@/styles/cover-design";
 import { SPINE_EDGE_COLORS } from "@/styles/spine-design";
 import { FONT_FAMILIES } from "@/styles/typography";
@@ -12,10 +13,6 @@ import { estimateTextWidth, removeSubtitle } from "@/utils/text-fit";
 export const MAX_SPINE_HEIGHT = 160;
 
 const HEIGHT_VARIATION = 26;
-const WIDTH_RANGE = { min: 24, max: 46 };
-const PAGES_PER_POINT = 42;
-const DEFAULT_PAGE_COUNT = 300;
-const AUDIO_MINUTES_PER_PAGE = 2;
 const FONT_SIZES = { max: 13, singleLineMin: 11, min: 9 };
 
 const styles = StyleSheet.create({
@@ -26,10 +23,8 @@ const styles = StyleSheet.create({
 
 /** Returns the size of the spine of `book` at `scale`. The width follows its length, and the height its title's hash. */
 export function getSpineSize(book: BookSummary, scale = 1): { width: number; height: number } {
-    const audioPageCount = book.runtimeMinutes === null ? null : book.runtimeMinutes / AUDIO_MINUTES_PER_PAGE;
-    const pageCount = book.pageCount ?? audioPageCount ?? DEFAULT_PAGE_COUNT;
     return {
-        width: Math.min(WIDTH_RANGE.max, WIDTH_RANGE.min + Math.floor(pageCount / PAGES_PER_POINT)) * scale,
+        width: getSpineWidth(book) * scale,
         height: (MAX_SPINE_HEIGHT - (hashText(book.title) % HEIGHT_VARIATION)) * scale,
     };
 }

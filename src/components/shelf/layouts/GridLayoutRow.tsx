@@ -1,0 +1,57 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { Touchable } from "@/components/controls/Touchable";
+import { BookCover } from "@/components/cover/BookCover";
+import { AppText } from "@/components/ui/AppText";
+import { formatAuthors } from "@/models/book-labels";
+import { SPACING } from "@/styles/layout";
+
+import { describeBook, getBookPressProps, type LayoutRowProps } from "./row-props";
+import { SelectionMark } from "./SelectionMark";
+
+export const GRID_GAP = 14;
+
+const MIN_COLUMN_COUNT = 3;
+const TARGET_COLUMN_WIDTH = 135;
+
+const styles = StyleSheet.create({
+    row: { flexDirection: "row", gap: GRID_GAP, paddingBottom: GRID_GAP },
+    title: { marginTop: SPACING.xs + 2 },
+    mark: { position: "absolute", top: -SPACING.xs, right: -SPACING.xs },
+});
+
+/** Returns the number of columns in a grid that is `width` points wide, and the width of each. */
+export function getGridColumns(width: number): { columnCount: number; coverWidth: number } {
+    const columnCount = Math.max(MIN_COLUMN_COUNT, Math.floor(width / TARGET_COLUMN_WIDTH));
+    return { columnCount, coverWidth: (width - (columnCount - 1) * GRID_GAP) / columnCount };
+}
+
+/** A row of covers, each above its title and authors. */
+export function GridLayoutRow({ books, width, selection }: LayoutRowProps): ReactNode {
+    const { coverWidth } = getGridColumns(width);
+    const { selectedIds } = selection;
+
+    return (
+        <View style={styles.row}>
+            {books.map((book, columnIndex) => (
+                // Keyed by column, so that a recycled row updates its views and does not mount new ones.
+                <Touchable
+                    key={columnIndex}
+                    label={describeBook(book)}
+                    style={{ width: coverWidth }}
+                    {...getBookPressProps(book.id, selection)}
+                >
+                    <BookCover book={book} width={coverWidth} />
+                    <AppText variant="smallTitle" numberOfLines={1} style={styles.title}>
+                        {book.title}
+                    </AppText>
+                    <AppText variant="caption" color="textMuted" numberOfLines={1}>
+                        {formatAuthors(book.authors)}
+                    </AppText>
+                    {selectedIds && <SelectionMark isSelected={selectedIds.has(book.id)} style={styles.mark} />}
+                </Touchable>
+            ))}
+        </View>
+    );
+}

@@ -1,0 +1,45 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+
+import { BookRow } from "@/components/book/BookRow";
+import { AppText } from "@/components/ui/AppText";
+import { Icon } from "@/components/ui/Icon";
+import { createStylesHook } from "@/hooks/theme/create-styles-hook";
+import { describeRating } from "@/models/rating";
+import { formatBookDetail } from "@/models/shelf-labels";
+import { SPACING } from "@/styles/layout";
+import { formatNumber } from "@/utils/number-format";
+
+import { getBookPressProps, type LayoutRowProps } from "./row-props";
+import { SelectionMark } from "./SelectionMark";
+
+const useStyles = createStylesHook((colors) => ({
+    row: { borderTopWidth: 1, borderColor: colors.border },
+    rating: { flexDirection: "row", alignItems: "center", gap: SPACING.xs },
+}));
+
+/** A row of the list layout, which holds one book. */
+export function ListLayoutRow({ books: [book], source, selection }: LayoutRowProps): ReactNode {
+    const styles = useStyles();
+    if (!book) {
+        return null;
+    }
+    const { selectedIds } = selection;
+    const rating = book.rating !== null && (
+        <View style={styles.rating}>
+            <Icon name="star" size={14} color="star" />
+            <AppText variant="secondaryStrong">{formatNumber(book.rating)}</AppText>
+        </View>
+    );
+
+    return (
+        <BookRow
+            book={book}
+            detail={formatBookDetail(book, source)}
+            trailing={selectedIds ? <SelectionMark isSelected={selectedIds.has(book.id)} /> : rating}
+            accessibilityHint={book.rating === null ? undefined : describeRating(book.rating)}
+            style={styles.row}
+            {...getBookPressProps(book.id, selection)}
+        />
+    );
+}

@@ -1,0 +1,67 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { Touchable } from "@/components/controls/Touchable";
+import { BookCover } from "@/components/cover/BookCover";
+import { BookSpine, MAX_SPINE_HEIGHT } from "@/components/shelf/BookSpine";
+import { ShelfBoard } from "@/components/shelf/ShelfBoard";
+import { FACE_OUT_WIDTH, findFaceOutBook, measureSpineRow, SPINE_GAP } from "@/models/spine-packing";
+import { SPACING } from "@/styles/layout";
+
+import { describeBook, getBookPressProps, type LayoutRowProps } from "./row-props";
+import { SelectionMark } from "./SelectionMark";
+
+/** The length of board that stays free at each end. */
+export const BOARD_INSET = 6;
+
+const FACE_OUT_MARGIN = 5;
+const TILT_OFFSET = 24;
+
+const styles = StyleSheet.create({
+    row: { paddingBottom: SPACING.lg },
+    books: {
+        height: MAX_SPINE_HEIGHT,
+        paddingLeft: BOARD_INSET,
+        flexDirection: "row",
+        alignItems: "flex-end",
+        gap: SPINE_GAP,
+    },
+    faceOutCover: { marginHorizontal: FACE_OUT_MARGIN },
+    tiltedSpine: { marginLeft: TILT_OFFSET, transformOrigin: "left bottom", transform: [{ rotate: "-10deg" }] },
+    mark: { position: "absolute", bottom: 2, alignSelf: "center" },
+});
+
+/** A board of spines. The last one leans on its neighbor where the board has room. */
+export function SpinesLayoutRow({ books, width, selection }: LayoutRowProps): ReactNode {
+    const { selectedIds } = selection;
+    const faceOutBook = findFaceOutBook(books);
+    const freeWidth = width - 2 * BOARD_INSET - measureSpineRow(books);
+    const canTilt = books.length > 2 && freeWidth >= 2 * TILT_OFFSET && books.at(-1) !== faceOutBook;
+
+    return (
+        <View style={styles.row}>
+            <View style={styles.books}>
+                {books.map((book, index) => (
+                    <Touchable
+                        key={index}
+                        label={describeBook(book)}
+                        style={canTilt && index === books.length - 1 && styles.tiltedSpine}
+                        {...getBookPressProps(book.id, selection)}
+                    >
+                        {book === faceOutBook ? (
+                            <BookCover
+                                book={book}
+                                width={FACE_OUT_WIDTH - 2 * FACE_OUT_MARGIN}
+                                style={styles.faceOutCover}
+                            />
+                        ) : (
+                            <BookSpine book={book} />
+                        )}
+                        {selectedIds && <SelectionMark isSelected={selectedIds.has(book.id)} style={styles.mark} />}
+                    </Touchable>
+                ))}
+            </View>
+            <ShelfBoard />
+        </View>
+    );
+}

@@ -1,0 +1,77 @@
+import { FlashList, type FlashListRef, type ListRenderItemInfo } from "@shopify/flash-list";
+import { type ReactElement, type ReactNode, useEffect, useRef } from "react";
+import { Platform, StyleSheet, View } from "react-native";
+
+import { LAYOUT_DEFINITIONS } from "@/components/shelf/layouts/shelf-layouts";
+import { Section } from "@/components/ui/Section";
+import type { BookSelection } from "@/hooks/shelf/use-book-selection";
+import { useBottomInset } from "@/hooks/shelf/use-bottom-inset";
+import type { LoadedShelf } from "@/hooks/shelf/use-shelf-books";
+import { buildShelfItems, type ShelfItem } from "@/models/shelf-items";
+import type { ShelfLayout, ShelfQuery } from "@/models/shelf-query";
+import { SCREEN_MARGIN, SPACING } from "@/styles/layout";
+
+export interface ShelfListOptions {
+    query: ShelfQuery;
+    layout: ShelfLayout;
+    selection: BookSelection;
+    /** Shown opposite the first heading. */
+    headingAction?: ReactNode;
+    /** Shown after the last book. */
+    footer?: ReactNode;
+}
+
+interface ShelfListProps extends ShelfListOptions {
+    results: LoadedShelf;
+    /** The width of a row in points. */
+    width: number;
+    emptyState: ReactElement;
+    onEndReached: (() => void) | null;
+}
+
+// FlashList's default on phones. Its web default is twice that, which doubles the rows that a filter redraws.
+const DRAW_DISTANCE = 250;
+
+const styles = StyleSheet.create({ block: { paddingTop: SPACING.sm } });
+
+/** The virtualized headings and rows of a shelf. It returns to the top when `query` changes. */
+export function ShelfList(props: ShelfListProps): ReactNode {
+    const { query, layout, selection, headingAction, footer, results, width } = props;
+    const listRef = useRef<FlashListRef<ShelfItem>>(null);
+    const paddingBottom = useBottomInset() + SPACING.xl;
+    const queryHash = JSON.stringify(query);
+    useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [queryHash]);
+
+    const { Row, splitIntoRows } = LAYOUT_DEFINITIONS[layout];
+    const items = buildShelfItems(results.sections, results.books, (books) => splitIntoRows(books, width));
+
+    function renderItem({ item, index }: ListRenderItemInfo<ShelfItem>): ReactElement {
+        return item.type === "row" ? (
+            <Row books={item.books} source={query.source} width={width} selection={selection} />
+        ) : (
+            <View style={styles.block}>
+                <Section title={item.text} action={index === 0 && headingAction} />
+            </View>
+        );
+    }
+
+    return (
+        <FlashList
+            ref={listRef}
+            testID="shelf-list"
+            data={items}
+            renderItem={renderItem}
+            getItemType={(item) => item.type}
+            drawDistance={DRAW_DISTANCE}
+            maintainVisibleContentPosition={{ disabled: true }}
+            keyboardShouldPersistTaps="handled"
+            // On web, "on-drag" also reacts to the scroll to the top, and would blur the search field while typing.
+            keyboardDismissMode={Platform.OS === "web" ? "none" : "on-drag"}
+            contentContainerStyle={{ paddingHorizontal: SCREEN_MARGIN, paddingBottom }}
+            onEndReached={props.onEndReached}
+            onEndReachedThreshold={2}
+            ListEmptyComponent={props.emptyState}
+            ListFooterComponent={footer && results.isComplete ? <View style={styles.block}>{footer}</View> : null}
+        />
+    );
+}

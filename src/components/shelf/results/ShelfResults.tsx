@@ -1,0 +1,54 @@
+import { type ReactElement, type ReactNode, useState } from "react";
+import { type LayoutChangeEvent, StyleSheet, useWindowDimensions, View } from "react-native";
+
+import { LayoutSkeleton } from "@/components/shelf/layouts/LayoutSkeleton";
+import { QueryView } from "@/components/ui/QueryView";
+import { useShelfBooks } from "@/hooks/shelf/use-shelf-books";
+import { CONTENT_MAX_WIDTHS, SCREEN_MARGIN } from "@/styles/layout";
+
+import { ShelfList, type ShelfListOptions } from "./ShelfList";
+
+interface ShelfResultsProps extends ShelfListOptions {
+    /** Shown when the source has no books. */
+    emptyState: ReactElement;
+    /** Shown when the source has books, and none matches the search and filters. */
+    noMatchState: ReactElement;
+}
+
+const styles = StyleSheet.create({ container: { flex: 1, overflow: "hidden" } });
+
+/** Loads the books of `query`, and fills the rest of the screen with them. */
+export function ShelfResults({ emptyState, noMatchState, ...options }: ShelfResultsProps): ReactNode {
+    const booksQuery = useShelfBooks(options.query);
+    // Loading a page during a reload would cancel it, and leave the earlier pages outdated.
+    const canLoadNextPage = booksQuery.hasNextPage && !booksQuery.isFetching;
+    const estimatedWidth = Math.min(useWindowDimensions().width, CONTENT_MAX_WIDTHS.wide);
+    const [measuredWidth, setMeasuredWidth] = useState(estimatedWidth);
+    const width = measuredWidth - 2 * SCREEN_MARGIN;
+
+    function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+        // On web, a screen that is covered by another measures 0.
+        if (layout.width > 0) {
+            setMeasuredWidth(layout.width);
+        }
+    }
+
+    return (
+        <View onLayout={handleLayout} style={styles.container}>
+            <QueryView query={booksQuery} skeleton={<LayoutSkeleton layout={options.layout} width={width} />}>
+                {(results) => (
+                    <ShelfList
+                        key={options.layout}
+                        results={results}
+                        width={width}
+                        emptyState={
+                            results.sections.some((section) => section.totalCount > 0) ? noMatchState : emptyState
+                        }
+                        onEndReached={canLoadNextPage ? () => void booksQuery.fetchNextPage() : null}
+                        {...options}
+                    />
+                )}
+            </QueryView>
+        </View>
+    );
+}

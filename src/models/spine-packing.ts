@@ -1,0 +1,47 @@
+import type { BookSummary } from "./book";
+import { MAX_RATING } from "./rating";
+
+/** The rate at which a runtime is compared with a page count. */
+export const AUDIO_MINUTES_PER_PAGE = 2;
+export const SPINE_GAP = 2;
+export const FACE_OUT_WIDTH = 104;
+
+const MIN_SPINE_WIDTH = 24;
+const MAX_SPINE_WIDTH = 46;
+const PAGES_PER_POINT = 42;
+const DEFAULT_PAGE_COUNT = 300;
+
+/** Returns the width in points of a book's spine, which grows with its length. An unknown length is an average one. */
+export function getSpineWidth({ pageCount, runtimeMinutes }: BookSummary): number {
+    const audioPageCount = runtimeMinutes === null ? null : runtimeMinutes / AUDIO_MINUTES_PER_PAGE;
+    const extraWidth = Math.floor((pageCount ?? audioPageCount ?? DEFAULT_PAGE_COUNT) / PAGES_PER_POINT);
+    return Math.min(MAX_SPINE_WIDTH, MIN_SPINE_WIDTH + extraWidth);
+}
+
+/** Returns the one of `rowBooks` that shows its cover in place of its spine: the first with five stars. */
+export function findFaceOutBook(rowBooks: readonly BookSummary[]): BookSummary | undefined {
+    return rowBooks.find((book) => book.rating === MAX_RATING);
+}
+
+/** Returns the width in points that `rowBooks` take on one board. */
+export function measureSpineRow(rowBooks: readonly BookSummary[]): number {
+    const faceOutBook = findFaceOutBook(rowBooks);
+    return rowBooks.reduce(
+        (width, book) => width + SPINE_GAP + (book === faceOutBook ? FACE_OUT_WIDTH : getSpineWidth(book)),
+        0,
+    );
+}
+
+/** Splits `books`, in order, into rows that each fit in `rowWidth` points. A row has at least one book. */
+export function packSpineRows<Item extends BookSummary>(books: readonly Item[], rowWidth: number): Item[][] {
+    const rows: Item[][] = [];
+    for (const book of books) {
+        const lastRow = rows.at(-1);
+        if (lastRow && measureSpineRow([...lastRow, book]) <= rowWidth) {
+            lastRow.push(book);
+        } else {
+            rows.push([book]);
+        }
+    }
+    return rows;
+}
