@@ -7,7 +7,8 @@ import { addCalendarDays, type CalendarDate, parseDate, type PartialDate, toCale
 
 import type { BookSummary } from "./book";
 import { getMonthPeriod, type Period } from "./period";
-import type { PeriodTotals } from "./statistics";
+import type { Session } from "./session";
+import type { PeriodTotals, ReadSummary } from "./statistics";
 
 export const DAYS_PER_WEEK = 7;
 
@@ -24,7 +25,16 @@ export interface CalendarMonth {
     month: Period;
     /** In date order. Its length is the number of days read. */
     days: ReadingDay[];
+    /** The days on which a Read finished, whether or not they have a Session. */
+    finishDates: CalendarDate[];
     totals: PeriodTotals;
+}
+
+/** A Read that was logged or finished on one day. */
+export interface DayEntry {
+    book: ReadSummary;
+    sessions: Session[];
+    isFinished: boolean;
 }
 
 /** Returns the seven dates of the week that contains `date`. `firstWeekday` is 0 (Sunday) to 6. */

@@ -1,5 +1,5 @@
 import { formatDate } from "@/utils/date-format";
-import type { PartialDate } from "@/utils/dates";
+import type { CalendarDate, PartialDate } from "@/utils/dates";
 
 export const ALL_TIME = "all";
 
@@ -19,4 +19,19 @@ export function getMonthPeriod(date: PartialDate): Period {
 /** Formats `period` as a heading: "2026", "December 2026" or "All time". */
 export function formatPeriod(period: Period): string {
     return period === ALL_TIME ? "All time" : formatDate(period);
+}
+
+/** Returns the year before that of `date` as `YYYY`. */
+export function getPreviousYear(date: PartialDate): Period {
+    return String(Number(getYearPeriod(date)) - 1);
+}
+
+/** Returns the periods that can be chosen, in order: `activeYears` with the current year, then ALL_TIME. */
+export function listPeriods(activeYears: readonly Period[], today: CalendarDate): Period[] {
+    return [...[...new Set([...activeYears, getYearPeriod(today)])].sort(), ALL_TIME];
+}
+
+/** Returns the period to show first: this year or else last year if it is in `activeYears`, otherwise ALL_TIME. */
+export function selectInitialPeriod(activeYears: readonly Period[], today: CalendarDate): Period {
+    return [getYearPeriod(today), getPreviousYear(today)].find((year) => activeYears.includes(year)) ?? ALL_TIME;
 }

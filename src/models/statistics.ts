@@ -1,4 +1,5 @@
 import type { BookSummary } from "./book";
+import type { Period } from "./period";
 
 export interface PeriodTotals {
     /** Finished Reads, so a re-read counts again. */
@@ -23,6 +24,43 @@ export interface CategoryCount {
 
 /** A book whose `format`, `rating` and `finishedAt` are those of one Read. `id` repeats after a re-read. */
 export type ReadSummary = BookSummary & { readId: string };
+
+export interface NarratorTotal extends CategoryCount {
+    /** Logged listening, plus the runtime of Reads finished without a log. */
+    minutes: number;
+    /** Null when none of the Reads has a narration rating. */
+    averageRating: number | null;
+}
+
+/** The first screen of statistics for `period`. */
+export interface PeriodOverview {
+    period: Period;
+    /** The years that have a Session or a finished Read, oldest first. */
+    activeYears: Period[];
+    totals: PeriodTotals;
+    /** Finished Reads by month, or by year for ALL_TIME. Those dated only by year have the year as their key. */
+    finishedCountByPeriod: Record<Period, number>;
+    /** Finished Reads with no date, in the whole library. */
+    undatedCount: number;
+    topGenres: CategoryCount[];
+    /** Finished Reads that have a genre, but none of `topGenres`. */
+    otherGenreCount: number;
+    topRatedBooks: ReadSummary[];
+}
+
+/** The rankings and distributions of `period`. */
+export interface PeriodBreakdown {
+    period: Period;
+    tropes: CategoryCount[];
+    narrators: NarratorTotal[];
+    authors: CategoryCount[];
+    moods: CategoryCount[];
+    formats: CategoryCount[];
+    paces: CategoryCount[];
+    /** One per half star, including those with no Read. */
+    ratings: CategoryCount[];
+    averageRating: number | null;
+}
 
 export interface LeadingAmount {
     /** Pages or minutes. */

@@ -1,8 +1,57 @@
-import type { ReactNode } from "react";
+import { router, useLocalSearchParams } from "expo-router";
+import { type ReactNode, useState } from "react";
+import { StyleSheet, View } from "react-native";
 
+import { CalendarTab } from "@/components/calendar/CalendarTab";
+import { ColorSchemeButton } from "@/components/controls/ColorSchemeButton";
+import { IconButton } from "@/components/controls/IconButton";
+import { SegmentedControl } from "@/components/controls/SegmentedControl";
+import { HabitsTab } from "@/components/habits/HabitsTab";
+import { StatsTab } from "@/components/insights/StatsTab";
+import { ScrollBody } from "@/components/ui/ScrollBody";
 import { TabScreen } from "@/components/ui/TabScreen";
+import { useToday } from "@/context/today-context";
+import { getMonthPeriod, type Period } from "@/models/period";
+import { SCREEN_MARGIN, SPACING } from "@/styles/layout";
 
-// SLOT
+const TABS = [
+    { value: "stats", label: "Stats" },
+    { value: "calendar", label: "Calendar" },
+    { value: "habits", label: "Habits" },
+] as const;
+
+const styles = StyleSheet.create({ tabs: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: SPACING.xs } });
+
 export default function InsightsScreen(): ReactNode {
-    return <TabScreen title="Insights">{null}</TabScreen>;
+    const params = useLocalSearchParams<{ tab?: string }>();
+    const tab = TABS.find(({ value }) => value === params.tab)?.value ?? "stats";
+    const today = useToday();
+    const [selectedPeriod, setSelectedPeriod] = useState<Period | null>(null);
+    const [selectedMonth, setSelectedMonth] = useState<Period | null>(null);
+    const month = selectedMonth ?? getMonthPeriod(today);
+    const shareButton = (
+        <IconButton
+            icon="share-outline"
+            label="Share this month"
+            onPress={() => router.navigate(`/share?card=calendar&month=${month}`)}
+        />
+    );
+
+    return (
+        <TabScreen title="Insights" width="wide" headerRight={tab === "calendar" ? shareButton : <ColorSchemeButton />}>
+            <View style={styles.tabs}>
+                <SegmentedControl
+                    label="Insights section"
+                    options={TABS}
+                    value={tab}
+                    onChange={(value) => router.setParams({ tab: value })}
+                />
+            </View>
+            <ScrollBody key={tab}>
+                {tab === "stats" && <StatsTab selectedPeriod={selectedPeriod} onSelectPeriod={setSelectedPeriod} />}
+                {tab === "calendar" && <CalendarTab month={month} onSelectMonth={setSelectedMonth} />}
+                {tab === "habits" && <HabitsTab />}
+            </ScrollBody>
+        </TabScreen>
+    );
 }

@@ -1,13 +1,23 @@
-import { eq, not, sql } from "drizzle-orm";
+import { eq, not, or, sql } from "drizzle-orm";
 
-import type { CalendarMonth, ReadingDay } from "@/models/calendar";
+import type { CalendarMonth, DayEntry, ReadingDay } from "@/models/calendar";
 import type { Period } from "@/models/period";
+import { type CalendarDate, getDatePrecision } from "@/utils/dates";
 
 import { books, bookSummaryColumns } from "../schema/books";
-import { reads, sessions } from "../schema/progress";
+import { reads, sessionColumns, sessions } from "../schema/progress";
+import { isInList } from "../sql-helpers";
 import type { Connection } from "../transaction";
-import { isAudioRead, isLiveReadOfBook, matchSessions, sessionAmount, sumWhere } from "./conditions";
-import { getPeriodTotals } from "./totals-storage";
+import {
+    isAudioRead,
+    isLiveReadOfBook,
+    matchFinishedReads,
+    matchSessions,
+    sessionAmount,
+    sumWhere,
+} from "./conditions";
+import { readSummaryColumns } from "./read-list-storage";
+import { countFinishedByPeriod, getPeriodTotals } from "./totals-storage";
 
 // An audio Session with no `minutes` value counts its listened time.
 const totalMinutes = sql`total(coalesce(${sessions.minutes}, iif(${isAudioRead}, ${sessionAmount}, 0)))`;
@@ -39,5 +49,29 @@ function listReadingDays(connection: Connection, month: Period): Promise<Reading
 
 /** Returns the totals of `month`, and each day's book: the one with the most minutes, or else the most pages. */
 export async function getCalendarMonth(connection: Connection, month: Period): Promise<CalendarMonth> {
-    return { month, days: await listReadingDays(connection, month), totals: await getPeriodTotals(connection, month) };
+    const days = await listReadingDays(connection, month);
+    const finishedCountByDate = await countFinishedByPeriod(connection, month);
+    const finishDates = Object.keys(finishedCountByDate).filter((date) => getDatePrecision(date) === "day");
+    return { month, days, finishDates, totals: await getPeriodTotals(connection, month) };
+}
+
+/** Returns the Reads that were logged or finished on `date`, by title, each with that day's Sessions. */
+export async function listDayEntries(connection: Connection, date: CalendarDate): Promise<DayEntry[]> {
+    const daySessions = await connection
+        .select(sessionColumns)
+        .from(sessions)
+        .where(matchSessions(date))
+        .orderBy(sessions.createdAt, sessions.id);
+    const readIds = daySessions.map((session) => session.readId);
+    const rows = await connection
+        .select({ book: readSummaryColumns, outcome: reads.outcome })
+        .from(reads)
+        .innerJoin(books, isLiveReadOfBook)
+        .where(or(isInList(reads.id, readIds), matchFinishedReads(date)))
+        .orderBy(books.sortTitle, reads.readIndex);
+    return rows.map(({ book, outcome }) => ({
+        book,
+        sessions: daySessions.filter((session) => session.readId === book.readId),
+        isFinished: outcome === "finished" && book.finishedAt === date,
+    }));
 }

@@ -1,4 +1,4 @@
-import { and, eq, gte, lt, not, type SQL, sql } from "drizzle-orm";
+import { and, eq, gte, lt, not, or, type SQL, sql } from "drizzle-orm";
 import type { SQLiteColumn } from "drizzle-orm/sqlite-core";
 
 import { ALL_TIME, type Period } from "@/models/period";
@@ -34,6 +34,22 @@ export function matchSessions(period: Period): SQL | undefined {
 }
 
 /** Sums `value` over the rows that match `condition`; 0 when there are none. */
-export function sumWhere(value: SQL | SQL.Aliased | SQLiteColumn, condition: SQL | undefined): SQL<number> {
+export function sumWhere(value: SQL | SQLiteColumn, condition: SQL | undefined): SQL<number> {
     return sql<number>`total(${value}) filter (where ${condition})`;
+}
+
+/** Matches the Reads that have a Session in `period` for which `condition` holds. */
+export function matchLoggedReads(period: Period, condition?: SQL): SQL {
+    return sql`${reads.id} in (select ${sessions.readId} from sessions where ${and(matchSessions(period), condition)})`;
+}
+
+/** Matches the audio Reads that were logged or finished in `period`. */
+export function matchListenedReads(period: Period): SQL | undefined {
+    return and(isAudioRead, or(matchFinishedReads(period), matchLoggedReads(period)));
+}
+
+/** Evaluates `aggregate` over one Read's Sessions in `period`. */
+export function aggregateReadSessions(aggregate: SQL, period: Period): SQL<number> {
+    return sql<number>`(
+        select ${aggregate} from sessions where ${sessions.readId} = ${reads.id} and ${matchSessions(period)})`;
 }

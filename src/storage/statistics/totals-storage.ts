@@ -1,6 +1,6 @@
-import { and, count, eq, not } from "drizzle-orm";
+import { and, count, eq, isNotNull, not, sql } from "drizzle-orm";
 
-import type { Period } from "@/models/period";
+import { ALL_TIME, type Period } from "@/models/period";
 import type { PeriodTotals } from "@/models/statistics";
 
 import { books } from "../schema/books";
@@ -39,4 +39,36 @@ export async function getPeriodTotals(connection: Connection, period: Period): P
         .where(matchFinishedReads(period));
     // An aggregate query without GROUP BY always returns one row.
     return { ...sessionTotals, ...readTotals } as PeriodTotals;
+}
+
+/** Counts the dated Reads finished in `period` by its next smaller unit: year, month or day. */
+export async function countFinishedByPeriod(connection: Connection, period: Period): Promise<Record<Period, number>> {
+    const keyLength = period === ALL_TIME ? "YYYY".length : `${period}-00`.length;
+    const key = sql<Period>`substr(${reads.finishedAt}, 1, ${keyLength})`;
+    const rows = await connection
+        .select({ key, readCount: count() })
+        .from(reads)
+        .innerJoin(books, isLiveReadOfBook)
+        .where(and(matchFinishedReads(period), isNotNull(key)))
+        .groupBy(key);
+    return Object.fromEntries(rows.map((row) => [row.key, row.readCount]));
+}
+
+/** Returns the years that have a Session or a finished Read, oldest first. */
+export async function listActiveYears(connection: Connection): Promise<Period[]> {
+    // Testing each distinct year stops at its first live row, where a join would visit all of them.
+    const rows = await connection.values<[Period]>(sql`
+        select year from (
+            select substr(finished_at, 1, 4) as year from (select distinct finished_at from reads)
+            union select substr(date, 1, 4) from (select distinct date from sessions)
+        )
+        where exists (
+            select 1 from reads join books on ${isLiveReadOfBook}
+            where outcome = 'finished' and reads.finished_at between year and year || '-12-31'
+        ) or exists (
+            select 1 from sessions join reads on reads.id = read_id join books on ${isLiveReadOfBook}
+            where not sessions.deleted and date between year and year || '-12-31'
+        )
+        order by year`);
+    return rows.map(([year]) => year);
 }

@@ -1,0 +1,92 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+
+import { Touchable } from "@/components/controls/Touchable";
+import { BookCover } from "@/components/cover/BookCover";
+import { AppText } from "@/components/ui/AppText";
+import { Icon } from "@/components/ui/Icon";
+import { useOpenSheet } from "@/context/sheet-context";
+import { useToday } from "@/context/today-context";
+import { createStylesHook } from "@/hooks/theme/create-styles-hook";
+import type { ReadingDay } from "@/models/calendar";
+import { COVER_ASPECT_RATIO } from "@/styles/cover-design";
+import { RADII } from "@/styles/layout";
+import { formatDate } from "@/utils/date-format";
+import { type CalendarDate, parseDate } from "@/utils/dates";
+import { formatCount } from "@/utils/number-format";
+
+import { DaySheet } from "./DaySheet";
+
+interface DayCellProps {
+    date: CalendarDate;
+    /** Absent when `date` has no Session. */
+    day?: ReadingDay;
+    isFinishDate: boolean;
+    coverWidth: number;
+}
+
+const useStyles = createStylesHook((colors) => ({
+    cell: { flex: 1, alignItems: "center", gap: 2 },
+    placeholder: { borderRadius: 5, backgroundColor: colors.surfaceMuted },
+    badge: {
+        position: "absolute",
+        top: -3,
+        right: -1,
+        padding: 2,
+        borderRadius: RADII.round,
+        borderWidth: 1.5,
+        borderColor: colors.background,
+        backgroundColor: colors.accent,
+    },
+    dayNumber: { minWidth: 26, overflow: "hidden", borderRadius: 8 },
+    todayNumber: { fontWeight: "600", backgroundColor: colors.accent },
+}));
+
+function describeDay({ date, day, isFinishDate }: DayCellProps): string {
+    return [
+        formatDate(date, "weekdayAndDay"),
+        day?.book.title,
+        day && day.bookCount > 1 && `and ${formatCount(day.bookCount - 1, "other book")}`,
+        isFinishDate && "finished a book",
+    ]
+        .filter(Boolean)
+        .join(", ");
+}
+
+/** One day of the month grid: its most-read cover, and a check mark when a book was finished. A future day is disabled. */
+export function DayCell(props: DayCellProps): ReactNode {
+    const { date, day, isFinishDate, coverWidth } = props;
+    const styles = useStyles();
+    const today = useToday();
+    const openSheet = useOpenSheet();
+    const isToday = date === today;
+
+    return (
+        <Touchable
+            label={describeDay(props)}
+            disabled={date > today && !day}
+            onPress={() => openSheet(<DaySheet date={date} />)}
+            style={styles.cell}
+        >
+            {day ? (
+                <BookCover book={day.book} width={coverWidth} />
+            ) : (
+                <View style={[styles.placeholder, { width: coverWidth, height: coverWidth / COVER_ASPECT_RATIO }]} />
+            )}
+            <AppText
+                variant="caption"
+                color={isToday ? "onAccent" : "textMuted"}
+                maxFontSizeMultiplier={1.4}
+                isCentered
+                style={[styles.dayNumber, isToday && styles.todayNumber]}
+            >
+                {parseDate(date).getDate()}
+            </AppText>
+            {isFinishDate && (
+                <View style={styles.badge}>
+                    <Icon name="checkmark-sharp" size={11} color="onAccent" />
+                </View>
+            )}
+        </Touchable>
+    );
+}
