@@ -1,6 +1,7 @@
 import JSZip from "jszip";
 
 import { UserFacingError } from "@/models/user-facing-error";
+import { formatNumber } from "@/utils/number-format";
 
 declare module "jszip" {
     interface JSZipObject {
@@ -17,7 +18,7 @@ export interface ArchiveLimits {
 
 export const ARCHIVE_LIMITS: ArchiveLimits = { maxEntryCount: 100_000, maxEntryMegabytes: 200 };
 
-const BYTES_PER_MEGABYTE = 1024 * 1024;
+export const BYTES_PER_MEGABYTE = 1024 * 1024;
 const DAMAGED_ARCHIVE_MESSAGE = "This file isn’t a zip file, or it’s damaged. Copy or export it again, then retry.";
 
 /** A zip file whose entries are unpacked on demand. */
@@ -66,7 +67,7 @@ export async function openZipArchive(bytes: Uint8Array, limits: ArchiveLimits = 
     });
     const entries = Object.values(zip.files);
     if (entries.length > limits.maxEntryCount) {
-        const maxCount = limits.maxEntryCount.toLocaleString("en-US");
+        const maxCount = formatNumber(limits.maxEntryCount);
         throw new UserFacingError(`This zip file holds more than ${maxCount} files, the limit.`);
     }
     const entriesByName = new Map(entries.filter((entry) => !entry.dir).map((entry) => [entry.name, entry]));
@@ -79,6 +80,30 @@ export async function openZipArchive(bytes: Uint8Array, limits: ArchiveLimits = 
                 throw new UserFacingError(`This file is incomplete: “${name}” is missing. Export it again.`);
             }
             return unpackEntry(entry, limits.maxEntryMegabytes);
+        },
+    };
+}
+
+/** Throws a UserFacingError when `byteCount` is more than `freeByteCount`. */
+export function assertFreeSpace(byteCount: number, freeByteCount: number): void {
+    if (byteCount > freeByteCount) {
+        const freeMegabytes = formatNumber(Math.floor(freeByteCount / BYTES_PER_MEGABYTE));
+        throw new UserFacingError(
+            `This file needs more than the ${freeMegabytes} MB free on this device. Make some room, then try again.`,
+        );
+    }
+}
+
+/** Returns a view of `archive` whose `readEntry` throws once the entries read total more than `freeByteCount`. */
+export function limitUnpackedSize(archive: ZipArchive, freeByteCount: number): ZipArchive {
+    let unpackedByteCount = 0;
+    return {
+        entryNames: archive.entryNames,
+        readEntry: async (name) => {
+            const bytes = await archive.readEntry(name);
+            unpackedByteCount += bytes.length;
+            assertFreeSpace(unpackedByteCount, freeByteCount);
+            return bytes;
         },
     };
 }

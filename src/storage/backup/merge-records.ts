@@ -1,0 +1,118 @@
+import { sql } from "drizzle-orm";
+
+import { planMerge, type StoredVersion, type StoredVersions } from "@/models/backup-merge";
+import type { Book } from "@/models/book";
+import { deriveStatus } from "@/models/book-status";
+import type { Read } from "@/models/read";
+import type { RecordLists } from "@/models/record-lists";
+import { BOOK_CHILD_TYPES, RECORD_TYPES, type RecordType } from "@/models/records";
+import { listReadsByBookId } from "@/storage/book-detail-storage";
+import { reorderReads } from "@/storage/book-status-storage";
+import { mergeOpenReads } from "@/storage/open-read-merge";
+import { listBookChildren, listRecordsById } from "@/storage/record-queries";
+import { RECORD_TABLES } from "@/storage/record-tables";
+import { deleteRecords, putRecords, updateRecords } from "@/storage/record-writes";
+import type { Connection, Transaction } from "@/storage/transaction";
+
+async function readVersions(connection: Connection, type: RecordType): Promise<Map<string, StoredVersion>> {
+    // One JSON value crosses from SQLite much faster than one row per record.
+    const [row] = await connection.values(
+        sql`select json_group_array(json_array(id, updated_at, change_id, deleted)) from ${RECORD_TABLES[type]}`,
+    );
+    const versions = JSON.parse((row as [string])[0]) as [string, number, string, 0 | 1][];
+    return new Map(
+        versions.map(([id, updatedAt, changeId, deleted]) => [id, { updatedAt, changeId, deleted: deleted === 1 }]),
+    );
+}
+
+/** Returns the version of every record on the device, tombstones included. */
+export async function readStoredVersions(connection: Connection): Promise<StoredVersions> {
+    const entries = await Promise.all(RECORD_TYPES.map(async (type) => [type, await readVersions(connection, type)]));
+    return Object.fromEntries(entries) as StoredVersions;
+}
+
+async function undeleteRecords(transaction: Transaction, records: RecordLists): Promise<void> {
+    const bookIds = records.book.map((book) => book.id);
+    const storedBooks = await listRecordsById(transaction.connection, "book", bookIds);
+    // A book in Recently deleted still has its content, which is at least as new as the backup's.
+    const erasedIds = new Set(storedBooks.filter((book) => book.isErased).map((book) => book.id));
+    const bookChanges = records.book.map((book) => (erasedIds.has(book.id) ? book : { id: book.id, deleted: false }));
+
+    for (const type of RECORD_TYPES) {
+        await updateRecords(transaction, type, type === "book" ? bookChanges : records[type]);
+    }
+}
+
+/** Deleting a book's only Read moved it to Want to Read. With the Read back, it takes its status in `backupBooks`. */
+async function restoreStatuses(transaction: Transaction, undeletedReads: Read[], backupBooks: Book[]): Promise<void> {
+    const bookIds = undeletedReads.map((read) => read.bookId);
+    const storedBooks = await listRecordsById(transaction.connection, "book", bookIds);
+    const wantBookIds = new Set(storedBooks.filter((book) => book.status === "want").map((book) => book.id));
+    const statusChanges = backupBooks.flatMap(({ id, status }) =>
+        wantBookIds.has(id) && status !== "want" ? { id, status } : [],
+    );
+    await updateRecords(transaction, "book", statusChanges);
+}
+
+/** Deletes the children that one side added to a book that the other erased, or to a Read that the other deleted. */
+async function deleteOrphans(transaction: Transaction, bookIds: readonly string[]): Promise<void> {
+    const books = await listRecordsById(transaction.connection, "book", bookIds);
+    const erasedIds = books.filter((book) => book.isErased).map((book) => book.id);
+    for (const type of BOOK_CHILD_TYPES) {
+        const children = await listBookChildren(transaction.connection, type, erasedIds);
+        await deleteRecords(
+            transaction,
+            type,
+            children.map((child) => child.id),
+        );
+    }
+    const sessionRows = await transaction.connection.values<[string]>(sql`
+        select sessions.id from reads cross join sessions
+        where reads.deleted and read_id = reads.id and not sessions.deleted`);
+    await deleteRecords(transaction, "session", sessionRows.flat());
+}
+
+/** Makes the Reads and the status of each of `bookIds` agree, after both sides contributed to them. */
+async function reconcileBooks(transaction: Transaction, bookIds: readonly string[]): Promise<void> {
+    await mergeOpenReads(transaction, bookIds);
+    await reorderReads(transaction, bookIds);
+    const books = await listRecordsById(transaction.connection, "book", bookIds);
+    const readsByBookId = await listReadsByBookId(transaction.connection, bookIds);
+    const statusChanges = books.flatMap((book) => {
+        const status = deriveStatus(readsByBookId.get(book.id) ?? [], book.status);
+        return book.deleted || status === book.status ? [] : { id: book.id, status };
+    });
+    await updateRecords(transaction, "book", statusChanges);
+}
+
+/**
+ * Stores each of `records` that is absent from the device or later than its version, keeping ids and timestamps.
+ * With `shouldUndelete`, records that the device has since deleted return as new versions.
+ */
+export async function mergeRecords(
+    transaction: Transaction,
+    records: RecordLists,
+    shouldUndelete: boolean,
+): Promise<void> {
+    const storedVersions = await readStoredVersions(transaction.connection);
+    const plan = planMerge(records, storedVersions);
+    for (const type of RECORD_TYPES) {
+        await putRecords(
+            transaction,
+            type,
+            [...plan.absent[type], ...plan.newer[type], ...plan.deletedInBackup[type]],
+            "local",
+        );
+    }
+    if (shouldUndelete) {
+        await undeleteRecords(transaction, plan.deletedSince);
+        await restoreStatuses(transaction, plan.deletedSince.read, records.book);
+    }
+
+    // A book that came whole from the backup is already consistent.
+    const sharedBookIds = [...transaction.changedBookIds].filter((id) => storedVersions.book.has(id));
+    if (sharedBookIds.length > 0) {
+        await deleteOrphans(transaction, sharedBookIds);
+        await reconcileBooks(transaction, sharedBookIds);
+    }
+}

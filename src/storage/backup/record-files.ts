@@ -1,0 +1,57 @@
+import { getTableName, type SQL, sql } from "drizzle-orm";
+import type { SQLiteColumn, SQLiteTable } from "drizzle-orm/sqlite-core";
+
+import { RECORD_SCHEMAS, type RecordType } from "@/models/records";
+import { RECORD_TABLES } from "@/storage/record-tables";
+import { pickRecordColumns } from "@/storage/schema/columns";
+import type { Connection } from "@/storage/transaction";
+
+import { ARCHIVE_LIMITS, BYTES_PER_MEGABYTE } from "./zip-archive";
+
+const MAX_RECORDS_PER_FILE = 10_000;
+
+/** A JSON array of records of one type, as UTF-8. */
+export interface RecordFile {
+    name: string;
+    type: RecordType;
+    bytes: Uint8Array;
+}
+
+function toJsonValue(column: SQLiteColumn): SQL {
+    if (column.dataType === "boolean") {
+        return sql`json(iif(${column}, 'true', 'false'))`;
+    }
+    return column.dataType === "json" ? sql`json(${column})` : sql`${column}`;
+}
+
+/**
+ * Returns every record of `type`, tombstones included, in one or more files of at most `maxByteCount` each.
+ * SQLite builds the bytes, so no row becomes a JavaScript object.
+ */
+export async function serializeRecordFiles(
+    connection: Connection,
+    type: RecordType,
+    maxByteCount = ARCHIVE_LIMITS.maxEntryMegabytes * BYTES_PER_MEGABYTE,
+): Promise<RecordFile[]> {
+    const table: SQLiteTable = RECORD_TABLES[type];
+    const columns = Object.entries(pickRecordColumns<SQLiteTable, string>(table, RECORD_SCHEMAS[type]));
+    const members = columns.map(([field, column]) => sql`${sql.raw(`'${field}'`)}, ${toJsonValue(column)}`);
+    const jsonArray = sql<Uint8Array>`cast(json_group_array(json_object(${sql.join(members, sql`, `)})) as blob)`;
+
+    async function serializeRowsAfter(rowId: number, rowCount: number): Promise<Uint8Array[]> {
+        const [row] = await connection.values(sql`
+            select ${jsonArray}, exists (select 1 from ${table} where rowid > ${rowId + rowCount})
+            from ${table} where rowid > ${rowId} and rowid <= ${rowId + rowCount}`);
+        const [bytes, hasMoreRows] = row as [Uint8Array, 0 | 1];
+        if (bytes.length > maxByteCount && rowCount > 1) {
+            return serializeRowsAfter(rowId, Math.ceil(rowCount / 2));
+        }
+        return hasMoreRows ? [bytes, ...(await serializeRowsAfter(rowId + rowCount, rowCount))] : [bytes];
+    }
+
+    const parts = await serializeRowsAfter(0, MAX_RECORDS_PER_FILE);
+    return parts.map((bytes, index) => {
+        const suffix = index === 0 ? "" : `-${index + 1}`;
+        return { name: `records/${getTableName(table)}${suffix}.json`, type, bytes };
+    });
+}
