@@ -5,6 +5,7 @@ import { Button } from "@/components/controls/Button";
 import { SegmentedControl } from "@/components/controls/SegmentedControl";
 import { FormSheet } from "@/components/sheet/FormSheet";
 import { useCloseSheet, useOpenSheet } from "@/context/sheet-context";
+import { useThoughtDraft } from "@/hooks/journal/use-drafts";
 import { useUndoableDelete } from "@/hooks/library/use-undoable-delete";
 import { type ProgressEntryOptions, useProgressEntry } from "@/hooks/progress/use-progress-entry";
 import { type BookDetail, getReadProgress } from "@/models/book-detail";
@@ -46,6 +47,7 @@ export function LogProgressForm({ detail, options }: { detail: BookDetail; optio
     const [isSubmitted, setIsSubmitted] = useState(false);
 
     const { date, noteText, isRelative } = entry.values;
+    useThoughtDraft({ bookId: book.id, text: noteText, date, positionUnit: unit });
     const position = entry.position.value;
     const { earlierSessions } = splitSessions(progress.sessions, date, session);
     const previousPosition = earlierSessions.at(-1)?.toPos ?? read?.startPos ?? 0;
