@@ -1,6 +1,6 @@
 from typing import Annotated
 
-from fastapi import APIRouter, Query
+from fastapi import APIRouter, Query, Response
 
 from deckle.auth.dependencies import PrincipalDep
 from deckle.auth.errors import UnauthorizedError
@@ -28,7 +28,9 @@ async def push_records(body: PushRequest, principal: PrincipalDep, database: Dat
 
 @router.get("/pull", operation_id="pullRecords")
 async def pull_records(
-    query: Annotated[PullQuery, Query()], principal: PrincipalDep, database: DatabaseDep
+    query: Annotated[PullQuery, Query()], principal: PrincipalDep, database: DatabaseDep, response: Response
 ) -> PullResponse:
     """Return one page of the records stored after `since`, tombstones included, in sequence order."""
+    # iOS may otherwise answer a repeated pull from its URL cache.
+    response.headers["Cache-Control"] = "no-store"
     return await service.pull_records(database, principal.account_id, query)
