@@ -7,7 +7,8 @@ import { formatPosition, getPositionUnit } from "./position";
 import { parsePositionText } from "./position-text";
 import { findOpenRead } from "./read-order";
 
-const partialBookSchema = z.object(bookSchema.shape).partial();
+// The two lengths share the `bookLength` input, which `findLengthError` checks.
+const partialBookSchema = z.object(bookSchema.shape).omit({ pageCount: true, runtimeMinutes: true }).partial();
 
 function findLengthError(values: BookFormValues, detail: BookDetail | null): string | undefined {
     const unit = getPositionUnit(values.format);

@@ -1,4 +1,4 @@
-import { router } from "expo-router";
+import { StackActions, useNavigation } from "@react-navigation/native";
 import { type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
@@ -30,6 +30,7 @@ const styles = StyleSheet.create({
 
 /** Adds a book, starting from `initialFields`. Save replaces the whole Add Book stack with the book's screen. */
 export function AddBookForm({ initialFields, notice, onAddAnother }: AddBookFormProps): ReactNode {
+    const navigation = useNavigation();
     const openSheet = useOpenSheet();
     const addBook = useAddBook();
     const addBookUnlessDuplicate = useAddBookUnlessDuplicate();
@@ -39,7 +40,8 @@ export function AddBookForm({ initialFields, notice, onAddAnother }: AddBookForm
 
     function openBook({ id }: Pick<Book, "id">): void {
         disableGuard();
-        router.replace(`/book/${id}`);
+        // The guard dispatches the action again from this nested stack, so it must name the root route as its source.
+        navigation.getParent()?.dispatch(StackActions.replace("book/[bookId]/index", { bookId: id }));
     }
 
     function saveBook(newBook: NewBook, onSaved: (book: Book) => void): void {

@@ -1,7 +1,6 @@
 import { router } from "expo-router";
 import { type ReactNode, useState } from "react";
 
-import { navigateToManualEntry } from "@/components/add-book/navigate-to-manual-entry";
 import { NoticeCard } from "@/components/add-book/NoticeCard";
 import { Button } from "@/components/controls/Button";
 import { SegmentedControl } from "@/components/controls/SegmentedControl";
@@ -23,7 +22,7 @@ import { CatalogBookHeader } from "./CatalogBookHeader";
 interface CatalogPreviewSheetProps {
     book: CatalogBook;
     /** The library's copy of `book`, if it has one. */
-    match: BookSummary | undefined;
+    match?: BookSummary;
     /** Replaces the toast that confirms an added book. */
     onAdded?: (book: Book) => void;
 }
@@ -56,7 +55,7 @@ export function CatalogPreviewSheet({ book, match, onAdded }: CatalogPreviewShee
     function openForm(): void {
         cacheIsbnLookup();
         closeSheet();
-        navigateToManualEntry(book.isbn13);
+        router.navigate({ pathname: "/add/manual", params: { isbn: book.isbn13, status } });
     }
 
     function openLibraryBook(bookId: string): void {

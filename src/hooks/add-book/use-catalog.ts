@@ -52,12 +52,12 @@ function useCatalogQuery(
 
 /** Searches the catalog for the non-blank `query`. Each query has its own key, so a slow response is never shown late. */
 export function useCatalogSearch(query: string): CatalogSearch {
-    const debouncedQuery = useDebouncedValue(query, SERVER_SEARCH_DELAY_MS);
+    const debouncedQuery = useDebouncedValue(query, SERVER_SEARCH_DELAY_MS, "");
     const sentQuery = useSettings().storageMode === "account" ? debouncedQuery : query;
     const { data, isFetching, refetch } = useCatalogQuery(
         useCatalogQueryKey("search", sentQuery),
         async (source) => rankCatalogBooks(await source.searchBooks(sentQuery), sentQuery),
-        { placeholderData: keepPreviousData },
+        { enabled: sentQuery !== "", placeholderData: keepPreviousData },
     );
     return { result: data, isLoading: isFetching || sentQuery !== query, retrySearch: () => void refetch() };
 }

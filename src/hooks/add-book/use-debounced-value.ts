@@ -1,8 +1,8 @@
 import { useEffect, useState } from "react";
 
-/** Returns `value` once it has stayed the same for `delayMs`, and the previous result until then. */
-export function useDebouncedValue<Value>(value: Value, delayMs: number): Value {
-    const [debouncedValue, setDebouncedValue] = useState(value);
+/** Returns `value` once it has stayed the same for `delayMs`; until then, the previous result or `initialValue`. */
+export function useDebouncedValue<Value>(value: Value, delayMs: number, initialValue = value): Value {
+    const [debouncedValue, setDebouncedValue] = useState(initialValue);
     useEffect(() => {
         const timeoutId = setTimeout(() => setDebouncedValue(value), delayMs);
         return () => clearTimeout(timeoutId);

@@ -1,0 +1,61 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { Touchable } from "@/components/controls/Touchable";
+import { BookCover } from "@/components/cover/BookCover";
+import { GRID_GAP } from "@/components/shelf/layouts/GridLayoutRow";
+import { SelectionMark } from "@/components/shelf/layouts/SelectionMark";
+import { AppText } from "@/components/ui/AppText";
+import { useOpenSheet } from "@/context/sheet-context";
+import type { BookSummary } from "@/models/book";
+import { formatAuthors } from "@/models/book-labels";
+import type { CatalogBook } from "@/models/catalog-book";
+import { SPACING } from "@/styles/layout";
+
+import { CatalogPreviewSheet } from "./CatalogPreviewSheet";
+
+export interface DiscoverCell {
+    book: CatalogBook;
+    /** The library's copy of `book`, if it has one. */
+    match?: BookSummary;
+}
+
+interface DiscoverGridRowProps {
+    cells: DiscoverCell[];
+    coverWidth: number;
+}
+
+const styles = StyleSheet.create({
+    row: { flexDirection: "row", gap: GRID_GAP, paddingBottom: GRID_GAP },
+    cover: { marginBottom: SPACING.xs + 2 },
+    mark: { position: "absolute", top: -SPACING.xs, right: -SPACING.xs },
+});
+
+/** A row of catalog covers that open their previews. Books that the library has are marked. */
+export function DiscoverGridRow({ cells, coverWidth }: DiscoverGridRowProps): ReactNode {
+    const openSheet = useOpenSheet();
+    return (
+        <View style={styles.row}>
+            {cells.map(({ book, match }, columnIndex) => {
+                const caption = match ? "In your library" : formatAuthors(book.authors);
+                return (
+                    <Touchable
+                        key={columnIndex}
+                        label={`${book.title}, ${caption}`}
+                        onPress={() => openSheet(<CatalogPreviewSheet book={book} match={match} />)}
+                        style={{ width: coverWidth }}
+                    >
+                        <BookCover book={book} width={coverWidth} style={styles.cover} />
+                        {match && <SelectionMark isSelected style={styles.mark} />}
+                        <AppText variant="smallTitle" numberOfLines={1}>
+                            {book.title}
+                        </AppText>
+                        <AppText variant="caption" color={match ? "accent" : "textMuted"} numberOfLines={1}>
+                            {caption}
+                        </AppText>
+                    </Touchable>
+                );
+            })}
+        </View>
+    );
+}
