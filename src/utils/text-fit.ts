@@ -11,6 +11,9 @@ function estimateCharacterWidth(character: string): number {
     if (/[mwMWЖШЩЮжшщю—]/.test(character) || FULL_WIDTH_CHARACTER.test(character)) {
         return 1;
     }
+    if (/[а-я]/.test(character)) {
+        return 0.68;
+    }
     return character === character.toLowerCase() ? 0.61 : 0.76;
 }
 
