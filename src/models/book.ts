@@ -29,6 +29,8 @@ export type TagKind = (typeof TAG_KINDS)[number];
 
 export const MAX_TITLE_LENGTH = 1000;
 
+export const INVALID_ISBN_MESSAGE = "That isn't a valid ISBN. Check the digits.";
+
 /** The largest length or position, in pages or minutes. */
 export const MAX_BOOK_LENGTH = 99_999;
 
@@ -43,7 +45,7 @@ export const bookSchema = recordMetadataSchema
         status: z.enum(BOOK_STATUSES).default("want"),
         pageCount: allowNull(bookLengthSchema),
         runtimeMinutes: allowNull(bookLengthSchema),
-        isbn13: allowNull(z.string().refine(isValidIsbn13, "That isn't a valid ISBN. Check the digits.")),
+        isbn13: allowNull(z.string().refine(isValidIsbn13, INVALID_ISBN_MESSAGE)),
         asin: allowNull(labelSchema),
         coverUrl: allowNull(createTextSchema(2000)),
         /** Relative to the cover store. Null until the image is on this device; never synced. */

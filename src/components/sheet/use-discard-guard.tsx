@@ -12,7 +12,8 @@ export function useDiscardGuard(hasUnsavedInput: boolean, onDiscard?: () => void
     const isDisabled = useRef(false);
 
     usePreventRemove(hasUnsavedInput, ({ data }) => {
-        const leaveScreen = (): void => navigation.dispatch(data.action);
+        // `dispatch` defaults `source` to this screen, which a parent navigator does not recognize.
+        const leaveScreen = (): void => navigation.dispatch({ source: undefined, ...data.action });
         const discardInput = (): void => {
             onDiscard?.();
             leaveScreen();
