@@ -1,0 +1,52 @@
+import { type ReactNode, useState } from "react";
+
+import { ImportPreviewView } from "@/components/import/ImportPreviewView";
+import { ImportProgressView } from "@/components/import/ImportProgressView";
+import { ImportRefusalView } from "@/components/import/ImportRefusalView";
+import { ImportResultView } from "@/components/import/ImportResultView";
+import { SourcePicker } from "@/components/import/SourcePicker";
+import { Screen } from "@/components/ui/Screen";
+import { useImportFlow } from "@/hooks/import/use-import-flow";
+import type { ImportSource } from "@/importers/import-file";
+
+export default function ImportScreen(): ReactNode {
+    const { state, progress, chooseFile, changeOptions, confirmImport, cancelTask, returnToSources } = useImportFlow();
+    const [source, setSource] = useState<ImportSource>("goodreads");
+
+    return (
+        <Screen title="Import">
+            {state.stage === "source" && (
+                <SourcePicker selectedSource={source} onSelectSource={setSource} onChooseFile={chooseFile} />
+            )}
+            {state.stage === "reading" && (
+                <ImportProgressView
+                    stage="reading"
+                    message={state.fileName}
+                    progress={progress}
+                    onCancel={cancelTask}
+                />
+            )}
+            {state.stage === "refused" && (
+                <ImportRefusalView refusal={state} onChooseFile={chooseFile} onShowSources={returnToSources} />
+            )}
+            {state.stage === "preview" && (
+                <ImportPreviewView
+                    state={state}
+                    onChangeOptions={changeOptions}
+                    onConfirm={confirmImport}
+                    onShowSources={returnToSources}
+                />
+            )}
+            {state.stage === "saving" && (
+                <ImportProgressView
+                    stage="saving"
+                    message="Keep this screen open. If you cancel, nothing is saved."
+                    books={state.preview.summary.sampleBooks}
+                    progress={progress}
+                    onCancel={cancelTask}
+                />
+            )}
+            {state.stage === "result" && <ImportResultView result={state.result} onShowSources={returnToSources} />}
+        </Screen>
+    );
+}

@@ -1,0 +1,47 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { CoverFan } from "@/components/cover/CoverFan";
+import { AppText } from "@/components/ui/AppText";
+import { StatTile, StatTileRow } from "@/components/ui/StatTile";
+import type { ImportSummary } from "@/importers/import-summary";
+import { SPACING } from "@/styles/layout";
+import { formatNumber, pluralizeNoun } from "@/utils/number-format";
+
+import { SOURCE_GUIDES } from "./source-guides";
+
+interface ImportHeadlineProps {
+    summary: ImportSummary;
+    title: string;
+    /** Follows the source's name. */
+    caption: string;
+}
+
+const styles = StyleSheet.create({ text: { marginTop: -SPACING.xs, marginBottom: SPACING.xs } });
+
+/** Covers from the file, a title, and the new, merged and skipped counts. */
+export function ImportHeadline({ summary, title, caption }: ImportHeadlineProps): ReactNode {
+    const { name, rowNouns } = SOURCE_GUIDES[summary.source];
+    const skippedCount = summary.skippedRows.length;
+    return (
+        <>
+            <CoverFan books={summary.sampleBooks} coverWidth={72} />
+            <View style={styles.text}>
+                <AppText role="heading" aria-level={2} aria-live="polite" variant="display" isCentered>
+                    {title}
+                </AppText>
+                <AppText variant="secondary" color="textMuted" isCentered>
+                    {`${name} · ${caption}`}
+                </AppText>
+            </View>
+            <StatTileRow>
+                <StatTile value={formatNumber(summary.newBookCount)} label="new" />
+                <StatTile value={formatNumber(summary.mergedRows.length)} label="merged" />
+                <StatTile
+                    value={formatNumber(skippedCount)}
+                    label={`${pluralizeNoun(skippedCount, ...rowNouns)} skipped`}
+                />
+            </StatTileRow>
+        </>
+    );
+}

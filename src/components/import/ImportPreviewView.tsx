@@ -1,0 +1,81 @@
+import type { ReactNode } from "react";
+
+import { Button } from "@/components/controls/Button";
+import { TextButton } from "@/components/controls/TextButton";
+import { ToggleRow } from "@/components/controls/ToggleRow";
+import { ActionFooter } from "@/components/ui/ActionFooter";
+import { navigateBack } from "@/components/ui/navigate-back";
+import { RowGroup } from "@/components/ui/RowGroup";
+import { ScrollBody } from "@/components/ui/ScrollBody";
+import type { PreviewState } from "@/hooks/import/use-import-flow";
+import type { ImportOptions } from "@/importers/import-file";
+import { formatCount } from "@/utils/number-format";
+
+import { DateOrderSection } from "./DateOrderSection";
+import { ImportContentsSection } from "./ImportContentsSection";
+import { ImportHeadline } from "./ImportHeadline";
+import { MergedRowsSection } from "./MergedRowsSection";
+import { SkippedRowsSection } from "./SkippedRowsSection";
+import { StatusMappingSection } from "./StatusMappingSection";
+
+interface ImportPreviewViewProps {
+    state: PreviewState;
+    onChangeOptions: (changes: Partial<ImportOptions>) => void;
+    onConfirm: () => void;
+    onShowSources: () => void;
+}
+
+/** What a file holds and what importing it would do, with the reader's choices. */
+export function ImportPreviewView(props: ImportPreviewViewProps): ReactNode {
+    const { state, onChangeOptions, onConfirm, onShowSources } = props;
+    const { options } = state;
+    const { summary, request } = state.preview;
+    const bookCountText = formatCount(summary.newBookCount + summary.mergedRows.length, "book");
+    const hasErasedBooks =
+        request.options.includesErasedBooks || summary.skippedRows.some((row) => row.reason === "erased");
+
+    return (
+        <>
+            <ScrollBody>
+                <ImportHeadline
+                    summary={summary}
+                    title={summary.hasChanges ? `${bookCountText} found` : "Nothing new to import"}
+                    caption={summary.hasChanges ? "nothing is saved until you confirm" : "your library stays as it is"}
+                />
+                {summary.ambiguousDate !== null && (
+                    <DateOrderSection
+                        ambiguousDate={summary.ambiguousDate}
+                        dateOrder={options.dateOrder}
+                        onChange={(dateOrder) => onChangeOptions({ dateOrder })}
+                    />
+                )}
+                <StatusMappingSection summary={summary} options={options} onChangeOptions={onChangeOptions} />
+                <SkippedRowsSection summary={summary} />
+                {hasErasedBooks && (
+                    <RowGroup>
+                        <ToggleRow
+                            title="Bring back books I deleted"
+                            subtitle="Imports them again from this file."
+                            value={options.includesErasedBooks}
+                            onChange={(includesErasedBooks) => onChangeOptions({ includesErasedBooks })}
+                        />
+                    </RowGroup>
+                )}
+                <MergedRowsSection mergedRows={summary.mergedRows} />
+                <ImportContentsSection title="Coming with them" summary={summary} />
+                <TextButton label="Choose another file" onPress={onShowSources} />
+            </ScrollBody>
+            <ActionFooter>
+                {summary.hasChanges ? (
+                    <Button
+                        label={`Import ${bookCountText}`}
+                        isBusy={options !== request.options}
+                        onPress={onConfirm}
+                    />
+                ) : (
+                    <Button label="Done" onPress={navigateBack} />
+                )}
+            </ActionFooter>
+        </>
+    );
+}

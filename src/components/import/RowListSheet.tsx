@@ -1,0 +1,47 @@
+import { FlashList } from "@shopify/flash-list";
+import type { ReactNode } from "react";
+
+import { Button } from "@/components/controls/Button";
+import { Sheet } from "@/components/sheet/Sheet";
+import { AppText } from "@/components/ui/AppText";
+import { ListRow } from "@/components/ui/ListRow";
+import { RowGroup } from "@/components/ui/RowGroup";
+import { useCloseSheet } from "@/context/sheet-context";
+
+export interface RowDescription {
+    title: string;
+    subtitle?: string;
+    value?: string;
+}
+
+interface RowListSheetProps {
+    title: string;
+    explanation: string;
+    rows: readonly RowDescription[];
+}
+
+const MAX_UNVIRTUALIZED_ROW_COUNT = 12;
+
+/** Lists every merged or skipped row of one kind. */
+export function RowListSheet({ title, explanation, rows }: RowListSheetProps): ReactNode {
+    const closeSheet = useCloseSheet();
+    const isVirtualized = rows.length > MAX_UNVIRTUALIZED_ROW_COUNT;
+    return (
+        <Sheet
+            title={title}
+            isScrollable={!isVirtualized}
+            footer={<Button label="OK" variant="secondary" onPress={closeSheet} />}
+        >
+            <AppText color="textMuted">{explanation}</AppText>
+            {isVirtualized ? (
+                <FlashList data={rows} renderItem={({ item }) => <ListRow {...item} />} />
+            ) : (
+                <RowGroup>
+                    {rows.map((row, index) => (
+                        <ListRow key={index} {...row} />
+                    ))}
+                </RowGroup>
+            )}
+        </Sheet>
+    );
+}

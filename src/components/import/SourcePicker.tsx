@@ -1,0 +1,57 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { Button } from "@/components/controls/Button";
+import { ChoiceCard } from "@/components/controls/ChoiceCard";
+import { ActionFooter } from "@/components/ui/ActionFooter";
+import { AppText } from "@/components/ui/AppText";
+import { ScrollBody } from "@/components/ui/ScrollBody";
+import { IMPORT_SOURCES, type ImportSource } from "@/importers/import-file";
+import { SPACING } from "@/styles/layout";
+
+import { SOURCE_GUIDES } from "./source-guides";
+import { SourceSteps } from "./SourceSteps";
+
+interface SourcePickerProps {
+    selectedSource: ImportSource;
+    onSelectSource: (source: ImportSource) => void;
+    onChooseFile: () => void;
+}
+
+const styles = StyleSheet.create({ heading: { gap: SPACING.xs }, sources: { gap: SPACING.sm } });
+
+/** Explains how to get each source's file. The selection affects only the guide: a file's content decides its source. */
+export function SourcePicker({ selectedSource, onSelectSource, onChooseFile }: SourcePickerProps): ReactNode {
+    return (
+        <>
+            <ScrollBody>
+                <View style={styles.heading}>
+                    <AppText role="heading" aria-level={2} variant="heading">
+                        Where are your books now?
+                    </AppText>
+                    <AppText color="textMuted">Your file is read on this device, and you see a preview first.</AppText>
+                </View>
+                <View role="radiogroup" aria-label="Source" style={styles.sources}>
+                    {IMPORT_SOURCES.map((source) => {
+                        const { name, icon, contents, steps } = SOURCE_GUIDES[source];
+                        return (
+                            <View key={source}>
+                                <ChoiceCard
+                                    icon={icon}
+                                    title={name}
+                                    subtitle={contents}
+                                    isSelected={source === selectedSource}
+                                    onPress={() => onSelectSource(source)}
+                                />
+                                {source === selectedSource && <SourceSteps steps={steps} />}
+                            </View>
+                        );
+                    })}
+                </View>
+            </ScrollBody>
+            <ActionFooter>
+                <Button label="Choose a file" icon="document-outline" onPress={onChooseFile} />
+            </ActionFooter>
+        </>
+    );
+}

@@ -1,0 +1,103 @@
+import { readFileSync } from "node:fs";
+
+import JSZip from "jszip";
+
+import {
+    createBookmoryFile,
+    createFile,
+    createGoodreadsFile,
+    createZipFile,
+    getFixturePath,
+    loadFixture,
+} from "@tests/support/import-files";
+import { importIntoEmptyLibrary } from "@tests/support/import-library";
+
+const HEADER = "Title,Exclusive Shelf\n";
+const BACKUP_BYTES = readFileSync(getFixturePath("bookmory_backup.bookmory"));
+
+describe("refusals", () => {
+    test.each([
+        ["an empty file", "empty", () => createFile("\ufeff\r\n")],
+        ["a header without rows", "no_rows", () => createFile(HEADER)],
+        ["an unrelated table", "unrecognized", () => createFile("Date,Amount\n2026-01-01,5")],
+        ["unrelated JSON", "unrecognized", () => createFile('[{"name":"a"}]')],
+        ["truncated JSON", "damaged", () => createFile('[{"asin":"B0')],
+        ["Latin-1 text", "undecodable", () => createFile(Buffer.from(`${HEADER}Brontë,read`, "latin1"))],
+        ["UTF-16 text", "undecodable", () => createFile(Buffer.from(`\ufeff${HEADER}`, "utf16le"))],
+        ["an .xls file", "spreadsheet", () => createFile([0xd0, 0xcf, 0x11, 0xe0, 0xa1])],
+        ["an .xlsx file", "spreadsheet", () => createZipFile({ "xl/workbook.xml": "" })],
+        ["Bookmory's workbook", "bookmory_table", () => loadFixture("bookmory_workbook.xlsx")],
+        ["Bookmory's CSV", "bookmory_table", () => loadFixture("bookmory_table.csv")],
+        ["Bookmory's text export", "bookmory_table", () => createZipFile({ "Dune.md": "### Book information" })],
+        ["a damaged Bookmory database", "damaged", () => createZipFile({ "new_bookmory.db": "not SQLite" })],
+        ["Audible's listening history", "listening_history", () => createFile("ASIN,Event Duration Milliseconds")],
+        ["a Deckle backup", "deckle_backup", () => createZipFile({ "manifest.json": "{}" })],
+        ["another zip file", "other_archive", () => createZipFile({ "photo.jpg": "" })],
+        ["100,001 rows", "too_many_rows", () => createFile(HEADER + "Emma,read\n".repeat(100_001))],
+    ])("refuses %s as %s", async (_description, reason, createInput) => {
+        await expect(importIntoEmptyLibrary(await createInput())).rejects.toMatchObject({ reason });
+    });
+
+    test("refuses a text file over 50 MB without reading it", async () => {
+        const file = { name: "export.csv", size: 51 * 1024 * 1024, readBytes: jest.fn() };
+
+        await expect(importIntoEmptyLibrary(file)).rejects.toThrow("larger than 50 MB");
+        expect(file.readBytes).not.toHaveBeenCalled();
+    });
+});
+
+describe("detection", () => {
+    test("recognizes a source by content, whatever the file's name", async () => {
+        const { result } = await importIntoEmptyLibrary(createFile(BACKUP_BYTES, "goodreads_library_export.csv"));
+
+        expect(result.source).toBe("bookmory");
+    });
+
+    test("opens a Bookmory backup inside a second zip file", async () => {
+        const { result } = await importIntoEmptyLibrary(await createZipFile({ "Database.bookmory": BACKUP_BYTES }));
+
+        expect(result.newBookCount).toBe(6);
+    });
+
+    test("finds the covers of a Bookmory backup in a subdirectory", async () => {
+        const entries = (await JSZip.loadAsync(BACKUP_BYTES)).file(/./);
+        const contentByName = Object.fromEntries(
+            entries.map((entry) => [`backup/${entry.name}`, entry.async("uint8array")]),
+        );
+
+        const { result } = await importIntoEmptyLibrary(await createZipFile(contentByName));
+
+        expect(result.coverCount).toBe(1);
+    });
+});
+
+describe("damaged rows", () => {
+    test("reads every row of a CSV file whose quoted cells span parser chunks", async () => {
+        const review = `"Long",\n${"word ".repeat(400)}end`;
+        const rows = Array.from({ length: 500 }, (_, index) => ({ Title: `Book ${index}`, "My Review": review }));
+
+        const { books } = await importIntoEmptyLibrary(createGoodreadsFile(...rows));
+
+        expect(books.map((book) => [book.title, book.reads[0].review])).toEqual(rows.map((row) => [row.Title, review]));
+    });
+
+    test("skips a row whose review is past the length limit", async () => {
+        const file = createGoodreadsFile({ "My Review": "a".repeat(50_001) }, { Title: "Romola" });
+
+        const { result } = await importIntoEmptyLibrary(file);
+
+        expect(result).toMatchObject({ newBookCount: 1, skippedRows: [{ rowNumber: 1, reason: "text_too_long" }] });
+    });
+
+    test("bounds the Reads that a damaged Read Count creates", async () => {
+        const { result } = await importIntoEmptyLibrary(createGoodreadsFile({ "Read Count": 9780141439549 }));
+
+        expect(result.finishedReadCount).toBe(100);
+    });
+
+    test("skips a Bookmory record with invalid JSON", async () => {
+        const { result } = await importIntoEmptyLibrary(await createBookmoryFile([], ['{"store":"books","ke']));
+
+        expect(result).toMatchObject({ newBookCount: 1, skippedRows: [{ reason: "invalid_record" }] });
+    });
+});

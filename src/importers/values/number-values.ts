@@ -1,0 +1,39 @@
+import { bookLengthSchema, bookSchema } from "@/models/book";
+import { MAX_RATING, RATING_STEP } from "@/models/rating";
+
+const GROUPED_INTEGER_PATTERN = /^(\d{1,3}(?:[.,'’\s]\d{3})+)(?:[.,]0{1,2})?$/;
+
+// A spreadsheet writes booleans in its own language.
+const TRUE_PATTERN = /^(true|yes|y|1|wahr|vrai|verdadero|verdadeiro|vero|waar)$/i;
+
+/** Parses a non-negative number with a decimal point or comma. Returns null for any other text. */
+export function parseDecimal(text: string): number | null {
+    return /^(\d{1,15}|\d{0,15}[.,]\d+)$/.test(text) ? Number(text.replace(",", ".")) : null;
+}
+
+/** Parses a count, in which "1,088" and "1.088" both mean 1088. Returns null when `text` is not a number. */
+export function parseInteger(text: string): number | null {
+    const value = parseDecimal(GROUPED_INTEGER_PATTERN.exec(text)?.[1]?.replace(/\D/g, "") ?? text);
+    return value === null ? null : Math.round(value);
+}
+
+/** Returns true for the spellings of "true" and "yes". */
+export function parseBoolean(text: string): boolean {
+    return TRUE_PATTERN.test(text);
+}
+
+/** Rounds `value` to a page count or a runtime in minutes. Returns null when it is 0 or out of range. */
+export function toBookLength(value: number | null): number | null {
+    return value ? (bookLengthSchema.safeParse(Math.round(value)).data ?? null) : null;
+}
+
+/** Returns `value` when it is a valid publication year, otherwise null. */
+export function toPublicationYear(value: number | null): number | null {
+    return bookSchema.shape.publicationYear.safeParse(value).data ?? null;
+}
+
+/** Rounds `starCount` to the nearest quarter. Returns null for 0, which every source uses for unrated, or above 5. */
+export function toRating(starCount: number | null): number | null {
+    const rating = Math.round((starCount ?? 0) / RATING_STEP) * RATING_STEP;
+    return rating > 0 && rating <= MAX_RATING ? rating : null;
+}

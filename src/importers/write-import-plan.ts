@@ -1,0 +1,59 @@
+import type { RecordInput, RecordType } from "@/models/records";
+import type { StoredCover } from "@/services/cover-store";
+import { insertRecords, type RecordChanges, updateRecords } from "@/storage/record-writes";
+import type { Transaction } from "@/storage/transaction";
+import { splitIntoBatches } from "@/utils/collections";
+
+import type { ImportTask } from "./import-task";
+import type { ImportPlan } from "./plan/plan-import";
+
+const WRITE_BATCH_SIZE = 1000;
+
+type BatchWrite = (transaction: Transaction) => Promise<unknown>;
+
+function batchInserts<Type extends RecordType>(type: Type, inputs: RecordInput<Type>[]): BatchWrite[] {
+    const batches = splitIntoBatches(inputs, WRITE_BATCH_SIZE);
+    return batches.map((batch) => (transaction) => insertRecords(transaction, type, batch));
+}
+
+function batchUpdates<Type extends RecordType>(type: Type, changesList: RecordChanges<Type>[]): BatchWrite[] {
+    const batches = splitIntoBatches(changesList, WRITE_BATCH_SIZE);
+    return batches.map((batch) => (transaction) => updateRecords(transaction, type, batch));
+}
+
+/** Writes the records of `plan` in `transaction`, giving each book its cover from `coverByBookId`. */
+export async function writeImportPlan(
+    transaction: Transaction,
+    { newShelves, bookChanges }: ImportPlan,
+    coverByBookId: ReadonlyMap<string, StoredCover>,
+    task: ImportTask,
+): Promise<void> {
+    const addCover = <Fields extends { id: string }>(book: Fields): Fields =>
+        coverByBookId.has(book.id) ? { ...book, ...coverByBookId.get(book.id) } : book;
+    const newBooks = bookChanges.flatMap((changes) => changes.newBook ?? []).map(addCover);
+    const changedBooks = bookChanges.flatMap((changes) => changes.changedBook ?? []).map(addCover);
+    const newReads = bookChanges.flatMap((changes) => changes.newReads);
+    const changedReads = bookChanges.flatMap((changes) => changes.changedReads);
+    const newSessions = bookChanges.flatMap((changes) => changes.newSessions);
+    const newQuotes = bookChanges.flatMap((changes) => changes.newQuotes);
+    const changedQuotes = bookChanges.flatMap((changes) => changes.changedQuotes);
+    const newNotes = bookChanges.flatMap((changes) => changes.newNotes);
+    const changedNotes = bookChanges.flatMap((changes) => changes.changedNotes);
+
+    const writes = [
+        ...batchInserts("shelf", newShelves),
+        ...batchInserts("book", newBooks),
+        ...batchUpdates("book", changedBooks),
+        ...batchInserts("read", newReads),
+        ...batchUpdates("read", changedReads),
+        ...batchInserts("session", newSessions),
+        ...batchInserts("quote", newQuotes),
+        ...batchUpdates("quote", changedQuotes),
+        ...batchInserts("note", newNotes),
+        ...batchUpdates("note", changedNotes),
+    ];
+    for (const [index, writeBatch] of writes.entries()) {
+        await writeBatch(transaction);
+        await task.reportProgress("saving", (index + 1) / writes.length);
+    }
+}
