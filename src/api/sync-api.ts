@@ -1,0 +1,61 @@
+import type { ServerTransport } from "@/services/server-transport";
+
+import { type ApiSchemas, createApiClient, unwrapResult } from "./api-client";
+
+export type SyncRecord = ApiSchemas["SyncRecord"];
+export type PushResult = ApiSchemas["PushResponse"]["results"][number];
+
+export interface CoverKey {
+    bookId: string;
+    coverHash: string;
+}
+
+/** The sync routes for one token. Each rejects with an ApiError. */
+export interface SyncApi {
+    pushRecords: (records: SyncRecord[], checkpoint: string | null) => Promise<ApiSchemas["PushResponse"]>;
+    pullRecords: (cursor: number, checkpoint: string | null) => Promise<ApiSchemas["PullResponse"]>;
+    uploadCover: (key: CoverKey, jpegBytes: Uint8Array) => Promise<void>;
+    /** Resolves to null when no device has uploaded the cover yet. */
+    downloadCover: (key: CoverKey) => Promise<Uint8Array | null>;
+}
+
+// React Native's Blob and FormData cannot hold bytes, whereas every platform's fetch sends a Uint8Array.
+function encodeMultipartFile(jpegBytes: Uint8Array, boundary: string): Uint8Array {
+    const encoder = new TextEncoder();
+    const headers = 'Content-Disposition: form-data; name="file"; filename="cover.jpg"\r\nContent-Type: image/jpeg';
+    const prefix = encoder.encode(`--${boundary}\r\n${headers}\r\n\r\n`);
+    const suffix = encoder.encode(`\r\n--${boundary}--\r\n`);
+    const body = new Uint8Array(prefix.length + jpegBytes.length + suffix.length);
+    body.set(prefix);
+    body.set(jpegBytes, prefix.length);
+    body.set(suffix, prefix.length + jpegBytes.length);
+    return body;
+}
+
+/** Returns the sync routes of the server behind `transport`, authorized by `token`. */
+export function createSyncApi(transport: ServerTransport, token: string): SyncApi {
+    const client = createApiClient(transport, token);
+    return {
+        pushRecords: async (records, checkpoint) =>
+            unwrapResult(await client.POST("/sync/push", { body: { records, checkpoint } })),
+        pullRecords: async (since, checkpoint) =>
+            unwrapResult(await client.GET("/sync/pull", { params: { query: { since, checkpoint } } })),
+        uploadCover: async ({ bookId, coverHash }, jpegBytes) => {
+            // A file cannot contain its own hash, which makes the hash a safe boundary.
+            const result = await client.PUT("/covers/{bookId}", {
+                params: { path: { bookId }, query: { hash: coverHash } },
+                headers: { "Content-Type": `multipart/form-data; boundary=${coverHash}` },
+                body: { file: "cover.jpg" },
+                bodySerializer: () => encodeMultipartFile(jpegBytes, coverHash),
+            });
+            unwrapResult(result);
+        },
+        downloadCover: async ({ bookId, coverHash }) => {
+            const result = await client.GET("/covers/{bookId}", {
+                params: { path: { bookId }, query: { hash: coverHash } },
+                parseAs: "arrayBuffer",
+            });
+            return result.response.status === 404 ? null : new Uint8Array(unwrapResult(result));
+        },
+    };
+}

@@ -1,0 +1,65 @@
+import type { ReactNode } from "react";
+
+import { ConfirmSheet } from "@/components/sheet/ConfirmSheet";
+import { ListRow } from "@/components/ui/ListRow";
+import { RowGroup } from "@/components/ui/RowGroup";
+import { ScrollBody } from "@/components/ui/ScrollBody";
+import { Section } from "@/components/ui/Section";
+import { useOpenSheet } from "@/context/sheet-context";
+import { useShowToast } from "@/context/toast-context";
+import { useDeleteAccount } from "@/hooks/account/use-account";
+import { useSyncSummary } from "@/hooks/account/use-sync-summary";
+import type { SyncStatus } from "@/models/sync-status";
+import { formatCount } from "@/utils/number-format";
+
+import { RejectedChangesSection } from "./RejectedChangesSection";
+import { SignOutSheet } from "./SignOutSheet";
+import { SyncStatusCard } from "./SyncStatusCard";
+
+/** The account screen of a signed-in reader. */
+export function AccountDetails({ email, status }: { email: string; status: SyncStatus }): ReactNode {
+    const openSheet = useOpenSheet();
+    const showToast = useShowToast();
+    const deleteAccount = useDeleteAccount();
+    const { condition, lastSyncText, pendingCount, rejectedCount } = useSyncSummary(status);
+
+    function confirmDeletion(): void {
+        const reportDeleted = (): void => showToast({ message: "Account deleted. Your library is still here." });
+        openSheet(
+            <ConfirmSheet
+                title="Delete your account?"
+                message={`This permanently deletes the account for ${email} and everything stored in it, and ends sync on all your devices. The library on this device stays as it is.`}
+                confirmLabel="Delete my account"
+                isDestructive
+                onConfirm={() => deleteAccount.run(undefined, reportDeleted)}
+            />,
+        );
+    }
+
+    return (
+        <ScrollBody>
+            <SyncStatusCard condition={condition} progress={status.progress} />
+            <RowGroup>
+                <ListRow icon="time-outline" title="Last sync" value={lastSyncText} />
+                <ListRow
+                    icon="cloud-upload-outline"
+                    title="Still to send"
+                    value={pendingCount > 0 ? formatCount(pendingCount, "change") : "Nothing"}
+                />
+            </RowGroup>
+            {rejectedCount > 0 && <RejectedChangesSection rejectedCount={rejectedCount} />}
+            <Section title="Account">
+                <RowGroup>
+                    <ListRow icon="mail-outline" title={email} />
+                    <ListRow icon="log-out-outline" title="Sign out" onPress={() => openSheet(<SignOutSheet />)} />
+                    <ListRow
+                        icon="trash-outline"
+                        title={deleteAccount.isPending ? "Deleting account…" : "Delete account"}
+                        isDestructive
+                        onPress={deleteAccount.isPending ? undefined : confirmDeletion}
+                    />
+                </RowGroup>
+            </Section>
+        </ScrollBody>
+    );
+}

@@ -1,0 +1,367 @@
+import { createSyncApi } from "@/api/sync-api";
+import { getGoalId } from "@/models/goal";
+import { READER_CARD_ID } from "@/models/reader-card";
+import { findBookDetail } from "@/storage/book-detail-storage";
+import { eraseBooks } from "@/storage/deleted-book-storage";
+import { deleteRecords, insertRecords, putRecords } from "@/storage/record-writes";
+import { listSessionDates } from "@/storage/session-storage";
+import { listRejectedChanges } from "@/storage/unsynced-storage";
+import {
+    buildRecord,
+    createFinishedBook,
+    createReadingBook,
+    createRecord,
+    listLiveRecords,
+} from "@tests/support/factories";
+import {
+    countUnsynced,
+    createCredentials,
+    createSignedInDevice,
+    createTestServer,
+    dropResponse,
+    editRecord,
+    interceptResponse,
+    listServerRecords,
+    loadRecord,
+    syncDevices,
+} from "@tests/support/sync-devices";
+
+import { encodeRecord } from "./record-codec";
+
+const HOUR_MS = 60 * 60 * 1000;
+const DAY_MS = 24 * HOUR_MS;
+
+let server, phone, tablet;
+
+beforeEach(async () => {
+    // With timers frozen, a device syncs only when a test says so.
+    jest.useFakeTimers();
+    server = createTestServer();
+    phone = await createSignedInDevice(server);
+    tablet = await createSignedInDevice(server);
+});
+
+async function createSharedRecord(type, fields = {}) {
+    const record = await createRecord(phone.database, type, fields);
+    await syncDevices(phone, tablet);
+    return record;
+}
+
+async function pushFromOtherClient(...syncRecords) {
+    const { token } = await createCredentials(server);
+    await createSyncApi(server, token).pushRecords(syncRecords, null);
+}
+
+async function listNoteTexts(device) {
+    return (await listLiveRecords(device.database, "note")).map((note) => note.text).sort();
+}
+
+describe("clocks", () => {
+    test("an edit on a slow clock wins over the version that it replaced", async () => {
+        const { id } = await createSharedRecord("book");
+        tablet.setClockSkew(-DAY_MS);
+
+        await editRecord(tablet, "book", { id, title: "Edited" });
+        await syncDevices(tablet, phone);
+
+        expect(await loadRecord(phone, "book", id)).toMatchObject({ title: "Edited" });
+    });
+
+    test("an edit on a clock over 5 minutes ahead is restamped to the server's time and delivered", async () => {
+        phone.setClockSkew(DAY_MS);
+
+        const { id } = await createSharedRecord("book");
+
+        expect((await loadRecord(tablet, "book", id)).updatedAt).toBeLessThan(server.clock.getTime());
+    });
+
+    test("a measured clock offset lets the later of two edits win", async () => {
+        tablet.setClockSkew(-DAY_MS);
+        const { id } = await createSharedRecord("book");
+
+        await editRecord(phone, "book", { id, title: "Earlier" });
+        server.clock.advanceTime(HOUR_MS);
+        await editRecord(tablet, "book", { id, title: "Later" });
+        await syncDevices(phone, tablet, phone);
+
+        expect(await loadRecord(phone, "book", id)).toMatchObject({ title: "Later" });
+    });
+
+    test("equal timestamps are decided by changeId on every device", async () => {
+        const putVersion = (device, fields) =>
+            device.database.write((transaction) =>
+                putRecords(transaction, "book", [buildRecord("book", fields)], "local"),
+            );
+        await putVersion(phone, { changeId: "a", title: "Lesser" });
+        await putVersion(tablet, { changeId: "b", title: "Greater" });
+
+        await syncDevices(phone, tablet, phone);
+
+        expect(await loadRecord(phone, "book", "book")).toMatchObject({ title: "Greater" });
+        expect(await loadRecord(tablet, "book", "book")).toMatchObject({ title: "Greater" });
+    });
+});
+
+describe("networks", () => {
+    test("a late upload reaches a device that pulled after the edit was made", async () => {
+        const { id } = await createRecord(phone.database, "book");
+        server.clock.advanceTime(HOUR_MS);
+        await createRecord(tablet.database, "shelf");
+        await syncDevices(tablet, tablet);
+
+        await syncDevices(phone, tablet);
+
+        expect(await loadRecord(tablet, "book", id)).toMatchObject({ title: "Middlemarch" });
+    });
+
+    test("an edit during a push is pushed too", async () => {
+        const { id } = await createRecord(phone.database, "book");
+        interceptResponse(phone, "/sync/push", () => editRecord(phone, "book", { id, title: "Edited" }));
+
+        await syncDevices(phone, tablet);
+
+        expect(await loadRecord(tablet, "book", id)).toMatchObject({ title: "Edited" });
+    });
+
+    test("the sync after a lost response changes nothing on the server", async () => {
+        await createRecord(phone.database, "note");
+        dropResponse(phone, "/sync/push");
+        await syncDevices(phone);
+        const storedRecords = await listServerRecords(server);
+        expect(await countUnsynced(phone)).toMatchObject({ pendingCount: 1 });
+
+        await syncDevices(phone);
+
+        expect(await listServerRecords(server)).toEqual(storedRecords);
+        expect(await countUnsynced(phone)).toMatchObject({ pendingCount: 0 });
+    });
+
+    test("a stale push stores the winning version", async () => {
+        const { id } = await createSharedRecord("book");
+        await editRecord(phone, "book", { id, title: "Earlier" });
+        server.clock.advanceTime(HOUR_MS);
+        await editRecord(tablet, "book", { id, title: "Later" });
+        interceptResponse(phone, "/sync/pull", () => syncDevices(tablet));
+
+        await syncDevices(phone);
+
+        expect(await loadRecord(phone, "book", id)).toMatchObject({ title: "Later" });
+    });
+
+    test("a device uploads what a restored server lost", async () => {
+        const restoreBackup = server.createBackup();
+        const book = await createSharedRecord("book");
+        restoreBackup();
+
+        await syncDevices(tablet);
+
+        expect(await listServerRecords(server)).toEqual([encodeRecord("book", book)]);
+    });
+
+    test("no push of long notes exceeds the server's 5 MB", async () => {
+        const notes = Array(40).fill({ bookId: "book", date: "2026-01-01", text: "本".repeat(50_000) });
+        await phone.database.write((transaction) => insertRecords(transaction, "note", notes));
+        const bodySizes = [];
+        phone.transport.fetch.mockImplementation(async (request) => {
+            bodySizes.push((await request.clone().arrayBuffer()).byteLength);
+            return server.fetch(request);
+        });
+
+        await syncDevices(phone);
+
+        expect(await listServerRecords(server)).toHaveLength(40);
+        expect(Math.max(...bodySizes)).toBeLessThan(5_000_000);
+    });
+});
+
+describe("a refused record", () => {
+    const OVERSIZED_FIELDS = { unknownFields: { padding: "x".repeat(300_000) } };
+
+    test("stays local and is listed with its reason", async () => {
+        const { id } = await createSharedRecord("book", OVERSIZED_FIELDS);
+
+        expect(await countUnsynced(phone)).toEqual({ pendingCount: 0, rejectedCount: 1 });
+        expect(await listRejectedChanges(phone.database.connection)).toEqual([
+            { type: "book", id, syncError: "record_too_large", book: { id, title: "Middlemarch" } },
+        ]);
+    });
+
+    test("blocks no other record", async () => {
+        await createRecord(phone.database, "book", { id: "invalid id" });
+
+        const { id } = await createSharedRecord("book");
+
+        expect(await listLiveRecords(tablet.database, "book")).toMatchObject([{ id }]);
+    });
+
+    test("is sent again after an edit", async () => {
+        const { id } = await createSharedRecord("book", OVERSIZED_FIELDS);
+
+        await editRecord(phone, "book", { id, unknownFields: null });
+        await syncDevices(phone);
+
+        expect(await listServerRecords(server)).toMatchObject([{ id }]);
+    });
+});
+
+describe("unsynced text that loses to a newer version", () => {
+    async function editOnBothDevices(type, losingChanges, winningChanges) {
+        await editRecord(phone, type, losingChanges);
+        server.clock.advanceTime(HOUR_MS);
+        await editRecord(tablet, type, winningChanges);
+        await syncDevices(tablet, phone, tablet);
+    }
+
+    test("is kept as a second Note", async () => {
+        const { id } = await createSharedRecord("note");
+
+        await editOnBothDevices("note", { id, text: "Earlier" }, { id, text: "Later" });
+
+        expect(await listNoteTexts(tablet)).toEqual(["Earlier", "Later"]);
+    });
+
+    test("is kept as a Note when it was a review", async () => {
+        const { id } = await createSharedRecord("read");
+
+        await editOnBothDevices("read", { id, review: "Wise and funny." }, { id, rating: 5 });
+
+        expect(await listNoteTexts(tablet)).toEqual(["Wise and funny."]);
+    });
+
+    test("is not repeated when the winner contains it", async () => {
+        const { id } = await createSharedRecord("read", { review: "Wise." });
+
+        await editOnBothDevices("read", { id, rating: 4 }, { id, review: "Wise. Funny too." });
+
+        expect(await listNoteTexts(tablet)).toEqual([]);
+    });
+
+    test("is kept when the winner is a tombstone", async () => {
+        const { id } = await createSharedRecord("note");
+        await editRecord(phone, "note", { id, text: "Edited" });
+        server.clock.advanceTime(HOUR_MS);
+        await tablet.database.write((transaction) => deleteRecords(transaction, "note", [id]));
+
+        await syncDevices(tablet, phone);
+
+        expect(await listNoteTexts(phone)).toEqual(["Edited"]);
+    });
+
+    test("is discarded when its book was deleted forever", async () => {
+        const book = await createSharedRecord("book");
+        const { id } = await createSharedRecord("note", { bookId: book.id });
+        await editRecord(phone, "note", { id, text: "Edited" });
+        server.clock.advanceTime(HOUR_MS);
+        await tablet.database.write((transaction) => eraseBooks(transaction, [book.id]));
+
+        await syncDevices(tablet, phone);
+
+        expect(await listNoteTexts(phone)).toEqual([]);
+    });
+});
+
+describe("order of arrival", () => {
+    test("a new device overwrites neither the Reader Card nor the Goal", async () => {
+        const card = await createSharedRecord("readerCard", { id: READER_CARD_ID, handle: "nightreader" });
+        const goal = await createSharedRecord("goal", { id: getGoalId(2026), year: 2026, targetBookCount: 40 });
+
+        await createSignedInDevice(server);
+
+        expect(await listServerRecords(server)).toEqual([encodeRecord("readerCard", card), encodeRecord("goal", goal)]);
+    });
+
+    test("a Read that arrives before its book gives the book its rating", async () => {
+        await createSharedRecord("read", { bookId: "late", outcome: "finished", rating: 4 });
+
+        await createSharedRecord("book", { id: "late" });
+
+        expect(await findBookDetail(tablet.database.connection, "late")).toMatchObject({ rating: 4 });
+    });
+
+    test("a Session that arrives after its book was deleted is not counted", async () => {
+        const { book, ids } = await createReadingBook(phone.database);
+        await syncDevices(phone, tablet);
+        await editRecord(tablet, "book", { id: book.id, deleted: true });
+
+        await createSharedRecord("session", ids);
+
+        expect(await listSessionDates(tablet.database.connection)).toEqual([]);
+    });
+
+    test("an old version from a backup loses to the newer edit", async () => {
+        const oldBook = await createSharedRecord("book");
+        await editRecord(tablet, "book", { id: oldBook.id, title: "Edited" });
+        await syncDevices(tablet);
+
+        await phone.database.write((transaction) => putRecords(transaction, "book", [oldBook], "local"));
+        await syncDevices(phone);
+
+        expect(await loadRecord(phone, "book", oldBook.id)).toMatchObject({ title: "Edited" });
+    });
+});
+
+describe("Recently deleted", () => {
+    let book;
+
+    beforeEach(async () => {
+        ({ book } = await createFinishedBook(phone.database));
+        await editRecord(phone, "book", { id: book.id, deleted: true });
+        await syncDevices(phone, tablet);
+    });
+
+    test("is erased on every device after 30 days", async () => {
+        server.clock.advanceTime(31 * DAY_MS);
+
+        await syncDevices(phone, tablet);
+
+        expect(await loadRecord(tablet, "book", book.id)).toMatchObject({ isErased: true, title: "" });
+    });
+
+    test("does not erase a book that another device recovered", async () => {
+        await editRecord(tablet, "book", { id: book.id, deleted: false });
+        await syncDevices(tablet);
+        server.clock.advanceTime(31 * DAY_MS);
+
+        await syncDevices(phone);
+
+        expect(await loadRecord(phone, "book", book.id)).toMatchObject({ deleted: false });
+    });
+
+    test("is not erased early by a fast clock", async () => {
+        phone.setClockSkew(60 * DAY_MS);
+
+        await syncDevices(phone);
+
+        expect(await loadRecord(phone, "book", book.id)).toMatchObject({ isErased: false });
+    });
+});
+
+describe("records from a newer release", () => {
+    const book = encodeRecord("book", buildRecord("book"));
+
+    test("an unknown field survives an edit", async () => {
+        await pushFromOtherClient({ ...book, data: { ...book.data, translator: "Ann Goldstein" } });
+        await syncDevices(phone);
+
+        await editRecord(phone, "book", { id: book.id, title: "Edited" });
+        await syncDevices(phone);
+
+        expect(await listServerRecords(server)).toMatchObject([
+            { data: { title: "Edited", translator: "Ann Goldstein" } },
+        ]);
+    });
+
+    test.each([
+        ["type", { ...book, type: "loan" }],
+        ["status", { ...book, data: { ...book.data, status: "lent" } }],
+    ])("a record with an unknown %s is returned unchanged to a restored server", async (_name, syncRecord) => {
+        const restoreBackup = server.createBackup();
+        await pushFromOtherClient(syncRecord);
+        await syncDevices(phone);
+        restoreBackup();
+
+        await syncDevices(phone);
+
+        expect(await listServerRecords(server)).toEqual([syncRecord]);
+    });
+});

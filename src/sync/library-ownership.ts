@@ -1,0 +1,49 @@
+import { sql } from "drizzle-orm";
+
+import type { Account } from "@/api/account-api";
+import type { CoverStore } from "@/services/cover-store";
+import { clearLibrary } from "@/storage/clear-library";
+import { deleteUnusedCovers } from "@/storage/cover-storage";
+import type { Database } from "@/storage/database";
+import { getLocalValue, setLocalValue } from "@/storage/local-value-storage";
+import { localValues } from "@/storage/schema/local-values";
+import { markLibraryUnsynced, SYNC_STATE } from "@/storage/sync-state-storage";
+import type { Connection, Transaction } from "@/storage/transaction";
+import { hasAnyRecord } from "@/storage/unsynced-storage";
+
+/** Returns true when this device holds records and last synced with an account other than `account`. */
+export async function belongsToOtherAccount(connection: Connection, account: Account): Promise<boolean> {
+    const state = await getLocalValue(connection, SYNC_STATE);
+    return state !== null && state.account.id !== account.id && (await hasAnyRecord(connection));
+}
+
+/**
+ * Makes `account` the one that the library syncs with. The next sync pulls from the start, because a backup may have
+ * replaced the library since the last one.
+ */
+export async function assignLibrary(transaction: Transaction, account: Account): Promise<void> {
+    const previousState = await getLocalValue(transaction.connection, SYNC_STATE);
+    const isSameAccount = previousState?.account.id === account.id;
+    if (!isSameAccount) {
+        await markLibraryUnsynced(transaction);
+    }
+    await setLocalValue(transaction, SYNC_STATE, {
+        account,
+        cursor: 0,
+        checkpoint: isSameAccount ? previousState.checkpoint : null,
+        isFirstSync: true,
+        needsMerge: false,
+    });
+}
+
+/** Removes every record, draft, timer and cover from this device. It writes no tombstones. */
+export async function removeLocalLibrary(database: Database, coverStore: CoverStore): Promise<void> {
+    await database.write(async (transaction) => {
+        // SQLite otherwise leaves deleted text in the file's free pages.
+        await transaction.connection.run(sql`pragma secure_delete = on`);
+        await clearLibrary(transaction);
+        const deletedValues = await transaction.connection.delete(localValues).returning({ key: localValues.key });
+        deletedValues.forEach(({ key }) => transaction.changedScopes.add(`localValue:${key}`));
+    });
+    await deleteUnusedCovers(database.connection, coverStore, await coverStore.listCoverPaths());
+}

@@ -1,0 +1,41 @@
+import type { RecordByType, RecordType } from "@/models/records";
+import { listRecordsById } from "@/storage/record-queries";
+import { insertRecords } from "@/storage/record-writes";
+import type { Transaction } from "@/storage/transaction";
+import { toCalendarDate } from "@/utils/dates";
+
+type AnyRecord = RecordByType[RecordType];
+
+export interface Conflict {
+    loser: AnyRecord;
+    winner: AnyRecord;
+}
+
+function getWrittenText(record: AnyRecord): string {
+    if ("review" in record) {
+        return record.review ?? "";
+    }
+    if ("comment" in record) {
+        return record.comment ?? "";
+    }
+    return "text" in record ? record.text : "";
+}
+
+/** Saves as a Note each loser's note text, review or quote comment that its winner does not contain. */
+export async function keepOverwrittenText(transaction: Transaction, conflicts: readonly Conflict[]): Promise<void> {
+    const date = toCalendarDate(transaction.now);
+    const notes = conflicts.flatMap(({ loser, winner }) => {
+        const text = getWrittenText(loser);
+        return "bookId" in winner && !getWrittenText(winner).includes(text)
+            ? { bookId: winner.bookId, date, text }
+            : [];
+    });
+    if (notes.length === 0) {
+        return;
+    }
+    const bookIds = notes.map((note) => note.bookId);
+    const books = await listRecordsById(transaction.connection, "book", bookIds);
+    const erasedBookIds = new Set(books.filter((book) => book.isErased).map((book) => book.id));
+    const keptNotes = notes.filter((note) => !erasedBookIds.has(note.bookId));
+    await insertRecords(transaction, "note", keptNotes);
+}

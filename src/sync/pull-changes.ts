@@ -1,0 +1,24 @@
+import { getSyncState, updateSyncState } from "@/storage/sync-state-storage";
+
+import { applyRemoteRecords } from "./remote-records";
+import { saveServerTime } from "./server-clock";
+import type { SyncRun } from "./sync-run";
+
+/** Pulls every record after the stored cursor. Each page and its cursor are stored in one transaction. */
+export async function pullChanges({ database, api, reportProgress }: SyncRun): Promise<void> {
+    let completedCount = 0;
+    while (true) {
+        const { cursor, checkpoint } = await getSyncState(database.connection);
+        const page = await api.pullRecords(cursor, checkpoint);
+        await database.write(async (transaction) => {
+            await saveServerTime(transaction, page.serverTime);
+            await applyRemoteRecords(transaction, page.records);
+            await updateSyncState(transaction, { cursor: page.cursor, checkpoint: page.checkpoint });
+        });
+        if (!page.hasMore) {
+            return;
+        }
+        completedCount += page.records.length;
+        reportProgress({ step: "pull", completedCount, totalCount: null });
+    }
+}

@@ -1,0 +1,65 @@
+import type { ApiSchemas } from "@/api/api-client";
+import type { SyncRecord } from "@/api/sync-api";
+import { getSyncState, updateSyncState } from "@/storage/sync-state-storage";
+import type { Transaction } from "@/storage/transaction";
+import { countPendingRecords } from "@/storage/unsynced-storage";
+import { groupByKey } from "@/utils/collections";
+
+import { listDirtyRecords, markUnknownRecordsPushed, markVersionsSynced, updateVersions } from "./dirty-records";
+import { applyRemoteRecords } from "./remote-records";
+import { saveServerTime } from "./server-clock";
+import type { SyncRun } from "./sync-run";
+
+const MAX_BATCH_RECORD_COUNT = 500;
+// At most 1.5 MB as UTF-8: well under the server's 5 MB, so that a slow network can send it before the timeout.
+const MAX_BATCH_JSON_LENGTH = 500_000;
+
+// Reading in a transaction keeps a concurrent write from being pushed in part.
+async function readBatch({ connection }: Transaction): Promise<SyncRecord[]> {
+    const batch: SyncRecord[] = [];
+    let jsonLength = 0;
+    for (const record of await listDirtyRecords(connection, MAX_BATCH_RECORD_COUNT)) {
+        jsonLength += JSON.stringify(record).length;
+        if (jsonLength > MAX_BATCH_JSON_LENGTH && batch.length > 0) {
+            break;
+        }
+        batch.push(record);
+    }
+    return batch;
+}
+
+async function applyPushResponse(transaction: Transaction, response: ApiSchemas["PushResponse"]): Promise<void> {
+    const { results, checkpoint, serverTime } = response;
+    const winningRecords = results.flatMap((result) => (result.status === "stale" ? result.record : []));
+    const settledResults = results.filter((result) => result.status !== "rejected");
+    const rejectedResults = results.filter((result) => result.status === "rejected");
+
+    await saveServerTime(transaction, serverTime);
+    await applyRemoteRecords(transaction, winningRecords);
+    await markVersionsSynced(transaction.connection, settledResults);
+    await markUnknownRecordsPushed(transaction.connection, results);
+    for (const [reason, versions] of groupByKey(rejectedResults, (result) => result.reason)) {
+        const restampedVersion = { updatedAt: serverTime, changeId: transaction.createId() };
+        const changes = reason === "clock_ahead" ? restampedVersion : { syncError: reason };
+        await updateVersions(transaction.connection, versions, changes);
+    }
+    await updateSyncState(transaction, { checkpoint });
+}
+
+/** Pushes dirty records in batches until only refused ones remain. */
+export async function pushChanges({ database, api, reportProgress }: SyncRun): Promise<void> {
+    let completedCount = 0;
+    let pendingCount = await countPendingRecords(database.connection);
+    while (pendingCount > 0) {
+        const totalCount = completedCount + pendingCount;
+        if (totalCount > MAX_BATCH_RECORD_COUNT) {
+            reportProgress({ step: "push", completedCount, totalCount });
+        }
+        const { checkpoint } = await getSyncState(database.connection);
+        const batch = await database.write(readBatch);
+        const response = await api.pushRecords(batch, checkpoint);
+        await database.write((transaction) => applyPushResponse(transaction, response));
+        completedCount += batch.length;
+        pendingCount = await countPendingRecords(database.connection);
+    }
+}

@@ -1,0 +1,40 @@
+import { hasErrorCode } from "@/api/api-error";
+import { eraseExpiredBooks } from "@/storage/deleted-book-storage";
+import { markLibraryDirty, updateSyncState } from "@/storage/sync-state-storage";
+
+import { mergeDuplicates } from "./merge/merge-duplicates";
+import { pullChanges } from "./pull-changes";
+import { pushChanges } from "./push-changes";
+import { isDeviceClockAhead } from "./server-clock";
+import type { SyncRun } from "./sync-run";
+import { transferCovers } from "./transfer-covers";
+
+async function syncRecords(run: SyncRun): Promise<void> {
+    await pullChanges(run);
+    await run.database.write(async (transaction) => {
+        await mergeDuplicates(transaction);
+        // A fast clock would erase books from Recently deleted early, on every device.
+        if (!(await isDeviceClockAhead(transaction))) {
+            await eraseExpiredBooks(transaction);
+        }
+    });
+    await pushChanges(run);
+}
+
+/** Runs one sync: pull, merge, push, then covers. It can be interrupted at any point and run again. */
+export async function syncLibrary(run: SyncRun): Promise<void> {
+    try {
+        await syncRecords(run);
+    } catch (error) {
+        if (!hasErrorCode(error, "unknown_checkpoint")) {
+            throw error;
+        }
+        // The server was restored from a backup, so it may lack anything that it once accepted.
+        await run.database.write(async (transaction) => {
+            await markLibraryDirty(transaction);
+            await updateSyncState(transaction, { cursor: 0, checkpoint: null });
+        });
+        await syncRecords(run);
+    }
+    await transferCovers(run);
+}
