@@ -21,6 +21,9 @@ jest.mock("expo-localization", () => ({
     getCalendars: jest.fn(() => [{ firstWeekday: 2 }]),
 }));
 
+// jest-expo imitates Expo Go, where importing expo-notifications throws on Android. The app runs as its own build.
+jest.mock("expo", () => ({ ...jest.requireActual("expo"), isRunningInExpoGo: () => false }));
+
 // FlashList draws nothing until it has measured itself. Its own jestSetup.js also mocks an export that 2.0 lacks.
 jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => ({
     ...jest.requireActual("@shopify/flash-list/dist/recyclerview/utils/measureLayout"),
