@@ -51,7 +51,7 @@ function formatBookBlocks(book: EntryBook, entries: readonly JournalEntry[]): st
 
 /** Formats `entries` as one Markdown document: books by title, and each book's entries by kind, oldest first. */
 export function formatJournalMarkdown(entries: readonly JournalEntry[]): string {
-    const sortedEntries = [...entries].sort((first, second) => compareEntries(second, first));
+    const sortedEntries = [...entries].sort(compareEntries).reverse();
     const entriesByBookId = groupByKey(sortedEntries, (entry) => entry.book.id);
     const bookById = new Map(entries.map(({ book }) => [book.id, book]));
     const blocks = [...bookById.values()]

@@ -1,4 +1,4 @@
-import { addQuotationMarks, createExcerpt, splitSearchMatches } from "./journal-text";
+import { addQuotationMarks, createExcerpt, createSearchExcerpt, splitSearchMatches } from "./journal-text";
 
 test("does not add quotation marks to dialogue that has them", () => {
     expect(addQuotationMarks("“Go,” she said.")).toBe("“Go,” she said.");
@@ -22,4 +22,14 @@ test("marks a matching word whatever its case and accents", () => {
         { text: "Brontë", isMatch: true },
         { text: ", again.", isMatch: false },
     ]);
+});
+
+test("starts a search excerpt near a match that the opening would hide", () => {
+    const text = `${"orchard ".repeat(100)}whale ending`;
+
+    expect(createSearchExcerpt(text, "whale")).toBe(`…${"orchard ".repeat(7)}whale ending`);
+});
+
+test("keeps the opening when it shows the match", () => {
+    expect(createSearchExcerpt(`The whale ${"orchard ".repeat(100)}`, "whale")).toMatch(/^The whale .*…$/);
 });

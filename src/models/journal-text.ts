@@ -6,6 +6,9 @@ const EXCERPT_LINE_COUNT = 8;
 /** Text is not shortened to hide fewer characters than this. */
 const MIN_HIDDEN_LENGTH = 80;
 
+/** How much of the text before a search match an excerpt shows. */
+const MATCH_CONTEXT_LENGTH = 60;
+
 export interface TextSegment {
     text: string;
     isMatch: boolean;
@@ -44,4 +47,19 @@ export function splitSearchMatches(text: string, searchText: string): TextSegmen
         }
     }
     return segments;
+}
+
+/** Like `createExcerpt`, but starts shortly before the first match of `searchText` when the opening has none. */
+export function createSearchExcerpt(text: string, searchText: string): string {
+    const excerpt = createExcerpt(text);
+    const [firstSegment, secondSegment] = splitSearchMatches(text, searchText);
+    const matchOffset = firstSegment && secondSegment?.isMatch ? firstSegment.text.length : 0;
+    if (excerpt === text || matchOffset < excerpt.length - "…".length) {
+        return excerpt;
+    }
+    const context = text
+        .slice(0, matchOffset)
+        .slice(-MATCH_CONTEXT_LENGTH)
+        .replace(/^\S*\s*/, "");
+    return createExcerpt(`…${context}${text.slice(matchOffset)}`);
 }

@@ -172,3 +172,25 @@ test("stores the draft at once when the app leaves the foreground", async () => 
 
     expect(await listDrafts(device.database.connection)).toMatchObject([{ values: { text: "Half a thought" } }]);
 });
+
+describe("a thought in Log Progress", () => {
+    beforeEach(async () => {
+        await renderApp(device, "/book/book");
+        await pressButton("Log progress");
+        await enterDraftText("Add a thought", "Half a thought");
+    });
+
+    test("is stored as the draft of a note", async () => {
+        expect(await listDrafts(device.database.connection)).toMatchObject([
+            { kind: "note", values: { bookId: "book", text: "Half a thought" } },
+        ]);
+    });
+
+    test("leaves no draft once it is saved", async () => {
+        await enterText("Page number", "10");
+        await pressButton("Save");
+        await advanceTimers(AUTOSAVE_DELAY_MS);
+
+        expect(await listDrafts(device.database.connection)).toEqual([]);
+    });
+});

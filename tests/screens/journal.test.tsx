@@ -1,5 +1,6 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 import { setStringAsync } from "expo-clipboard";
+import { StyleSheet } from "react-native";
 
 import { shareFile } from "@/services/file-sharing";
 import { insertRecords } from "@/storage/record-writes";
@@ -23,8 +24,16 @@ beforeEach(async () => {
     await createReadingBook(device.database, { title: "Emma" });
 });
 
+function getCellTop(element) {
+    return element ? (StyleSheet.flatten(element.props.style)?.top ?? getCellTop(element.parent)) : 0;
+}
+
+/** Lists the entries from top to bottom. FlashList recycles cells, so their order in the tree can differ. */
 function listEntryLabels() {
-    return screen.queryAllByLabelText(/^(Quote|Note|Review): /).map((entry) => entry.props.accessibilityLabel);
+    return screen
+        .queryAllByLabelText(/^(Quote|Note|Review): /)
+        .sort((first, second) => getCellTop(first) - getCellTop(second))
+        .map((entry) => entry.props.accessibilityLabel);
 }
 
 function createQuotes(quoteCount) {

@@ -7,7 +7,7 @@ import { Touchable } from "@/components/controls/Touchable";
 import { createStylesHook } from "@/hooks/theme/create-styles-hook";
 import type { JournalEntry } from "@/models/journal-entry";
 import { ENTRY_KIND_LABELS } from "@/models/journal-labels";
-import { addQuotationMarks, createExcerpt } from "@/models/journal-text";
+import { addQuotationMarks, createSearchExcerpt } from "@/models/journal-text";
 import { MIN_TOUCH_SIZE, SPACING } from "@/styles/layout";
 
 import { navigateToEntry } from "./entry-navigation";
@@ -26,8 +26,8 @@ export function EntryBody({ entry, searchText }: { entry: JournalEntry; searchTe
     const styles = useStyles();
     const [isExpanded, setIsExpanded] = useRecyclingState(false, [id]);
     const comment = entry.comment ?? "";
-    const shownText = isExpanded ? text : createExcerpt(text);
-    const shownComment = isExpanded ? comment : createExcerpt(comment);
+    const shownText = isExpanded ? text : createSearchExcerpt(text, searchText);
+    const shownComment = isExpanded ? comment : createSearchExcerpt(comment, searchText);
     const isExpandable = isExpanded || shownText !== text || shownComment !== comment;
 
     return (

@@ -23,7 +23,13 @@ interface EntryCardProps {
 }
 
 const styles = StyleSheet.create({
-    footer: { marginRight: -SPACING.sm, marginVertical: -SPACING.xs, flexDirection: "row", alignItems: "center" },
+    footer: {
+        marginRight: -SPACING.sm,
+        marginTop: -2,
+        marginBottom: -SPACING.xs,
+        flexDirection: "row",
+        alignItems: "center",
+    },
     compactFooter: { marginTop: -SPACING.md, marginBottom: -SPACING.md },
     bookLink: { flex: 1, minHeight: MIN_TOUCH_SIZE, flexDirection: "row", alignItems: "center", gap: SPACING.sm + 2 },
     source: { flex: 1 },

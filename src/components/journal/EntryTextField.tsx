@@ -31,9 +31,10 @@ const PLACEHOLDERS: Record<EntryKind, string> = {
 const styles = StyleSheet.create({
     field: { gap: SPACING.xs + 2 },
     header: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", justifyContent: "space-between" },
-    quote: { ...TEXT_VARIANTS.quote, minHeight: 180 },
-    note: { minHeight: 180 },
-    review: { minHeight: 240 },
+    // A long quote scrolls inside its field, which keeps the counter in view.
+    quote: { ...TEXT_VARIANTS.quote, minHeight: 180, maxHeight: 258 },
+    note: { minHeight: 208, lineHeight: 23 },
+    review: { minHeight: 254, lineHeight: 23 },
 });
 
 /** An entry's text and its counter. It has no `maxLength`, which would cut pasted text silently. */

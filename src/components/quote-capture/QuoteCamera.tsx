@@ -1,15 +1,16 @@
-import { CameraView, useCameraPermissions } from "expo-camera";
-import { type ReactNode, useEffect, useRef, useState } from "react";
-import { AppState, StyleSheet, View } from "react-native";
+import { CameraView } from "expo-camera";
+import { type ReactNode, useRef, useState } from "react";
+import { StyleSheet, View } from "react-native";
 
 import { IconButton } from "@/components/controls/IconButton";
+import { useCameraAccess } from "@/hooks/add-book/use-camera-access";
 import { useAction } from "@/hooks/library/use-action";
 import { type Photo, pickPhoto } from "@/services/photo-picker";
 import { SPACING } from "@/styles/layout";
 
 import { CameraControls } from "./CameraControls";
+import { CaptureFrame } from "./CaptureFrame";
 import { CaptureProblemNotice } from "./CaptureProblemNotice";
-import { Viewfinder } from "./Viewfinder";
 
 interface QuoteCameraProps {
     onPhoto: (photo: Photo) => Promise<void>;
@@ -21,20 +22,9 @@ const styles = StyleSheet.create({ torchButton: { position: "absolute", top: SPA
 /** Gets a photo of a page from the camera or the photo library. */
 export function QuoteCamera({ onPhoto, onType }: QuoteCameraProps): ReactNode {
     const cameraRef = useRef<CameraView>(null);
-    const [permission, , refreshPermission] = useCameraPermissions({ request: true });
+    const cameraAccess = useCameraAccess();
     const [cameraStatus, setCameraStatus] = useState<"starting" | "ready" | "failed">("starting");
     const [isTorchOn, setIsTorchOn] = useState(false);
-    const isDenied = permission?.granted === false;
-
-    // The reader may come back from Settings with the permission granted.
-    useEffect(() => {
-        const subscription = AppState.addEventListener("change", (appState) => {
-            if (isDenied && appState === "active") {
-                void refreshPermission();
-            }
-        });
-        return () => subscription.remove();
-    }, [isDenied, refreshPermission]);
 
     const takePhoto = useAction(async () => {
         const photo = await cameraRef.current?.takePictureAsync({ shutterSound: false });
@@ -50,14 +40,14 @@ export function QuoteCamera({ onPhoto, onType }: QuoteCameraProps): ReactNode {
         }
     }, "Couldn't open that photo.");
 
-    if (isDenied || cameraStatus === "failed") {
-        const problem = isDenied ? "permissionDenied" : "cameraUnavailable";
+    if (cameraAccess === "denied" || cameraStatus === "failed") {
+        const problem = cameraAccess === "denied" ? "permissionDenied" : "cameraUnavailable";
         return <CaptureProblemNotice problem={problem} onRetry={choosePhoto.run} onType={onType} />;
     }
     return (
         <>
-            <Viewfinder caption="Fill the frame with the passage">
-                {permission?.granted && (
+            <CaptureFrame caption="Fill the frame with the passage">
+                {cameraAccess === "granted" && (
                     <CameraView
                         ref={cameraRef}
                         facing="back"
@@ -69,13 +59,13 @@ export function QuoteCamera({ onPhoto, onType }: QuoteCameraProps): ReactNode {
                 )}
                 <View style={styles.torchButton}>
                     <IconButton
-                        icon={isTorchOn ? "flash" : "flash-off-outline"}
+                        icon={isTorchOn ? "flashlight" : "flashlight-outline"}
                         label={isTorchOn ? "Turn the light off" : "Turn the light on"}
                         isFilled
                         onPress={() => setIsTorchOn(!isTorchOn)}
                     />
                 </View>
-            </Viewfinder>
+            </CaptureFrame>
             <CameraControls
                 isShutterDisabled={cameraStatus !== "ready" || takePhoto.isPending}
                 onTakePhoto={takePhoto.run}

@@ -8,7 +8,7 @@ import type { Photo } from "@/services/photo-picker";
 import { SPACING } from "@/styles/layout";
 
 import { CAMERA_CONTROLS_HEIGHT } from "./CameraControls";
-import { Viewfinder } from "./Viewfinder";
+import { CaptureFrame } from "./CaptureFrame";
 
 const styles = StyleSheet.create({
     footer: { minHeight: CAMERA_CONTROLS_HEIGHT, paddingHorizontal: SPACING.xl, justifyContent: "center" },
@@ -19,9 +19,9 @@ export function RecognitionProgress({ photo }: { photo: Photo }): ReactNode {
     const insets = useSafeAreaInsets();
     return (
         <>
-            <Viewfinder caption="Reading the page…" isBusy>
+            <CaptureFrame caption="Reading the page…" isBusy>
                 <Image source={photo.uri} cachePolicy="none" style={StyleSheet.absoluteFill} />
-            </Viewfinder>
+            </CaptureFrame>
             <View style={[styles.footer, { marginBottom: insets.bottom }]}>
                 <AppText variant="secondary" color="textMuted" isCentered>
                     The page is read on this device. Only the words are kept.

@@ -1,9 +1,11 @@
-import { useEffect, useRef } from "react";
+import { useEffect, useRef, useState } from "react";
 import { AppState } from "react-native";
 
 import { useLibrary } from "@/context/library-context";
+import { useServices } from "@/context/services-context";
 import { useLocalValue } from "@/hooks/library/use-local-value";
 import type { EntryDraft } from "@/models/entry-draft";
+import { createEntryValues, type EntryValues } from "@/models/entry-form";
 import type { Database } from "@/storage/database";
 import { ENTRY_DRAFTS, setDraft } from "@/storage/journal/draft-storage";
 
@@ -57,4 +59,17 @@ export function useDraftAutosave(entryId: string, draft: EntryDraft | null): Dra
     }
 
     return { clearDraft };
+}
+
+/** Keeps a thought typed in a sheet as the draft of a note until the sheet closes, by saving or by discarding. */
+export function useThoughtDraft(thought: Pick<EntryValues, "bookId" | "text" | "date" | "positionUnit">): void {
+    const { database } = useLibrary();
+    const { createId } = useServices();
+    const [entryId] = useState(() => createId());
+    const hasText = thought.text.trim() !== "";
+    const values = createEntryValues(thought.date, thought);
+    useDraftAutosave(entryId, hasText ? { kind: "note", entryId, isNew: true, values } : null);
+
+    // A terminated app runs no cleanup, so its draft stays.
+    useEffect(() => (hasText ? () => writeDraft(database, entryId, null) : undefined), [database, entryId, hasText]);
 }

@@ -37,6 +37,13 @@ test("puts the review of an undated read last", async () => {
     expect((await listTexts()).at(-1)).toBe("Undated");
 });
 
+test("orders quotes with one timestamp by insertion", async () => {
+    await createRecord(database, "quote", { text: "First", createdAt: 5 });
+    await createRecord(database, "quote", { text: "Second", createdAt: 5 });
+
+    expect(await listTexts({ kind: "quote", bookId: "book" })).toEqual(["Second", "First"]);
+});
+
 test("leaves out a read without a review", async () => {
     await createRecord(database, "read");
 

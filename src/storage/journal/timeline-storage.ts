@@ -51,7 +51,8 @@ const ENTRY_QUERIES: Record<EntryKind, ListEntries> = {
             .from(quotes)
             .innerJoin(books, eq(books.id, quotes.bookId))
             .where(matchFilter(quotes, filter))
-            .orderBy(desc(quotes.createdAt))
+            // Imported quotes can share one timestamp, and rowid keeps the order of their file.
+            .orderBy(desc(quotes.createdAt), desc(sql`${quotes}.rowid`))
             .limit(limit);
         return rows.map(({ quote, book }) => toQuoteEntry(quote, book));
     },

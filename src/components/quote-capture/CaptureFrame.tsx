@@ -6,7 +6,7 @@ import { useTheme } from "@/context/theme-context";
 import { createStylesHook } from "@/hooks/theme/create-styles-hook";
 import { RADII, SCREEN_MARGIN, SPACING } from "@/styles/layout";
 
-interface ViewfinderProps {
+interface CaptureFrameProps {
     caption: string;
     isBusy?: boolean;
     /** The camera preview or the photo. */
@@ -37,7 +37,7 @@ const useStyles = createStylesHook((colors) => ({
 }));
 
 /** The rounded frame of the page being captured, with a caption over its lower edge. */
-export function Viewfinder({ caption, isBusy, children }: ViewfinderProps): ReactNode {
+export function CaptureFrame({ caption, isBusy, children }: CaptureFrameProps): ReactNode {
     const styles = useStyles();
     const { colors } = useTheme();
     return (
