@@ -1,0 +1,55 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+
+import { Touchable } from "@/components/controls/Touchable";
+import { BookCover } from "@/components/cover/BookCover";
+import { AppText } from "@/components/ui/AppText";
+import { Icon } from "@/components/ui/Icon";
+import { createStylesHook } from "@/hooks/theme/create-styles-hook";
+import type { BookSummary } from "@/models/book";
+import { COVER_ASPECT_RATIO } from "@/styles/cover-design";
+import { SPACING } from "@/styles/layout";
+
+interface CoverSlotProps {
+    label: string;
+    /** Null is an empty slot. */
+    book: BookSummary | null;
+    onPress: () => void;
+}
+
+export const SLOT_WIDTH = 116;
+export const SLOT_HEIGHT = SLOT_WIDTH / COVER_ASPECT_RATIO;
+
+const useStyles = createStylesHook((colors) => ({
+    emptySlot: {
+        width: SLOT_WIDTH,
+        height: SLOT_HEIGHT,
+        alignItems: "center",
+        justifyContent: "center",
+        gap: SPACING.xs,
+        borderRadius: 6,
+        borderWidth: 1.5,
+        borderStyle: "dashed",
+        borderColor: colors.accent,
+        backgroundColor: colors.surface,
+    },
+}));
+
+/** One of the Reader Card's covers, or the outline that invites one. */
+export function CoverSlot({ label, book, onPress }: CoverSlotProps): ReactNode {
+    const styles = useStyles();
+    return (
+        <Touchable label={`${label}: ${book?.title ?? "empty"}`} onPress={onPress}>
+            {book ? (
+                <BookCover book={book} width={SLOT_WIDTH} />
+            ) : (
+                <View style={styles.emptySlot}>
+                    <Icon name="add" size={28} color="accent" />
+                    <AppText variant="secondaryStrong" color="accent" isCentered>
+                        Choose a book
+                    </AppText>
+                </View>
+            )}
+        </Touchable>
+    );
+}

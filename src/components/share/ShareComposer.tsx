@@ -1,0 +1,77 @@
+import { type ReactNode, useRef, useState } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { SegmentedControl } from "@/components/controls/SegmentedControl";
+import { TextField } from "@/components/form/TextField";
+import { useDiscardGuard } from "@/components/sheet/use-discard-guard";
+import { FormBody } from "@/components/ui/FormBody";
+import { TwoColumns } from "@/components/ui/TwoColumns";
+import type { ShareCard } from "@/hooks/share/use-share-card";
+import { CARD_FORMAT_LABELS, CARD_FORMATS, CARD_IMAGE_SIZES } from "@/models/card-options";
+import { createCaption } from "@/models/card-text";
+import { convertPixelsToPoints } from "@/services/view-capture";
+
+import { ShareCardView } from "./cards/ShareCardView";
+import { ExportButtons } from "./ExportButtons";
+import { StyleCarousel } from "./StyleCarousel";
+import { StyleSwatches } from "./StyleSwatches";
+
+const FORMAT_OPTIONS = CARD_FORMATS.map((value) => ({ value, label: CARD_FORMAT_LABELS[value] }));
+
+const styles = StyleSheet.create({
+    offscreen: { position: "absolute", bottom: 0, left: -10_000 },
+    caption: { minHeight: 84 },
+});
+
+/** Chooses a card's format, style and caption, and exports it. */
+export function ShareComposer({ content, handle, initialOptions }: ShareCard): ReactNode {
+    const surfaceRef = useRef<View>(null);
+    const [format, setFormat] = useState(initialOptions.format);
+    const [cardStyle, setCardStyle] = useState(initialOptions.cardStyle);
+    const [editedCaption, setEditedCaption] = useState<string | null>(null);
+    const [copiedCaption, setCopiedCaption] = useState<string | null>(null);
+    useDiscardGuard(Boolean(editedCaption) && editedCaption !== copiedCaption);
+
+    const caption = editedCaption ?? createCaption(content);
+    const card = { content, handle, format, cardStyle };
+
+    return (
+        <>
+            <View style={styles.offscreen}>
+                <ShareCardView
+                    {...card}
+                    ref={surfaceRef}
+                    width={convertPixelsToPoints(CARD_IMAGE_SIZES[format].width)}
+                />
+            </View>
+            <FormBody
+                footer={
+                    <ExportButtons
+                        surfaceRef={surfaceRef}
+                        kind={content.kind}
+                        options={{ format, cardStyle }}
+                        caption={caption}
+                        onCaptionCopied={setCopiedCaption}
+                    />
+                }
+            >
+                <SegmentedControl label="Format" options={FORMAT_OPTIONS} value={format} onChange={setFormat} />
+                <TwoColumns
+                    left={<StyleCarousel {...card} onChange={setCardStyle} />}
+                    right={
+                        <>
+                            <StyleSwatches value={cardStyle} onChange={setCardStyle} />
+                            <TextField
+                                label="Caption"
+                                multiline
+                                inputStyle={styles.caption}
+                                value={caption}
+                                onChangeText={setEditedCaption}
+                            />
+                        </>
+                    }
+                />
+            </FormBody>
+        </>
+    );
+}

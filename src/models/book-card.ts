@@ -1,0 +1,46 @@
+import { formatDate } from "@/utils/date-format";
+import { type CalendarDate, countDaysBetween, getDatePrecision, type PartialDate } from "@/utils/dates";
+import { formatCount } from "@/utils/number-format";
+
+import { type BookDetail, getReadProgress } from "./book-detail";
+import { getMonthPeriod } from "./period";
+import { formatAmount } from "./position";
+import type { Read } from "./read";
+import type { BookCardContent } from "./share-card";
+
+const MAX_RECENT_DAY_COUNT = 14;
+
+function isCalendarDate(date: PartialDate | null): date is CalendarDate {
+    return date !== null && getDatePrecision(date) === "day";
+}
+
+function formatHeading({ finishedAt }: Read, today: CalendarDate): string {
+    if (isCalendarDate(finishedAt) && countDaysBetween(finishedAt, today) <= MAX_RECENT_DAY_COUNT) {
+        return "Just finished";
+    }
+    return finishedAt === null ? "Finished" : `Finished in ${formatDate(getMonthPeriod(finishedAt))}`;
+}
+
+function formatSummary(detail: BookDetail, read: Read): string | null {
+    const { length, unit } = getReadProgress(detail, read);
+    const amount = length === null ? null : formatAmount(length, unit);
+    if (!isCalendarDate(read.startedAt) || !isCalendarDate(read.finishedAt) || read.finishedAt < read.startedAt) {
+        return amount;
+    }
+    return `${amount ?? "Read"} in ${formatCount(countDaysBetween(read.startedAt, read.finishedAt) + 1, "day")}`;
+}
+
+/** Returns the card of the latest finished Read in `detail`, or null when there is none. */
+export function createBookCard(detail: BookDetail, today: CalendarDate): BookCardContent | null {
+    const read = detail.reads.findLast(({ outcome }) => outcome === "finished");
+    if (!read) {
+        return null;
+    }
+    return {
+        kind: "book",
+        book: detail.book,
+        rating: read.rating,
+        heading: formatHeading(read, today),
+        summary: formatSummary(detail, read),
+    };
+}
