@@ -1,4 +1,5 @@
 import type { ReactNode } from "react";
+import { View } from "react-native";
 import Svg, { Path } from "react-native-svg";
 
 import type { CoverPatternName } from "@/styles/cover-design";
@@ -30,14 +31,12 @@ export function CoverPattern({
 }): ReactNode {
     const { front, back } = PATTERN_PATHS[pattern];
     return (
-        <Svg
-            width={width}
-            height={width * 0.6}
-            viewBox="0 0 100 60"
-            style={{ position: "absolute", top: width * 0.68 }}
-        >
-            {back !== undefined && <Path d={back} fill={color} opacity={0.6} />}
-            <Path d={front} fill={color} />
-        </Svg>
+        // The View holds the offset, because view-shot's web capture draws a positioned <svg> blank.
+        <View style={{ position: "absolute", top: width * 0.68 }}>
+            <Svg width={width} height={width * 0.6} viewBox="0 0 100 60">
+                {back !== undefined && <Path d={back} fill={color} opacity={0.6} />}
+                <Path d={front} fill={color} />
+            </Svg>
+        </View>
     );
 }
