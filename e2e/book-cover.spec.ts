@@ -9,11 +9,15 @@ import { test } from "./support/fixtures";
 // A PNG of 1024×1024 pixels.
 const IMAGE_PATH = path.join(REPOSITORY_ROOT, "assets/icon.png");
 
-async function chooseCoverFile(page, file) {
+async function openFilledForm(page) {
     await completeOnboarding(page);
     await clickButton(page, "Add a book");
     await clickButton(page, "Add manually");
     await page.getByLabel("Title", { exact: true }).fill("Piranesi");
+}
+
+async function chooseCoverFile(page, file) {
+    await openFilledForm(page);
     const fileChooser = page.waitForEvent("filechooser");
     await clickButton(page, "Choose a cover image");
     await (await fileChooser).setFiles(file);
@@ -29,6 +33,16 @@ test("shows a resized cover from a file after a reload", async ({ page }) => {
 
     await page.getByRole("heading", { name: "Piranesi" }).waitFor();
     await expect(page.locator('img[src^="blob:"]')).toHaveJSProperty("naturalWidth", 600);
+});
+
+test("does not return to the saved form with the browser's Back button", async ({ page }) => {
+    await openFilledForm(page);
+    await clickButton(page, "Save");
+    await page.waitForURL(/\/book\//);
+
+    await page.goBack();
+
+    await expect(page).not.toHaveURL(/\/book\/|\/add\/manual/);
 });
 
 test("refuses a file that is not an image, and keeps the form", async ({ page }) => {

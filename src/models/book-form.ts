@@ -104,7 +104,15 @@ export function toBookFields(values: BookFormValues): BookFields {
     const unit = getPositionUnit(format);
     return {
         ...values.cover,
-        ...{ format, genres, tropes, moods, heat, pace, shelfIds, publisherType, isOwned },
+        format,
+        genres,
+        tropes,
+        moods,
+        heat,
+        pace,
+        shelfIds,
+        publisherType,
+        isOwned,
         ...(format === "audio" && { narrators: parseNames(values.narrators) }),
         [LENGTH_FIELDS[unit]]: parsePositionText(values.bookLength, unit).value,
         title: values.title,

@@ -159,6 +159,16 @@ describe("adding", () => {
         expect(screen).toHavePathname("/add/manual");
     });
 
+    test("goes to Home after discarding a form that was opened from a link", async () => {
+        await renderApp(device, "/add/manual");
+        await enterText("Title", "Piranesi");
+        await pressButton("Back");
+
+        await pressButton("Discard");
+
+        expect(screen).toHavePathname("/");
+    });
+
     test("reports a failed write, and stores no part of the book", async () => {
         jest.spyOn(console, "warn").mockImplementationOnce(jest.fn());
         await renderApp(device, "/add/manual?title=Piranesi");

@@ -6,6 +6,8 @@ import { ListRow } from "@/components/ui/ListRow";
 import { RowGroup } from "@/components/ui/RowGroup";
 import { ScrollBody } from "@/components/ui/ScrollBody";
 
+import { replaceWithBook } from "./add-book-navigation";
+
 const OPTIONS = [
     { href: "/add/scan", icon: "barcode-outline", title: "Scan barcode", subtitle: "One book, or a whole shelf" },
     { href: "/add/manual", icon: "create-outline", title: "Add manually", subtitle: "All it needs is a title" },
@@ -32,7 +34,7 @@ export function AddBookOptions(): ReactNode {
                     />
                 ))}
             </RowGroup>
-            <DiscoverSection genre={null} />
+            <DiscoverSection genre={null} onAdded={replaceWithBook} />
         </ScrollBody>
     );
 }

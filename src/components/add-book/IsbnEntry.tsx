@@ -4,6 +4,7 @@ import { ISBN_INPUT_PROPS } from "@/components/book-form/input-props";
 import { Button } from "@/components/controls/Button";
 import { TextField } from "@/components/form/TextField";
 import { FormBody } from "@/components/ui/FormBody";
+import { INVALID_ISBN_MESSAGE } from "@/models/book";
 import { parseIsbn } from "@/utils/isbn";
 
 interface IsbnEntryProps {
@@ -20,7 +21,7 @@ export function IsbnEntry({ autoFocus, onIsbn, children }: IsbnEntryProps): Reac
     function submitIsbn(): void {
         const isbn13 = parseIsbn(input.text);
         if (!isbn13) {
-            setInput({ ...input, error: "That isn't a valid ISBN. Check the digits." });
+            setInput({ ...input, error: INVALID_ISBN_MESSAGE });
             return;
         }
         setInput({ text: "" });

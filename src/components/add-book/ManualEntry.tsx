@@ -23,7 +23,7 @@ function LookupNotice({ isbn13, result }: { isbn13: string; result: CatalogResul
         <NoticeCard
             icon={result.isOffline ? "cloud-offline-outline" : "barcode-outline"}
             title={result.isOffline ? OFFLINE_TITLE : "Not in the catalog"}
-            message={`ISBN ${isbn13} is filled in. All it needs is a title.`}
+            message={`ISBN ${isbn13} is filled in for you.`}
         />
     );
 }

@@ -5,7 +5,7 @@ import { Button } from "@/components/controls/Button";
 import { OFFLINE_TITLE } from "@/models/catalog-search";
 import { SPACING } from "@/styles/layout";
 
-import { navigateToManualEntry } from "./navigate-to-manual-entry";
+import { navigateToManualEntry } from "./add-book-navigation";
 import { NoticeCard } from "./NoticeCard";
 
 interface OfflineNoticeProps {

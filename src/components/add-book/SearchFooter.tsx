@@ -4,10 +4,11 @@ import { StyleSheet, View } from "react-native";
 import { Button } from "@/components/controls/Button";
 import { BookRowsSkeleton } from "@/components/skeletons/BookRowsSkeleton";
 import { AppText } from "@/components/ui/AppText";
+import { INVALID_ISBN_MESSAGE } from "@/models/book";
 import { type CatalogResult, isMistypedIsbn } from "@/models/catalog-search";
 import { SCREEN_MARGIN, SPACING } from "@/styles/layout";
 
-import { navigateToManualEntry } from "./navigate-to-manual-entry";
+import { navigateToManualEntry } from "./add-book-navigation";
 import { NoticeCard } from "./NoticeCard";
 
 const styles = StyleSheet.create({
@@ -16,14 +17,17 @@ const styles = StyleSheet.create({
     prompt: { paddingTop: SPACING.lg, gap: SPACING.sm },
 });
 
-/** What follows the results for `query`: the loading state, or the way to the manual form. It fits above the keyboard. */
+/** What follows the results for `query`: the loading state, or the way to the manual form. */
 export function SearchFooter({ query, result }: { query: string; result: CatalogResult | undefined }): ReactNode {
     const buttonProps = { label: "Add manually", onPress: () => navigateToManualEntry(query) };
     if (!result) {
         return (
-            <View style={styles.skeleton}>
-                <BookRowsSkeleton rowCount={4} />
-            </View>
+            <>
+                <View style={styles.skeleton}>
+                    <BookRowsSkeleton rowCount={3} />
+                </View>
+                <Button {...buttonProps} variant="secondary" />
+            </>
         );
     }
     if (result.isOffline) {
@@ -40,7 +44,7 @@ export function SearchFooter({ query, result }: { query: string; result: Catalog
         );
     }
     const message = isMistypedIsbn(query)
-        ? "That isn't a valid ISBN. Check the digits."
+        ? INVALID_ISBN_MESSAGE
         : "The catalog doesn't have every book. Add it yourself, starting from what you typed.";
     return (
         <NoticeCard icon="search-outline" title="No match in the catalog" message={message}>

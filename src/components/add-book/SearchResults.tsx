@@ -1,5 +1,4 @@
 import { FlashList } from "@shopify/flash-list";
-import { router } from "expo-router";
 import type { ReactElement, ReactNode } from "react";
 import { ActivityIndicator, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -16,6 +15,7 @@ import type { CatalogBook } from "@/models/catalog-book";
 import { describeEdition } from "@/models/catalog-search";
 import { SCREEN_MARGIN, SPACING } from "@/styles/layout";
 
+import { replaceWithBook } from "./add-book-navigation";
 import { LibraryResults } from "./LibraryResults";
 import { OfflineNotice } from "./OfflineNotice";
 import { SearchFooter } from "./SearchFooter";
@@ -33,9 +33,7 @@ export function SearchResults({ query }: { query: string }): ReactNode {
 
     function renderBook({ item: book }: { item: CatalogBook }): ReactElement {
         const match = getLibraryMatch(book);
-        const preview = (
-            <CatalogPreviewSheet book={book} match={match} onAdded={({ id }) => router.replace(`/book/${id}`)} />
-        );
+        const preview = <CatalogPreviewSheet book={book} match={match} onAdded={replaceWithBook} />;
         return (
             <BookRow
                 book={book}

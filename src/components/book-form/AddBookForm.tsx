@@ -1,7 +1,7 @@
-import { StackActions, useNavigation } from "@react-navigation/native";
 import { type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { replaceWithBook } from "@/components/add-book/add-book-navigation";
 import { Button } from "@/components/controls/Button";
 import { useDiscardGuard } from "@/components/sheet/use-discard-guard";
 import { useOpenSheet } from "@/context/sheet-context";
@@ -30,7 +30,6 @@ const styles = StyleSheet.create({
 
 /** Adds a book, starting from `initialFields`. Save replaces the whole Add Book stack with the book's screen. */
 export function AddBookForm({ initialFields, notice, onAddAnother }: AddBookFormProps): ReactNode {
-    const navigation = useNavigation();
     const openSheet = useOpenSheet();
     const addBook = useAddBook();
     const addBookUnlessDuplicate = useAddBookUnlessDuplicate();
@@ -38,10 +37,9 @@ export function AddBookForm({ initialFields, notice, onAddAnother }: AddBookForm
     const { control, handleSubmit, formState } = useBookForm(null, toBookFormValues(initialFields, useToday()));
     const { disableGuard } = useDiscardGuard(formState.isDirty);
 
-    function openBook({ id }: Pick<Book, "id">): void {
+    function openBook(book: Pick<Book, "id">): void {
         disableGuard();
-        // The guard dispatches the action again from this nested stack, so it must name the root route as its source.
-        navigation.getParent()?.dispatch(StackActions.replace("book/[bookId]/index", { bookId: id }));
+        replaceWithBook(book);
     }
 
     function saveBook(newBook: NewBook, onSaved: (book: Book) => void): void {

@@ -9,16 +9,23 @@ import { Section } from "@/components/ui/Section";
 import { useOpenSheet } from "@/context/sheet-context";
 import { useDiscoverBooks } from "@/hooks/add-book/use-catalog";
 import { useLibraryMatches } from "@/hooks/add-book/use-library-matches";
+import type { Book } from "@/models/book";
 import { OFFLINE_TITLE } from "@/models/catalog-search";
 
 import { CatalogPreviewSheet } from "./CatalogPreviewSheet";
 import { CoverRowSkeleton } from "./CoverRowSkeleton";
 
+interface DiscoverSectionProps {
+    genre: string | null;
+    /** Replaces the toast that confirms an added book. */
+    onAdded?: (book: Book) => void;
+}
+
 const COVER_COUNT = 10;
 const COVER_WIDTH = 94;
 
 /** A strip of small-press books that the library lacks, from `genre` or from every genre when it is null. */
-export function DiscoverSection({ genre }: { genre: string | null }): ReactNode {
+export function DiscoverSection({ genre, onAdded }: DiscoverSectionProps): ReactNode {
     const openSheet = useOpenSheet();
     const { data: result, refetch } = useDiscoverBooks(genre);
     const books = result?.books ?? [];
@@ -44,7 +51,7 @@ export function DiscoverSection({ genre }: { genre: string | null }): ReactNode 
                 <CoverStrip
                     books={newBooks}
                     coverWidth={COVER_WIDTH}
-                    onPress={(book) => openSheet(<CatalogPreviewSheet book={book} />)}
+                    onPress={(book) => openSheet(<CatalogPreviewSheet book={book} onAdded={onAdded} />)}
                 />
             )}
             {result?.isOffline === false && newBooks.length === 0 && (

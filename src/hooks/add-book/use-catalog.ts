@@ -44,7 +44,9 @@ function useCatalogQuery(
         queryKey,
         queryFn: () =>
             queryCatalog(transport ? [createServerBookSource(transport), bookSource] : [bookSource], loadBooks),
-        // An offline result must not outlive the screen that showed it.
+        // The next screen that needs an offline result tries the source again.
+        staleTime: (query) => (query.state.data?.isOffline ? 0 : Infinity),
+        refetchOnWindowFocus: false,
         gcTime: 0,
         ...options,
     });
