@@ -25,22 +25,19 @@ export function CoverFan({ books = ILLUSTRATION_BOOKS, coverWidth }: CoverFanPro
     const overlap = -coverWidth * 0.13;
     const marginVertical = coverWidth * 0.09;
 
+    // A wrapper holds each rotation, because view-shot's web capture clips a rotated cover to its unrotated frame.
     return (
         <View style={styles.fan}>
             {leftBook && (
-                <BookCover
-                    book={leftBook}
-                    width={coverWidth}
-                    style={{ marginRight: overlap, marginVertical, transform: [{ rotate: "-9deg" }] }}
-                />
+                <View style={{ marginRight: overlap, marginVertical, transform: [{ rotate: "-9deg" }] }}>
+                    <BookCover book={leftBook} width={coverWidth} />
+                </View>
             )}
             {frontBook && <BookCover book={frontBook} width={coverWidth} style={styles.front} />}
             {rightBook && (
-                <BookCover
-                    book={rightBook}
-                    width={coverWidth}
-                    style={{ marginLeft: overlap, marginVertical, transform: [{ rotate: "9deg" }] }}
-                />
+                <View style={{ marginLeft: overlap, marginVertical, transform: [{ rotate: "9deg" }] }}>
+                    <BookCover book={rightBook} width={coverWidth} />
+                </View>
             )}
         </View>
     );

@@ -33,7 +33,6 @@ export function StoredCoverImage({
                 recyclingKey={uri}
                 alt=""
                 cachePolicy="memory"
-                loading="eager"
                 onLoad={({ source }) => setAspectRatio(source.width / source.height)}
                 style={isFitted ? fittedStyle : StyleSheet.absoluteFill}
             />
