@@ -241,6 +241,14 @@ describe("the cover", () => {
         expect(await device.services.coverStore.readCover(coverLocalPath)).toEqual(JPEG_BYTES);
     });
 
+    test("disables Save until it is stored", async () => {
+        jest.mocked(createCoverJpeg).mockReturnValue(new Promise(jest.fn()));
+
+        await pressButton("Choose from Photos");
+
+        expect(screen.getByRole("button", { name: "Save" })).toBeDisabled();
+    });
+
     test("can be removed", async () => {
         await enterText("Title", "Piranesi");
         await pressButton("Choose from Photos");

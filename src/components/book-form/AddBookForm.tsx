@@ -67,18 +67,21 @@ export function AddBookForm({ initialFields, notice, onAddAnother }: AddBookForm
 
     const submitAndOpen = handleSubmit((values) => saveBook(toNewBook(values), openBook));
     const submitAndContinue = handleSubmit((values) => saveBook(toNewBook(values), onAddAnother));
-    const buttonProps = { isDisabled: isSaved || addBook.isPending, style: styles.button };
-    const buttons = (
-        <View style={styles.buttons}>
-            <Button
-                {...buttonProps}
-                variant="secondary"
-                label="Save and add another"
-                onPress={() => void submitAndContinue()}
-            />
-            <Button {...buttonProps} label="Save" onPress={() => void submitAndOpen()} />
-        </View>
-    );
 
-    return <BookForm control={control} detail={null} notice={notice} buttons={buttons} />;
+    function renderButtons(isStoringCover: boolean): ReactNode {
+        const buttonProps = { isDisabled: isStoringCover || isSaved || addBook.isPending, style: styles.button };
+        return (
+            <View style={styles.buttons}>
+                <Button
+                    {...buttonProps}
+                    variant="secondary"
+                    label="Save and add another"
+                    onPress={() => void submitAndContinue()}
+                />
+                <Button {...buttonProps} label="Save" onPress={() => void submitAndOpen()} />
+            </View>
+        );
+    }
+
+    return <BookForm control={control} detail={null} notice={notice} renderButtons={renderButtons} />;
 }

@@ -1,9 +1,10 @@
 import type { ReactNode } from "react";
-import { type Control, useFormState } from "react-hook-form";
+import { type Control, useController, useFormState } from "react-hook-form";
 
 import { FormTextField } from "@/components/form/FormTextField";
 import { AppText } from "@/components/ui/AppText";
 import { FormBody } from "@/components/ui/FormBody";
+import { useCoverPicker } from "@/hooks/book-form/use-cover-picker";
 import type { BookDetail } from "@/models/book-detail";
 import type { BookFormValues } from "@/models/book-form";
 
@@ -20,12 +21,13 @@ interface BookFormProps {
     detail: BookDetail | null;
     /** Shown above the fields. */
     notice?: ReactNode;
-    buttons: ReactNode;
+    renderButtons: (isStoringCover: boolean) => ReactNode;
 }
 
-/** Every field of a book, above the pinned `buttons`. */
-export function BookForm({ control, detail, notice, buttons }: BookFormProps): ReactNode {
+/** Every field of a book, above the pinned buttons. */
+export function BookForm({ control, detail, notice, renderButtons }: BookFormProps): ReactNode {
     const { errors } = useFormState({ control });
+    const coverPicker = useCoverPicker(useController({ control, name: "cover" }).field.onChange);
     const footer = (
         <>
             {Object.keys(errors).length > 0 && (
@@ -33,14 +35,14 @@ export function BookForm({ control, detail, notice, buttons }: BookFormProps): R
                     Not saved yet. Check the fields marked above.
                 </AppText>
             )}
-            {buttons}
+            {renderButtons(coverPicker.isStoringCover)}
         </>
     );
 
     return (
         <FormBody footer={footer}>
             {notice}
-            <CoverField control={control} />
+            <CoverField control={control} picker={coverPicker} />
             <FormTextField control={control} name="title" label="Title" placeholder="Required" autoCapitalize="words" />
             <FormTextField control={control} name="authors" label="Authors" {...NAMES_INPUT_PROPS} />
             <FormatFields control={control} detail={detail} />

@@ -9,7 +9,7 @@ import { BookCover } from "@/components/cover/BookCover";
 import { Icon } from "@/components/ui/Icon";
 import { useTheme } from "@/context/theme-context";
 import { useDebouncedValue } from "@/hooks/add-book/use-debounced-value";
-import { useCoverPicker } from "@/hooks/book-form/use-cover-picker";
+import type { CoverPicker } from "@/hooks/book-form/use-cover-picker";
 import { createStylesHook } from "@/hooks/theme/create-styles-hook";
 import { type BookFormValues, parseNames } from "@/models/book-form";
 import { applyOpacity } from "@/styles/colors";
@@ -37,13 +37,13 @@ const useStyles = createStylesHook((colors) => ({
 }));
 
 /** The cover's preview, the actions that change it, and the text recognized on it. */
-export function CoverField({ control }: { control: Control<BookFormValues> }): ReactNode {
+export function CoverField({ control, picker }: { control: Control<BookFormValues>; picker: CoverPicker }): ReactNode {
     const styles = useStyles();
     const { colors } = useTheme();
     const { value: cover, onChange: setCover } = useController({ control, name: "cover" }).field;
     const title = useDebouncedValue(useWatch({ control, name: "title" }).trim(), PREVIEW_DELAY_MS);
     const authors = useDebouncedValue(useWatch({ control, name: "authors" }), PREVIEW_DELAY_MS);
-    const { pickCover, isPending, isCameraDenied, lines, clearLines } = useCoverPicker(setCover);
+    const { pickCover, isPending, isCameraDenied, lines, clearLines } = picker;
 
     return (
         <>

@@ -31,7 +31,13 @@ export function EditBookForm({ detail }: { detail: BookDetail }): ReactNode {
         <BookForm
             control={control}
             detail={detail}
-            buttons={<Button label="Save" isDisabled={editBook.isSuccess} onPress={() => void submitForm()} />}
+            renderButtons={(isStoringCover) => (
+                <Button
+                    label="Save"
+                    isDisabled={isStoringCover || editBook.isSuccess}
+                    onPress={() => void submitForm()}
+                />
+            )}
         />
     );
 }

@@ -12,6 +12,8 @@ import { deduplicateLabels } from "@/utils/text";
 export interface CoverPicker {
     pickCover: (source: PhotoSource) => void;
     isPending: boolean;
+    /** True between choosing a photo and `onPicked`, when saving the form would miss the cover. */
+    isStoringCover: boolean;
     isCameraDenied: boolean;
     /** The text on the photographed cover. Null until recognition has run, and after `clearLines`. */
     lines: string[] | null;
@@ -32,11 +34,16 @@ async function recognizeCoverLines(photo: Photo): Promise<string[]> {
  */
 export function useCoverPicker(onPicked: (cover: StoredCover) => void): CoverPicker {
     const { coverStore } = useServices();
+    const [isStoringCover, setIsStoringCover] = useState(false);
     const [isCameraDenied, setIsCameraDenied] = useState(false);
     const [lines, setLines] = useState<string[] | null>(null);
 
     async function applyPhoto(photo: Photo, source: PhotoSource): Promise<void> {
-        onPicked(await coverStore.saveCover(await createCoverJpeg(photo.uri)));
+        setIsStoringCover(true);
+        await createCoverJpeg(photo.uri)
+            .then(coverStore.saveCover)
+            .then(onPicked)
+            .finally(() => setIsStoringCover(false));
         setLines(null);
         if (source === "camera" && IS_TEXT_RECOGNITION_AVAILABLE) {
             setLines(await recognizeCoverLines(photo));
@@ -51,5 +58,5 @@ export function useCoverPicker(onPicked: (cover: StoredCover) => void): CoverPic
         }
     }, "Couldn't use that picture. Try another one.");
 
-    return { pickCover: run, isPending, isCameraDenied, lines, clearLines: () => setLines(null) };
+    return { pickCover: run, isPending, isStoringCover, isCameraDenied, lines, clearLines: () => setLines(null) };
 }
