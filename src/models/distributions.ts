@@ -46,7 +46,7 @@ export function computeDistributions(groups: readonly ReadGroup[]): Distribution
         })).filter((format) => format.readCount > 0),
         paces: BOOK_PACES.map((key) => ({
             key,
-            label: `${PACE_LABELS[key]}-paced`,
+            label: PACE_LABELS[key],
             readCount: countReads((group) => group.pace === key),
         })).filter((pace) => pace.readCount > 0),
         ratings: RATING_BUCKETS.map((bucket) => ({

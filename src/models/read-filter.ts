@@ -61,7 +61,7 @@ export interface FilteredReadList {
 
 /** Returns the heading for the Reads that match `filter`. */
 export function formatFilterTitle({ kind, label }: ReadFilter): string {
-    return label ?? FILTER_TITLES[kind];
+    return label === undefined ? FILTER_TITLES[kind] : `${FILTER_TITLES[kind]}: ${label}`;
 }
 
 /** Describes what `read` adds to the figure of `kind`: "120 pages · 3 sessions" or "4 Mar 2026 · 400 pages". */

@@ -1,3 +1,5 @@
+import { formatCount } from "@/utils/number-format";
+
 import type { BookSummary } from "./book";
 import type { Period } from "./period";
 
@@ -74,6 +76,11 @@ const hoursFormatter = new Intl.NumberFormat(undefined, { minimumFractionDigits:
 /** Formats `minutes` as hours with one decimal and no unit, such as "3.0". */
 export function formatHours(minutes: number): string {
     return hoursFormatter.format(minutes / 60);
+}
+
+/** Returns the text alternative of a chart's bar or segment: "Fantasy, 12 books". */
+export function describeCategory({ label, readCount }: CategoryCount): string {
+    return `${label}, ${formatCount(readCount, "book")}`;
 }
 
 function selectLeadingAmount(loggedAmount: number, unloggedAmount: number): LeadingAmount {

@@ -20,11 +20,14 @@ const TABS = [
     { value: "habits", label: "Habits" },
 ] as const;
 
+type Tab = (typeof TABS)[number]["value"];
+
 const styles = StyleSheet.create({ tabs: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: SPACING.xs } });
 
 export default function InsightsScreen(): ReactNode {
     const params = useLocalSearchParams<{ tab?: string }>();
-    const tab = TABS.find(({ value }) => value === params.tab)?.value ?? "stats";
+    const [selectedTab, setSelectedTab] = useState<Tab>("stats");
+    const tab = TABS.find(({ value }) => value === params.tab)?.value ?? selectedTab;
     const today = useToday();
     const [selectedPeriod, setSelectedPeriod] = useState<Period | null>(null);
     const [selectedMonth, setSelectedMonth] = useState<Period | null>(null);
@@ -37,15 +40,18 @@ export default function InsightsScreen(): ReactNode {
         />
     );
 
+    // A link's `tab` parameter applies until the reader chooses. Setting it each time would render every navigator.
+    function selectTab(newTab: Tab): void {
+        setSelectedTab(newTab);
+        if (params.tab !== undefined) {
+            router.setParams({ tab: undefined });
+        }
+    }
+
     return (
         <TabScreen title="Insights" width="wide" headerRight={tab === "calendar" ? shareButton : <ColorSchemeButton />}>
             <View style={styles.tabs}>
-                <SegmentedControl
-                    label="Insights section"
-                    options={TABS}
-                    value={tab}
-                    onChange={(value) => router.setParams({ tab: value })}
-                />
+                <SegmentedControl label="Insights section" options={TABS} value={tab} onChange={selectTab} />
             </View>
             <ScrollBody key={tab}>
                 {tab === "stats" && <StatsTab selectedPeriod={selectedPeriod} onSelectPeriod={setSelectedPeriod} />}

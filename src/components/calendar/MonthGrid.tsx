@@ -1,5 +1,5 @@
 import { type ReactNode, useState } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { type LayoutChangeEvent, StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { AppText } from "@/components/ui/AppText";
 import { type CalendarMonth, DAYS_PER_WEEK, listMonthWeeks, listWeekDates } from "@/models/calendar";
@@ -23,18 +23,18 @@ function computeCoverWidth(gridWidth: number): number {
 export function MonthGrid({ calendarMonth }: { calendarMonth: CalendarMonth }): ReactNode {
     const { month, days, finishDates } = calendarMonth;
     const estimatedWidth = Math.min(useWindowDimensions().width - 2 * SCREEN_MARGIN, MAX_ESTIMATED_WIDTH);
-    const [measuredWidth, setMeasuredWidth] = useState(0);
-    // A browser also measures 0 while the screen is hidden.
-    const coverWidth = computeCoverWidth(measuredWidth || estimatedWidth);
+    const [coverWidth, setCoverWidth] = useState(computeCoverWidth(estimatedWidth));
     const firstWeekday = getFirstWeekday();
 
+    function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+        // A browser measures 0 while the screen is hidden.
+        if (layout.width > 0) {
+            setCoverWidth(computeCoverWidth(layout.width));
+        }
+    }
+
     return (
-        <View
-            role="group"
-            aria-label={formatPeriod(month)}
-            onLayout={(event) => setMeasuredWidth(event.nativeEvent.layout.width)}
-            style={styles.grid}
-        >
+        <View role="group" aria-label={formatPeriod(month)} onLayout={handleLayout} style={styles.grid}>
             <View aria-hidden style={styles.week}>
                 {listWeekDates(month, firstWeekday).map((date) => (
                     <AppText key={date} variant="label" color="textMuted" isCentered style={styles.cell}>

@@ -1,4 +1,5 @@
 import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
 
 import { TextButton } from "@/components/controls/TextButton";
 import { FigureTile } from "@/components/insights/FigureTile";
@@ -19,6 +20,8 @@ import { formatDate } from "@/utils/date-format";
 import { formatNumber, pluralizeNoun } from "@/utils/number-format";
 
 const PREVIEW_BOOK_COUNT = 4;
+
+const styles = StyleSheet.create({ halfRow: { flexGrow: 1, flexBasis: "40%" } });
 
 function FinishedBooksSection({ month, finishedCount }: { month: Period; finishedCount: number }): ReactNode {
     const query = useFilteredReads({ period: month, kind: "finished" }, PREVIEW_BOOK_COUNT);
@@ -46,14 +49,12 @@ function FinishedBooksSection({ month, finishedCount }: { month: Period; finishe
 export function MonthSummary({ calendarMonth }: { calendarMonth: CalendarMonth }): ReactNode {
     const { month, days, totals } = calendarMonth;
     const { pages, minutes } = getLeadingAmounts(totals);
-    const countFigures: Figure[] = [
+    const figures: Figure[] = [
         { kind: "sessions", value: formatNumber(days.length), label: `${pluralizeNoun(days.length, "day")} read` },
         { kind: "finished", value: formatNumber(totals.finishedCount), label: "finished" },
+        createPageFigure(pages),
+        createHourFigure(minutes),
     ];
-    const figureRows =
-        minutes.amount > 0
-            ? [countFigures, [createPageFigure(pages), createHourFigure(minutes)]]
-            : [[...countFigures, createPageFigure(pages)]];
 
     return (
         <>
@@ -62,13 +63,13 @@ export function MonthSummary({ calendarMonth }: { calendarMonth: CalendarMonth }
                     Tap a day to log what you read, and its cover appears there.
                 </AppText>
             )}
-            {figureRows.map((figures, rowIndex) => (
-                <StatTileRow key={rowIndex}>
-                    {figures.map((figure) => (
-                        <FigureTile key={figure.kind} period={month} figure={figure} />
-                    ))}
-                </StatTileRow>
-            ))}
+            <StatTileRow>
+                {figures.map((figure) => (
+                    <View key={figure.kind} style={styles.halfRow}>
+                        <FigureTile period={month} figure={figure} />
+                    </View>
+                ))}
+            </StatTileRow>
             {totals.finishedCount > 0 && (
                 <FinishedBooksSection key={month} month={month} finishedCount={totals.finishedCount} />
             )}

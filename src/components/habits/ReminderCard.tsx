@@ -1,21 +1,23 @@
 import type { ReactNode } from "react";
-import { Linking } from "react-native";
+import { StyleSheet, View } from "react-native";
 
+import { OpenSettingsButton } from "@/components/add-book/OpenSettingsButton";
 import { ToggleRow } from "@/components/controls/ToggleRow";
 import { ListRow } from "@/components/ui/ListRow";
 import { RowGroup } from "@/components/ui/RowGroup";
 import { useOpenSheet } from "@/context/sheet-context";
 import { useReminder } from "@/hooks/insights/use-reminder";
-import { useAction } from "@/hooks/library/use-action";
 import { formatReminderTime } from "@/models/reminder";
 import { type ReminderScheduler, reminderScheduler } from "@/services/reminder-scheduler";
+import { SPACING } from "@/styles/layout";
 
 import { TimePickerSheet } from "./TimePickerSheet";
+
+const styles = StyleSheet.create({ notice: { paddingBottom: SPACING.md } });
 
 function ReminderSettings({ scheduler }: { scheduler: ReminderScheduler }): ReactNode {
     const openSheet = useOpenSheet();
     const { isEnabled, isPermissionDenied, time, setEnabled, setTime } = useReminder(scheduler);
-    const openSettings = useAction(() => Linking.openSettings(), "Couldn't open Settings.");
 
     return (
         <RowGroup>
@@ -35,12 +37,14 @@ function ReminderSettings({ scheduler }: { scheduler: ReminderScheduler }): Reac
                 />
             )}
             {isPermissionDenied && (
-                <ListRow
-                    icon="notifications-off-outline"
-                    title="Open Settings"
-                    subtitle="Notifications are off for Deckle. Allow them to get your reminder."
-                    onPress={() => openSettings.run()}
-                />
+                <View role="alert" style={styles.notice}>
+                    <ListRow
+                        icon="notifications-off-outline"
+                        title="Notifications are off for Deckle"
+                        subtitle="Allow them in Settings to get a reminder."
+                    />
+                    <OpenSettingsButton />
+                </View>
             )}
         </RowGroup>
     );

@@ -4,10 +4,10 @@ import { ScrollView, View } from "react-native";
 import { Touchable } from "@/components/controls/Touchable";
 import { AppText } from "@/components/ui/AppText";
 import { createStylesHook } from "@/hooks/theme/create-styles-hook";
-import type { CategoryCount } from "@/models/statistics";
+import { type CategoryCount, describeCategory } from "@/models/statistics";
 import { listIntensityColors } from "@/styles/chart-colors";
 import { SPACING } from "@/styles/layout";
-import { formatCount, formatNumber } from "@/utils/number-format";
+import { formatNumber } from "@/utils/number-format";
 
 interface BarChartProps {
     bars: readonly CategoryCount[];
@@ -55,7 +55,7 @@ export function BarChart({ bars, minBarWidth = 0, formatAxisLabel, onSelect }: B
             {bars.map((bar) => (
                 <Touchable
                     key={bar.key}
-                    label={`${bar.label}, ${formatCount(bar.readCount, "book")}`}
+                    label={describeCategory(bar)}
                     onPress={() => onSelect(bar)}
                     style={[styles.column, { width }]}
                 >

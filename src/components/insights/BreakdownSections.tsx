@@ -1,5 +1,7 @@
 import type { ReactNode } from "react";
 
+import { Chip } from "@/components/controls/Chip";
+import { ChipRow } from "@/components/controls/ChipRow";
 import { QueryView } from "@/components/ui/QueryView";
 import { Section } from "@/components/ui/Section";
 import { TwoColumns } from "@/components/ui/TwoColumns";
@@ -7,13 +9,51 @@ import { usePeriodBreakdown } from "@/hooks/insights/use-period-statistics";
 import type { Period } from "@/models/period";
 import { describeRating } from "@/models/rating";
 import type { ReadFilterKind } from "@/models/read-filter";
-import { type CategoryCount, formatHours, type NarratorTotal } from "@/models/statistics";
+import { type CategoryCount, describeCategory, formatHours, type NarratorTotal } from "@/models/statistics";
+import { formatNumber } from "@/utils/number-format";
 
 import { CardsSkeleton } from "./CardsSkeleton";
 import { DonutChart } from "./DonutChart";
 import { navigateToReads } from "./navigate-to-reads";
 import { type RankingMeasure, RankingSection } from "./RankingSection";
 import { RatingsSection } from "./RatingsSection";
+
+interface CategorySectionProps {
+    title: string;
+    items: readonly CategoryCount[];
+    onSelect: (item: CategoryCount) => void;
+}
+
+function DonutSection({ title, items, onSelect }: CategorySectionProps): ReactNode {
+    if (items.length === 0) {
+        return null;
+    }
+    return (
+        <Section title={title}>
+            <DonutChart label={title} segments={items} onSelect={onSelect} />
+        </Section>
+    );
+}
+
+function ChipSection({ title, items, onSelect }: CategorySectionProps): ReactNode {
+    if (items.length === 0) {
+        return null;
+    }
+    return (
+        <Section title={title}>
+            <ChipRow>
+                {items.map((item) => (
+                    <Chip
+                        key={item.key}
+                        label={`${item.label} · ${formatNumber(item.readCount)}`}
+                        accessibilityLabel={describeCategory(item)}
+                        onPress={() => onSelect(item)}
+                    />
+                ))}
+            </ChipRow>
+        </Section>
+    );
+}
 
 function measureNarrator({ minutes, averageRating }: NarratorTotal): RankingMeasure {
     const hours = formatHours(minutes);
@@ -59,25 +99,13 @@ export function BreakdownSections({ period }: { period: Period }): ReactNode {
                     }
                     right={
                         <>
-                            {breakdown.formats.length > 0 && (
-                                <Section title="Formats">
-                                    <DonutChart
-                                        label="Formats"
-                                        segments={breakdown.formats}
-                                        onSelect={createSelectHandler("format")}
-                                    />
-                                </Section>
-                            )}
-                            <RankingSection
-                                title="Moods"
-                                items={breakdown.moods}
-                                onSelect={createSelectHandler("mood")}
+                            <DonutSection
+                                title="Formats"
+                                items={breakdown.formats}
+                                onSelect={createSelectHandler("format")}
                             />
-                            <RankingSection
-                                title="Pace"
-                                items={breakdown.paces}
-                                onSelect={createSelectHandler("pace")}
-                            />
+                            <ChipSection title="Moods" items={breakdown.moods} onSelect={createSelectHandler("mood")} />
+                            <DonutSection title="Pace" items={breakdown.paces} onSelect={createSelectHandler("pace")} />
                             <RatingsSection breakdown={breakdown} />
                         </>
                     }

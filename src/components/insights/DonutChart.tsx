@@ -6,10 +6,10 @@ import { Touchable } from "@/components/controls/Touchable";
 import { AppText } from "@/components/ui/AppText";
 import { Card } from "@/components/ui/Card";
 import { useTheme } from "@/context/theme-context";
-import type { CategoryCount } from "@/models/statistics";
+import { type CategoryCount, describeCategory } from "@/models/statistics";
 import { getSeriesColor } from "@/styles/chart-colors";
 import { MIN_TOUCH_SIZE, SPACING } from "@/styles/layout";
-import { formatCount, formatNumber } from "@/utils/number-format";
+import { formatNumber } from "@/utils/number-format";
 
 interface DonutChartProps {
     label: string;
@@ -17,13 +17,13 @@ interface DonutChartProps {
     onSelect: (segment: CategoryCount) => void;
 }
 
-const SIZE = 108;
-const STROKE_WIDTH = 20;
+const SIZE = 116;
+const STROKE_WIDTH = 21;
 const CENTER = SIZE / 2;
 const RADIUS = (SIZE - STROKE_WIDTH) / 2;
 const CIRCUMFERENCE = 2 * Math.PI * RADIUS;
 const SEGMENT_GAP = 1.5;
-const MIN_LEGEND_WIDTH = 128;
+const MIN_LEGEND_WIDTH = 124;
 
 const styles = StyleSheet.create({
     card: {
@@ -79,7 +79,7 @@ export function DonutChart({ label, segments, onSelect }: DonutChartProps): Reac
                 {segments.map((segment, index) => (
                     <Touchable
                         key={segment.key}
-                        label={`${segment.label}, ${formatCount(segment.readCount, "book")}`}
+                        label={describeCategory(segment)}
                         onPress={() => onSelect(segment)}
                         style={styles.row}
                     >

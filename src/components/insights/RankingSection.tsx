@@ -65,6 +65,7 @@ export function RankingSection<Item extends CategoryCount>(props: RankingSection
         ...measureItem(item),
     }));
     const maxAmount = Math.max(1, ...rows.map((row) => row.amount));
+    const hasSingleLeader = rows.filter((row) => row.amount === maxAmount).length === 1;
     const toggleLabel = isExpanded ? "Show fewer" : "Show more";
     const toggleButton = (
         <TextButton
@@ -94,7 +95,7 @@ export function RankingSection<Item extends CategoryCount>(props: RankingSection
                         <View
                             style={[
                                 styles.bar,
-                                amount === maxAmount && styles.longestBar,
+                                hasSingleLeader && amount === maxAmount && styles.longestBar,
                                 { width: `${(amount / maxAmount) * 100}%` },
                             ]}
                         />

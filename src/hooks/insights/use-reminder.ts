@@ -33,7 +33,13 @@ export function useReminder(scheduler: ReminderScheduler): Reminder {
 
     // The permission can change in the system's settings while the app is in the background.
     useEffect(() => {
-        const subscription = AppState.addEventListener("change", () => void refetch());
+        const subscription = AppState.addEventListener("change", (appState) => {
+            if (appState === "background") {
+                setIsRequestDenied(false);
+            } else {
+                void refetch();
+            }
+        });
         return () => subscription.remove();
     }, [refetch]);
 

@@ -21,20 +21,17 @@ import { listChartGenres } from "./ranking-storage";
 
 export const isUndatedFinishedRead = and(matchFinishedReads(ALL_TIME), isNull(reads.finishedAt));
 
-/** Matches the Reads whose book has one of the tags in `keys`, or any tag of `kind` when `keys` is absent. */
-function matchTags(kind: TagKind, keys?: string[]): SQL {
-    const condition = and(
-        eq(bookTags.bookId, reads.bookId),
-        eq(bookTags.kind, kind),
-        keys && inArray(bookTags.key, keys),
-    );
-    return sql`exists (select 1 from ${bookTags} where ${condition})`;
+/** True when a Read's book has one of the tags in `keys`, false when it has only others of `kind`, and null when none. */
+function matchTags(kind: TagKind, keys: string[]): SQL {
+    return sql`(
+        select max(${inArray(bookTags.key, keys)}) from ${bookTags}
+        where ${bookTags.bookId} = ${reads.bookId} and ${bookTags.kind} = ${kind})`;
 }
 
 /** Matches the Reads finished in `period` that have a genre, but none of `chartGenres`. */
 export function matchOtherGenres(period: Period, chartGenres: readonly CategoryCount[]): SQL | undefined {
     const keys = chartGenres.map((genre) => genre.key);
-    return and(matchFinishedReads(period), not(matchTags("genre", keys)), matchTags("genre"));
+    return and(matchFinishedReads(period), not(matchTags("genre", keys)));
 }
 
 /** Returns the condition on `reads` and `books` that selects the Reads of `filter`. */

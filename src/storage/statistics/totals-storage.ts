@@ -56,12 +56,14 @@ export async function countFinishedByPeriod(connection: Connection, period: Peri
 
 /** Returns the years that have a Session or a finished Read, oldest first. */
 export async function listActiveYears(connection: Connection): Promise<Period[]> {
-    // Testing each distinct year stops at its first live row, where a join would visit all of them.
+    // Each step seeks the next year in an index, and each test stops at the year's first live row, so nothing is scanned.
     const rows = await connection.values<[Period]>(sql`
-        select year from (
-            select substr(finished_at, 1, 4) as year from (select distinct finished_at from reads)
-            union select substr(date, 1, 4) from (select distinct date from sessions)
+        with recursive years(year) as (
+            select ''
+            union select (select substr(min(finished_at), 1, 4) from reads where finished_at > year || '-12-31') from years
+            union select (select substr(min(date), 1, 4) from sessions where date > year || '-12-31') from years
         )
+        select year from years
         where exists (
             select 1 from reads join books on ${isLiveReadOfBook}
             where outcome = 'finished' and reads.finished_at between year and year || '-12-31'
