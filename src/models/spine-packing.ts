@@ -10,6 +10,7 @@ const MIN_SPINE_WIDTH = 24;
 const MAX_SPINE_WIDTH = 46;
 const PAGES_PER_POINT = 42;
 const DEFAULT_PAGE_COUNT = 300;
+const MIN_ROW_LENGTH_FOR_FACE_OUT = 4;
 
 /** Returns the width in points of a book's spine, which grows with its length. An unknown length is an average one. */
 export function getSpineWidth({ pageCount, runtimeMinutes }: BookSummary): number {
@@ -18,8 +19,11 @@ export function getSpineWidth({ pageCount, runtimeMinutes }: BookSummary): numbe
     return Math.min(MAX_SPINE_WIDTH, MIN_SPINE_WIDTH + extraWidth);
 }
 
-/** Returns the one of `rowBooks` that shows its cover in place of its spine: the first with five stars. */
+/** Returns the one of `rowBooks` that shows its cover: the first with five stars, in a row of four or more. */
 export function findFaceOutBook(rowBooks: readonly BookSummary[]): BookSummary | undefined {
+    if (rowBooks.length < MIN_ROW_LENGTH_FOR_FACE_OUT) {
+        return undefined;
+    }
     return rowBooks.find((book) => book.rating === MAX_RATING);
 }
 

@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { StyleSheet, Text, View } from "react-native";
+import { StyleSheet, Text, type TextStyle, View, type ViewStyle } from "react-native";
 
 import type { BookSummary } from "@/models/book";
 import { getSpineWidth } from "@/models/spine-packing";
@@ -14,12 +14,36 @@ export const MAX_SPINE_HEIGHT = 160;
 
 const HEIGHT_VARIATION = 26;
 const FONT_SIZES = { max: 13, singleLineMin: 11, min: 9 };
+const EDGE_WIDTH = 1.5;
 
-const styles = StyleSheet.create({
-    spine: { overflow: "hidden" },
-    bands: { position: "absolute", left: 0, right: 0 },
-    title: { position: "absolute", textAlign: "center", fontFamily: FONT_FAMILIES.serif },
-});
+type SpineStyles = { spine: ViewStyle; bands: ViewStyle; title: TextStyle };
+
+// A shelf mounts dozens of spines, and on web a style sheet is much cheaper than the same inline styles.
+const stylesByScale = new Map<number, SpineStyles>();
+
+function getStyles(scale: number): SpineStyles {
+    const styles =
+        stylesByScale.get(scale) ??
+        StyleSheet.create<SpineStyles>({
+            spine: {
+                borderTopLeftRadius: 3 * scale,
+                borderTopRightRadius: 3 * scale,
+                borderLeftWidth: EDGE_WIDTH * scale,
+                borderRightWidth: EDGE_WIDTH * scale,
+                borderLeftColor: SPINE_EDGE_COLORS.highlight,
+                borderRightColor: SPINE_EDGE_COLORS.shade,
+            },
+            bands: { flex: 1, marginVertical: 8 * scale, borderTopWidth: 2 * scale, borderBottomWidth: 5 * scale },
+            title: {
+                position: "absolute",
+                textAlign: "center",
+                fontFamily: FONT_FAMILIES.serif,
+                transform: [{ rotate: "90deg" }],
+            },
+        });
+    stylesByScale.set(scale, styles);
+    return styles;
+}
 
 /** Returns the size of the spine of `book` at `scale`. The width follows its length, and the height its title's hash. */
 export function getSpineSize(book: BookSummary, scale = 1): { width: number; height: number } {
@@ -41,62 +65,28 @@ function fitTitle(title: string, length: number): { fontSize: number; lineCount:
 
 /** A decorative spine in the colors of the book's cover. `scale` multiplies its layout, so it stays sharp. */
 export function BookSpine({ book, scale = 1 }: { book: BookSummary; scale?: number }): ReactNode {
+    const styles = getStyles(scale);
     const { background, foreground, patternColor } = getCoverDesign(book);
     const { width, height } = getSpineSize(book, scale);
     const title = removeSubtitle(book.title);
-    const edgeWidth = 1.5 * scale;
     const titleLength = height - 32 * scale;
     const { fontSize, lineCount } = fitTitle(title, titleLength / scale);
     const lineHeight = fontSize * (lineCount === 1 ? 1.5 : 1.2) * scale;
+    // The title is laid out level, around the center of the space between the bands, and then rotated.
+    const titleStyle = {
+        width: titleLength,
+        maxWidth: titleLength,
+        left: (width - titleLength) / 2 - EDGE_WIDTH * scale,
+        top: (height - lineHeight * lineCount) / 2 - 2 * scale,
+        color: foreground,
+        fontSize: fontSize * scale,
+        lineHeight,
+    };
 
     return (
-        <View
-            aria-hidden
-            style={[
-                styles.spine,
-                {
-                    width,
-                    height,
-                    backgroundColor: background,
-                    borderTopLeftRadius: 3 * scale,
-                    borderTopRightRadius: 3 * scale,
-                    borderLeftWidth: edgeWidth,
-                    borderRightWidth: edgeWidth,
-                    borderLeftColor: SPINE_EDGE_COLORS.highlight,
-                    borderRightColor: SPINE_EDGE_COLORS.shade,
-                },
-            ]}
-        >
-            <View
-                style={[
-                    styles.bands,
-                    {
-                        top: 8 * scale,
-                        bottom: 9 * scale,
-                        borderTopWidth: 2 * scale,
-                        borderBottomWidth: 5 * scale,
-                        borderColor: patternColor,
-                    },
-                ]}
-            />
-            <Text
-                allowFontScaling={false}
-                numberOfLines={lineCount}
-                style={[
-                    styles.title,
-                    {
-                        // The title is laid out level around the center of the space between the bands, then rotated.
-                        width: titleLength,
-                        maxWidth: titleLength,
-                        left: (width - titleLength) / 2 - edgeWidth,
-                        top: (height - lineHeight * lineCount) / 2 - 2 * scale,
-                        transform: [{ rotate: "90deg" }],
-                        color: foreground,
-                        fontSize: fontSize * scale,
-                        lineHeight,
-                    },
-                ]}
-            >
+        <View aria-hidden style={[styles.spine, { width, height, backgroundColor: background }]}>
+            <View style={[styles.bands, { borderTopColor: patternColor, borderBottomColor: patternColor }]} />
+            <Text allowFontScaling={false} numberOfLines={lineCount} style={[styles.title, titleStyle]}>
                 {title}
             </Text>
         </View>

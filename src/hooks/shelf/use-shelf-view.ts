@@ -1,7 +1,9 @@
 import { useState } from "react";
 
-import { useLocalValue, useSetLocalValue } from "@/hooks/library/use-local-value";
-import { getDefaultView, getViewKey, type ShelfSource, type ShelfView, shelfViewSchema } from "@/models/shelf-query";
+import { useLibraryMutation } from "@/hooks/library/use-library-mutation";
+import { useLocalValue } from "@/hooks/library/use-local-value";
+import { getDefaultView, getViewKey, type ShelfSource, type ShelfView } from "@/models/shelf-query";
+import { saveShelfView, SHELF_VIEWS } from "@/storage/shelf-view-storage";
 
 interface ShelfViewState {
     view: ShelfView;
@@ -10,13 +12,20 @@ interface ShelfViewState {
     changeView: (changes: Partial<ShelfView>) => void;
 }
 
+/** Loads the remembered views ahead of time, so that a shelf can query its books as soon as it opens. */
+export function usePreloadShelfViews(): void {
+    useLocalValue(SHELF_VIEWS);
+}
+
 /** Returns the remembered layout and sort of `source`. A change shows at once, without waiting for the write. */
 export function useShelfView(source: ShelfSource): ShelfViewState {
-    const localValue = { key: `shelfView:${getViewKey(source)}`, schema: shelfViewSchema };
-    const { data: storedView, isPending } = useLocalValue(localValue);
-    const storeView = useSetLocalValue(localValue);
+    const viewKey = getViewKey(source);
+    const { data: storedViews, isPending } = useLocalValue(SHELF_VIEWS);
+    const storeView = useLibraryMutation((transaction, nextView: ShelfView) =>
+        saveShelfView(transaction, viewKey, nextView),
+    );
     const [chosenView, setChosenView] = useState<ShelfView>();
-    const view = chosenView ?? storedView ?? getDefaultView(source);
+    const view = chosenView ?? storedViews?.[viewKey] ?? getDefaultView(source);
 
     function changeView(changes: Partial<ShelfView>): void {
         const nextView = { ...view, ...changes };

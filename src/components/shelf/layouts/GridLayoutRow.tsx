@@ -5,10 +5,11 @@ import { Touchable } from "@/components/controls/Touchable";
 import { BookCover } from "@/components/cover/BookCover";
 import { AppText } from "@/components/ui/AppText";
 import { formatAuthors } from "@/models/book-labels";
+import { COVER_ASPECT_RATIO } from "@/styles/cover-design";
 import { SPACING } from "@/styles/layout";
 
 import { describeBook, getBookPressProps, type LayoutRowProps } from "./row-props";
-import { SelectionMark } from "./SelectionMark";
+import { SELECTION_MARK_SIZE, SelectionMark } from "./SelectionMark";
 
 export const GRID_GAP = 14;
 
@@ -18,7 +19,7 @@ const TARGET_COLUMN_WIDTH = 135;
 const styles = StyleSheet.create({
     row: { flexDirection: "row", gap: GRID_GAP, paddingBottom: GRID_GAP },
     title: { marginTop: SPACING.xs + 2 },
-    mark: { position: "absolute", top: -SPACING.xs, right: -SPACING.xs },
+    mark: { position: "absolute", right: SPACING.xs },
 });
 
 /** Returns the number of columns in a grid that is `width` points wide, and the width of each. */
@@ -31,6 +32,7 @@ export function getGridColumns(width: number): { columnCount: number; coverWidth
 export function GridLayoutRow({ books, width, selection }: LayoutRowProps): ReactNode {
     const { coverWidth } = getGridColumns(width);
     const { selectedIds } = selection;
+    const markStyle = [styles.mark, { top: coverWidth / COVER_ASPECT_RATIO - SELECTION_MARK_SIZE - SPACING.xs }];
 
     return (
         <View style={styles.row}>
@@ -49,7 +51,7 @@ export function GridLayoutRow({ books, width, selection }: LayoutRowProps): Reac
                     <AppText variant="caption" color="textMuted" numberOfLines={1}>
                         {formatAuthors(book.authors)}
                     </AppText>
-                    {selectedIds && <SelectionMark isSelected={selectedIds.has(book.id)} style={styles.mark} />}
+                    {selectedIds && <SelectionMark isSelected={selectedIds.has(book.id)} style={markStyle} />}
                 </Touchable>
             ))}
         </View>

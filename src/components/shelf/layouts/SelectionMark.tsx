@@ -5,10 +5,12 @@ import { Icon } from "@/components/ui/Icon";
 import { createStylesHook } from "@/hooks/theme/create-styles-hook";
 import { RADII } from "@/styles/layout";
 
+export const SELECTION_MARK_SIZE = 24;
+
 const useStyles = createStylesHook((colors) => ({
     mark: {
-        width: 24,
-        height: 24,
+        width: SELECTION_MARK_SIZE,
+        height: SELECTION_MARK_SIZE,
         alignItems: "center",
         justifyContent: "center",
         borderRadius: RADII.round,

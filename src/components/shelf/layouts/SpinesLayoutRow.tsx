@@ -28,6 +28,7 @@ const styles = StyleSheet.create({
     },
     faceOutCover: { marginHorizontal: FACE_OUT_MARGIN },
     tiltedSpine: { marginLeft: TILT_OFFSET, transformOrigin: "left bottom", transform: [{ rotate: "-10deg" }] },
+    selectedSpine: { paddingBottom: SPACING.md },
     mark: { position: "absolute", bottom: 2, alignSelf: "center" },
 });
 
@@ -45,7 +46,10 @@ export function SpinesLayoutRow({ books, width, selection }: LayoutRowProps): Re
                     <Touchable
                         key={index}
                         label={describeBook(book)}
-                        style={canTilt && index === books.length - 1 && styles.tiltedSpine}
+                        style={[
+                            canTilt && index === books.length - 1 && styles.tiltedSpine,
+                            selectedIds?.has(book.id) && styles.selectedSpine,
+                        ]}
                         {...getBookPressProps(book.id, selection)}
                     >
                         {book === faceOutBook ? (
@@ -57,7 +61,7 @@ export function SpinesLayoutRow({ books, width, selection }: LayoutRowProps): Re
                         ) : (
                             <BookSpine book={book} />
                         )}
-                        {selectedIds && <SelectionMark isSelected={selectedIds.has(book.id)} style={styles.mark} />}
+                        {selectedIds?.has(book.id) && <SelectionMark isSelected style={styles.mark} />}
                     </Touchable>
                 ))}
             </View>

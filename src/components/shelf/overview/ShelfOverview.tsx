@@ -17,6 +17,7 @@ import { useOpenSheet } from "@/context/sheet-context";
 import { useShowToast } from "@/context/toast-context";
 import { useBottomInset } from "@/hooks/shelf/use-bottom-inset";
 import { useShelfPreviews } from "@/hooks/shelf/use-shelf-previews";
+import { usePreloadShelfViews } from "@/hooks/shelf/use-shelf-view";
 import { ADD_BUTTON_CLEARANCE, SCREEN_MARGIN, SPACING } from "@/styles/layout";
 import { formatCount } from "@/utils/number-format";
 
@@ -39,6 +40,7 @@ export function ShelfOverview(): ReactNode {
     const paddingBottom = useBottomInset() + ADD_BUTTON_CLEARANCE;
     const shelvesQuery = useShelfPreviews();
     const shelves = shelvesQuery.data ?? [];
+    usePreloadShelfViews();
 
     function openNewShelfSheet(): void {
         openSheet(<ShelfNameSheet onSaved={() => showToast({ message: "Shelf created" })} />);
@@ -89,7 +91,7 @@ export function ShelfOverview(): ReactNode {
                                 icon="albums-outline"
                                 title="Make a shelf of your own"
                                 titleVariant="title"
-                                subtitle="For a book club, comfort reads, or anything else."
+                                subtitle="For a book club, a season or a mood."
                                 onPress={openNewShelfSheet}
                             />
                         </RowGroup>
