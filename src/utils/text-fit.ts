@@ -1,8 +1,8 @@
 // Full-width scripts (CJK, Hangul) take one em per character, and a line can break between any two.
 const FULL_WIDTH_CHARACTER = /[\u2e80-\ud7ff\uff00-\uffef]/;
+const WORD_PATTERN = /([\u2e80-\ud7ff\uff00-\uffef]|[^\s\u2e80-\ud7ff\uff00-\uffef]+)\s*/g;
 
-// Line wrapping leaves about this share of a text box unused.
-const WRAPPING_LOSS = 0.3;
+const SHRINK_FACTOR = 0.95;
 
 function estimateCharacterWidth(character: string): number {
     if (/[ iljtf.,:;'’!]/.test(character)) {
@@ -30,13 +30,35 @@ interface TextBox {
     lineHeight: number;
 }
 
+/** Returns the widths, in em, of the runs of `text` that a line break cannot split, each with the space after it. */
+function measureWords(text: string): { width: number; spaceWidth: number }[] {
+    return (text.match(WORD_PATTERN) ?? []).map((run) => {
+        const word = run.trimEnd();
+        return { width: estimateTextWidth(word), spaceWidth: word === run ? 0 : estimateCharacterWidth(" ") };
+    });
+}
+
+function countLines(words: ReturnType<typeof measureWords>, lineWidth: number): number {
+    let lineCount = 1;
+    let usedWidth = 0;
+    for (const { width, spaceWidth } of words) {
+        if (usedWidth > 0 && usedWidth + width > lineWidth) {
+            lineCount += 1;
+            usedWidth = 0;
+        }
+        usedWidth += width + spaceWidth;
+    }
+    return lineCount;
+}
+
 /** Returns the largest font size at which `text` wraps inside `box` with no word broken. */
 export function fitFontSize(text: string, box: TextBox): number {
-    const words = text.split(FULL_WIDTH_CHARACTER).flatMap((part) => part.split(/\s+/));
-    const longestWordWidth = Math.max(1, ...words.map(estimateTextWidth));
-    const usableArea = box.width * box.height * (1 - WRAPPING_LOSS);
-    const areaFontSize = Math.sqrt(usableArea / (Math.max(1, estimateTextWidth(text)) * box.lineHeight));
-    return Math.min(box.maxFontSize, box.width / longestWordWidth, areaFontSize);
+    const words = measureWords(text);
+    let fontSize = Math.min(box.maxFontSize, box.width / Math.max(1, ...words.map((word) => word.width)));
+    while (fontSize > 1 && countLines(words, box.width / fontSize) * fontSize * box.lineHeight > box.height) {
+        fontSize *= SHRINK_FACTOR;
+    }
+    return fontSize;
 }
 
 /** Returns `title` without the subtitle that follows a colon, semicolon or opening parenthesis. */
