@@ -1,5 +1,5 @@
 import type { Book } from "./book";
-import { getBookLength, getPositionUnit, type PositionUnit } from "./position";
+import { formatPosition, getBookLength, getPositionUnit, type PositionUnit } from "./position";
 import type { Read } from "./read";
 import type { Session } from "./session";
 
@@ -36,4 +36,12 @@ export function getReadProgress(detail: BookDetail, read: Read | undefined): Rea
 export function findRatedRead(reads: readonly Read[], field: "rating" | "narrationRating"): Read | undefined {
     const candidates = reads.filter((read) => field === "rating" || read.format === "audio");
     return candidates.findLast((read) => read.outcome !== "in_progress" || read[field] !== null) ?? candidates.at(-1);
+}
+
+/** Returns the message for a `newLength` below the position already reached, or undefined when it is acceptable. */
+export function findShortLengthError({ length, position, unit }: ReadProgress, newLength: number): string | undefined {
+    // An unchanged length is accepted, so that an imported mismatch does not block other edits.
+    return newLength !== length && newLength < position
+        ? `You've already reached ${formatPosition(position, unit)}, so it can't be shorter than that.`
+        : undefined;
 }

@@ -1,9 +1,9 @@
 import { z } from "zod";
 
 import { bookSchema } from "./book";
-import { type BookDetail, getReadProgress } from "./book-detail";
+import { type BookDetail, findShortLengthError, getReadProgress } from "./book-detail";
 import { type BookFormValues, bookFormValuesSchema, isInProgress, toBookFields } from "./book-form";
-import { formatPosition, getPositionUnit } from "./position";
+import { getPositionUnit } from "./position";
 import { parsePositionText } from "./position-text";
 import { findOpenRead } from "./read-order";
 
@@ -20,11 +20,7 @@ function findLengthError(values: BookFormValues, detail: BookDetail | null): str
         return error;
     }
     const progress = getReadProgress(detail, findOpenRead(detail.reads));
-    // An unchanged length is accepted, so that an imported mismatch does not block other edits.
-    if (progress.unit === unit && length !== progress.length && length < progress.position) {
-        return `You've already reached ${formatPosition(progress.position, unit)}, so it can't be shorter than that.`;
-    }
-    return undefined;
+    return progress.unit === unit ? findShortLengthError(progress, length) : undefined;
 }
 
 function findStartPositionError({ status, format, bookLength, startPosition }: BookFormValues): string | undefined {

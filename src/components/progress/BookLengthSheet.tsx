@@ -5,18 +5,18 @@ import { PositionField } from "@/components/form/PositionField";
 import { Sheet } from "@/components/sheet/Sheet";
 import { useCloseSheet } from "@/context/sheet-context";
 import { useSetBookLength } from "@/hooks/book/use-set-book-length";
-import type { PositionUnit } from "@/models/position";
+import { findShortLengthError, type ReadProgress } from "@/models/book-detail";
 import { parsePositionText, toPositionText } from "@/models/position-text";
 
 interface BookLengthSheetProps {
     bookId: string;
-    unit: PositionUnit;
-    length: number | null;
+    progress: ReadProgress;
     onSaved?: () => void;
 }
 
 /** Sets a book's page count or runtime without leaving Log Progress. */
-export function BookLengthSheet({ bookId, unit, length, onSaved }: BookLengthSheetProps): ReactNode {
+export function BookLengthSheet({ bookId, progress, onSaved }: BookLengthSheetProps): ReactNode {
+    const { unit, length } = progress;
     const closeSheet = useCloseSheet();
     const setBookLength = useSetBookLength();
     const [text, setText] = useState(toPositionText(length, unit));
@@ -24,8 +24,9 @@ export function BookLengthSheet({ bookId, unit, length, onSaved }: BookLengthShe
 
     function handleSave(): void {
         const parsed = parsePositionText(text, unit);
-        if (!parsed.value) {
-            setError(parsed.error ?? "Enter the book's length.");
+        const lengthError = parsed.value ? findShortLengthError(progress, parsed.value) : parsed.error;
+        if (!parsed.value || lengthError) {
+            setError(lengthError ?? "Enter the book's length.");
             return;
         }
         setBookLength.run({ bookId, unit, length: parsed.value }, () => {

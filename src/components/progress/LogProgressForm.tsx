@@ -53,7 +53,7 @@ export function LogProgressForm({ detail, options }: { detail: BookDetail; optio
     const previousPosition = earlierSessions.at(-1)?.toPos ?? read?.startPos ?? 0;
 
     function openLengthSheet(onSaved?: () => void): void {
-        openSheet(<BookLengthSheet bookId={book.id} unit={unit} length={length} onSaved={onSaved} />);
+        openSheet(<BookLengthSheet bookId={book.id} progress={progress} onSaved={onSaved} />);
     }
 
     function handleModeChange(mode: string): void {
