@@ -17,6 +17,8 @@ async function restoreOnFreshInstall(page, backupPath) {
     await (await openBackupChooser(page)).setFiles(backupPath);
     await clickButton(page, "Restore backup");
     await clickButton(page, "Go to my library");
+    // A restart proves that the data is stored. It also erases the fixture's expired book in Recently deleted.
+    await page.reload();
 }
 
 /** Returns the content of each entry but the manifest, which holds the time of the export. */
@@ -43,7 +45,6 @@ test("acceptance 8: a backup restored after a reinstall returns all records and 
     const reinstalledPage = await browser.newPage();
     const problems = watchForProblems(reinstalledPage.context(), [new URL(baseURL).origin]);
     await restoreOnFreshInstall(reinstalledPage, backupPath);
-    await reinstalledPage.reload();
 
     await expect(reinstalledPage.getByText("Page 180 of 240")).toBeVisible();
     await expect(reinstalledPage.locator('img[src^="blob:"]')).toHaveJSProperty("naturalWidth", 120);

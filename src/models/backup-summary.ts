@@ -37,6 +37,11 @@ const RECORD_NOUNS: Record<RecordType, [singular: string, plural?: string]> = {
     readerCard: ["Reader Card"],
 };
 
+/** Counts the `records` that are not deleted. */
+export function countLiveRecords(records: readonly { deleted: boolean }[]): number {
+    return records.filter((record) => !record.deleted).length;
+}
+
 /** Counts what the reader will see of `records`. */
 export function summarizeRecords(records: RecordLists): LibrarySummary {
     const books = records.book
@@ -65,7 +70,7 @@ function describeCounts(countRecords: (type: RecordType) => number): string {
 /** Describes `plan` for the preview. */
 export function summarizeMerge(plan: MergePlan): MergeSummary {
     const describeLiveRecords = (records: RecordLists): string =>
-        describeCounts((type) => records[type].filter((record) => !record.deleted).length);
+        describeCounts((type) => countLiveRecords(records[type]));
 
     return {
         added: describeLiveRecords(plan.absent),

@@ -17,6 +17,11 @@ interface MergeChangesSectionProps {
     onChange: (changes: Partial<RestoreOptions>) => void;
 }
 
+/** Joins each number in `text` to its noun with a no-break space. */
+function keepCountsTogether(text: string): string {
+    return text.replace(/(\d) /g, "$1\u00a0");
+}
+
 /** What a merge adds, updates and removes, with the switches for what it leaves out by default. */
 export function MergeChangesSection({ summary, appearance, options, onChange }: MergeChangesSectionProps): ReactNode {
     const { added, updated, removed, deletedSince } = summary;
@@ -32,16 +37,25 @@ export function MergeChangesSection({ summary, appearance, options, onChange }: 
                         subtitle="Your library already has everything in this backup."
                     />
                 )}
-                {added !== "" && <ListRow icon="add-circle-outline" title="Added" subtitle={added} />}
-                {updated !== "" && <ListRow icon="create-outline" title="Updated" subtitle={updated} />}
+                {added !== "" && (
+                    <ListRow icon="add-circle-outline" title="Added" subtitle={keepCountsTogether(added)} />
+                )}
+                {updated !== "" && (
+                    <ListRow icon="create-outline" title="Updated" subtitle={keepCountsTogether(updated)} />
+                )}
                 {removed !== "" && (
-                    <ListRow icon="trash-outline" title="Deleted, as in the backup" subtitle={removed} isDestructive />
+                    <ListRow
+                        icon="trash-outline"
+                        title="Deleted, as in the backup"
+                        subtitle={keepCountsTogether(removed)}
+                        isDestructive
+                    />
                 )}
                 {deletedSince !== "" && (
                     <ToggleRow
                         icon="arrow-undo-outline"
                         title="Bring back what I’ve deleted"
-                        subtitle={deletedSince}
+                        subtitle={keepCountsTogether(deletedSince)}
                         value={options.shouldUndelete}
                         onChange={(shouldUndelete) => onChange({ shouldUndelete })}
                     />

@@ -16,6 +16,7 @@ import { formatDate } from "@/utils/date-format";
 import { toCalendarDate } from "@/utils/dates";
 import { formatCount } from "@/utils/number-format";
 
+import { BackupDetailsSection } from "./BackupDetailsSection";
 import { LibraryOverview } from "./LibraryOverview";
 import { MergeChangesSection } from "./MergeChangesSection";
 import { RestoreModeSection } from "./RestoreModeSection";
@@ -73,6 +74,7 @@ export function RestorePreviewStep({ preview, onChooseFile }: RestorePreviewStep
                         />
                     </RowGroup>
                 )}
+                {!mergeSummary && <BackupDetailsSection backup={backup} />}
                 {mergeSummary && storageMode === "device" && (
                     <RestoreModeSection mode={options.mode} onChange={(mode) => changeOptions({ mode })} />
                 )}

@@ -20,7 +20,7 @@ export function useBackupReminder(): { isDue: boolean; dismissReminder: () => vo
         loadData: async (connection) =>
             isBackupOverdue &&
             isPastReminderInterval(await getLocalValue(connection, BACKUP_REMINDER_DISMISSED_AT), today) &&
-            hasRecordsChangedAfter(connection, lastBackupAt),
+            hasRecordsChangedAfter(connection, lastBackupAt ?? 0),
     });
     const dismissal = useLibraryMutation((transaction) =>
         setLocalValue(transaction, BACKUP_REMINDER_DISMISSED_AT, transaction.now),

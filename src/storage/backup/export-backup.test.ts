@@ -3,7 +3,7 @@ import JSZip from "jszip";
 import { insertRecords } from "@/storage/record-writes";
 import { exportDevice, openBackup } from "@tests/support/backups";
 import { createRecord } from "@tests/support/factories";
-import { createTestDevice } from "@tests/support/test-device";
+import { createTestDevice, failStatements } from "@tests/support/test-device";
 
 import { serializeRecordFiles } from "./record-files";
 
@@ -63,6 +63,12 @@ test("exports a book whose cover file is missing", async () => {
     const backup = await openBackup(await exportDevice(device));
 
     expect(backup.records.book).toMatchObject([{ title: "Middlemarch" }]);
+});
+
+test("fails when the CSV cannot be built", async () => {
+    failStatements(device, /currently-reading/);
+
+    await expect(exportDevice(device)).rejects.toThrow("Failed query");
 });
 
 test("continues in a second file after 10,000 records", async () => {

@@ -42,17 +42,15 @@ export interface BackupFile extends OutgoingFile {
 interface LibrarySnapshot {
     exportedAt: number;
     recordFiles: RecordFile[];
-    csvBytes: Uint8Array;
     coverPaths: string[];
 }
 
 async function readSnapshot({ connection, now }: Transaction): Promise<LibrarySnapshot> {
-    const [filesByType, csvBytes, coverPaths] = await Promise.all([
+    const [filesByType, coverPaths] = await Promise.all([
         Promise.all(RECORD_TYPES.map((type) => serializeRecordFiles(connection, type))),
-        serializeLibraryCsv(connection),
         listUsedCoverPaths(connection),
     ]);
-    return { exportedAt: now, recordFiles: filesByType.flat(), csvBytes, coverPaths };
+    return { exportedAt: now, recordFiles: filesByType.flat(), coverPaths };
 }
 
 async function createManifest(snapshot: LibrarySnapshot, computeSha256: ComputeSha256): Promise<Manifest> {
@@ -72,7 +70,6 @@ export async function exportBackup(stores: LibraryStores, computeSha256: Compute
     const zip = new JSZip();
     zip.file(MANIFEST_ENTRY_NAME, JSON.stringify(await createManifest(snapshot, computeSha256), null, 2));
     zip.file(SETTINGS_ENTRY_NAME, JSON.stringify(appearanceSchema.parse(stores.settingsStore.getSettings())));
-    zip.file(CSV_ENTRY_NAME, snapshot.csvBytes);
     snapshot.recordFiles.forEach(({ name, bytes }) => zip.file(name, bytes));
     for (const path of snapshot.coverPaths) {
         const jpegBytes = await stores.coverStore.readCover(path);
@@ -80,9 +77,11 @@ export async function exportBackup(stores: LibraryStores, computeSha256: Compute
             zip.file(getCoverEntryName(path), jpegBytes);
         }
     }
-    if (Object.keys(zip.files).length > ARCHIVE_LIMITS.maxEntryCount) {
+    if (Object.keys(zip.files).length >= ARCHIVE_LIMITS.maxEntryCount) {
         throw new UserFacingError(`A backup can hold ${formatNumber(ARCHIVE_LIMITS.maxEntryCount)} covers and files.`);
     }
+    // JSZip awaits this last entry itself, so SQLite builds it while the others are being written.
+    zip.file(CSV_ENTRY_NAME, serializeLibraryCsv(stores.database.connection));
 
     return {
         fileName: `deckle-backup-${toCalendarDate(snapshot.exportedAt)}.zip`,

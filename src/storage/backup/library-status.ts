@@ -35,10 +35,11 @@ export async function summarizeLibrary(connection: Connection): Promise<LibraryS
     return { bookCount, readCount, journalEntryCount, newestBooks };
 }
 
-/** Returns true when a record was written or deleted after `time`, in epoch milliseconds. Null matches any record. */
-export async function hasRecordsChangedAfter(connection: Connection, time: number | null): Promise<boolean> {
-    const isChanged = time === null ? sql`true` : sql`updated_at > ${time}`;
-    const checks = Object.values(RECORD_TABLES).map((table) => sql`exists (select 1 from ${table} where ${isChanged})`);
+/** Returns true when a record was written or deleted after `time`, in epoch milliseconds. */
+export async function hasRecordsChangedAfter(connection: Connection, time: number): Promise<boolean> {
+    const checks = Object.values(RECORD_TABLES).map(
+        (table) => sql`exists (select 1 from ${table} where updated_at > ${time})`,
+    );
     const rows = await connection.values(sql`select 1 where ${sql.join(checks, sql` or `)}`);
     return rows.length > 0;
 }

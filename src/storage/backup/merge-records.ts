@@ -1,35 +1,19 @@
 import { sql } from "drizzle-orm";
 
-import { planMerge, type StoredVersion, type StoredVersions } from "@/models/backup-merge";
+import { planMerge } from "@/models/backup-merge";
 import type { Book } from "@/models/book";
 import { deriveStatus } from "@/models/book-status";
 import type { Read } from "@/models/read";
 import type { RecordLists } from "@/models/record-lists";
-import { BOOK_CHILD_TYPES, RECORD_TYPES, type RecordType } from "@/models/records";
+import { BOOK_CHILD_TYPES, RECORD_TYPES } from "@/models/records";
 import { listReadsByBookId } from "@/storage/book-detail-storage";
 import { reorderReads } from "@/storage/book-status-storage";
 import { mergeOpenReads } from "@/storage/open-read-merge";
 import { listBookChildren, listRecordsById } from "@/storage/record-queries";
-import { RECORD_TABLES } from "@/storage/record-tables";
 import { deleteRecords, putRecords, updateRecords } from "@/storage/record-writes";
-import type { Connection, Transaction } from "@/storage/transaction";
+import type { Transaction } from "@/storage/transaction";
 
-async function readVersions(connection: Connection, type: RecordType): Promise<Map<string, StoredVersion>> {
-    // One JSON value crosses from SQLite much faster than one row per record.
-    const [row] = await connection.values(
-        sql`select json_group_array(json_array(id, updated_at, change_id, deleted)) from ${RECORD_TABLES[type]}`,
-    );
-    const versions = JSON.parse((row as [string])[0]) as [string, number, string, 0 | 1][];
-    return new Map(
-        versions.map(([id, updatedAt, changeId, deleted]) => [id, { updatedAt, changeId, deleted: deleted === 1 }]),
-    );
-}
-
-/** Returns the version of every record on the device, tombstones included. */
-export async function readStoredVersions(connection: Connection): Promise<StoredVersions> {
-    const entries = await Promise.all(RECORD_TYPES.map(async (type) => [type, await readVersions(connection, type)]));
-    return Object.fromEntries(entries) as StoredVersions;
-}
+import { readStoredVersions } from "./stored-versions";
 
 async function undeleteRecords(transaction: Transaction, records: RecordLists): Promise<void> {
     const bookIds = records.book.map((book) => book.id);

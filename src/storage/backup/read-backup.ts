@@ -1,4 +1,4 @@
-import type { z } from "zod";
+import { z } from "zod";
 
 import { createRecordLists, type RecordLists } from "@/models/record-lists";
 import { RECORD_SCHEMAS, type RecordByType, type RecordType } from "@/models/records";
@@ -79,7 +79,7 @@ async function readRecords(
     computeSha256: ComputeSha256,
 ): Promise<RecordLists> {
     const records = createRecordLists();
-    const recordKeys = new Set<string>();
+    const idsByType: Partial<Record<RecordType, Set<string>>> = {};
     for (const { name, type, sha256 } of manifest.recordFiles) {
         const bytes = await archive.readEntry(name);
         if ((await computeSha256(bytes)) !== sha256) {
@@ -87,12 +87,12 @@ async function readRecords(
         }
         const schema: z.ZodType<RecordByType[RecordType]> = RECORD_SCHEMAS[type];
         const recordsOfType: RecordByType[RecordType][] = records[type];
-        for (const record of validateContent(name, schema.array(), parseJson(name, bytes))) {
-            const recordKey = `${type}:${record.id}`;
-            if (recordKeys.has(recordKey)) {
+        const ids = (idsByType[type] ??= new Set());
+        for (const record of validateContent(name, z.compile(schema.array()), parseJson(name, bytes))) {
+            if (ids.has(record.id)) {
                 throw createDamageError(`“${name}” repeats an entry`);
             }
-            recordKeys.add(recordKey);
+            ids.add(record.id);
             recordsOfType.push(record);
         }
     }

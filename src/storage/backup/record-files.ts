@@ -17,11 +17,21 @@ export interface RecordFile {
     bytes: Uint8Array;
 }
 
+/** Returns the JSON text of `column`, or SQL null where it is null. */
 function toJsonValue(column: SQLiteColumn): SQL {
     if (column.dataType === "boolean") {
-        return sql`json(iif(${column}, 'true', 'false'))`;
+        return sql`iif(${column}, 'true', 'false')`;
     }
-    return column.dataType === "json" ? sql`json(${column})` : sql`${column}`;
+    return column.dataType === "string" ? sql`iif(${column} is null, null, json_quote(${column}))` : sql`${column}`;
+}
+
+/** Returns the JSON text of a record of `type`. `concat_ws` leaves out null fields, which parsing fills in again. */
+function toJsonObject(type: RecordType): SQL {
+    const columns = pickRecordColumns<SQLiteTable, string>(RECORD_TABLES[type], RECORD_SCHEMAS[type]);
+    const members = Object.entries(columns).map(
+        ([field, column]) => sql`${sql.raw(`'"${field}":'`)} || ${toJsonValue(column)}`,
+    );
+    return sql`concat('{', concat_ws(',', ${sql.join(members, sql`, `)}), '}')`;
 }
 
 /**
@@ -34,13 +44,11 @@ export async function serializeRecordFiles(
     maxByteCount = ARCHIVE_LIMITS.maxEntryMegabytes * BYTES_PER_MEGABYTE,
 ): Promise<RecordFile[]> {
     const table: SQLiteTable = RECORD_TABLES[type];
-    const columns = Object.entries(pickRecordColumns<SQLiteTable, string>(table, RECORD_SCHEMAS[type]));
-    const members = columns.map(([field, column]) => sql`${sql.raw(`'${field}'`)}, ${toJsonValue(column)}`);
-    const jsonArray = sql<Uint8Array>`cast(json_group_array(json_object(${sql.join(members, sql`, `)})) as blob)`;
+    const jsonArray = sql`concat('[', group_concat(${toJsonObject(type)}, ${",\n"}), ']')`;
 
     async function serializeRowsAfter(rowId: number, rowCount: number): Promise<Uint8Array[]> {
         const [row] = await connection.values(sql`
-            select ${jsonArray}, exists (select 1 from ${table} where rowid > ${rowId + rowCount})
+            select cast(${jsonArray} as blob), exists (select 1 from ${table} where rowid > ${rowId + rowCount})
             from ${table} where rowid > ${rowId} and rowid <= ${rowId + rowCount}`);
         const [bytes, hasMoreRows] = row as [Uint8Array, 0 | 1];
         if (bytes.length > maxByteCount && rowCount > 1) {

@@ -8,10 +8,10 @@ import { clearLibrary } from "@/storage/clear-library";
 import { deleteUnusedCovers, listUsedCoverPaths } from "@/storage/cover-storage";
 import { putRecords } from "@/storage/record-writes";
 import type { Transaction } from "@/storage/transaction";
+import { hasAnyRecord } from "@/storage/unsynced-storage";
 
 import { getCoverEntryName } from "./backup-format";
 import type { LibraryStores } from "./export-backup";
-import { hasRecordsChangedAfter } from "./library-status";
 import { mergeRecords } from "./merge-records";
 import type { Backup } from "./read-backup";
 
@@ -47,7 +47,7 @@ async function commitRestore(stores: LibraryStores, backup: Backup, options: Res
     try {
         await database.write(async (transaction) => {
             // The file counts as the last backup when the library holds nothing else.
-            if (isReplacing || !(await hasRecordsChangedAfter(transaction.connection, null))) {
+            if (isReplacing || !(await hasAnyRecord(transaction.connection))) {
                 settingsChanges.lastBackupAt = Math.min(backup.exportedAt, transaction.now);
             }
             if (isReplacing) {

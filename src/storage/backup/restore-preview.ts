@@ -2,8 +2,8 @@ import { planMerge } from "@/models/backup-merge";
 import { type LibrarySummary, type MergeSummary, summarizeMerge, summarizeRecords } from "@/models/backup-summary";
 import type { Connection } from "@/storage/transaction";
 
-import { readStoredVersions } from "./merge-records";
 import type { Backup } from "./read-backup";
+import { readStoredVersions } from "./stored-versions";
 
 export interface RestorePreview {
     backup: Backup;
