@@ -1,0 +1,59 @@
+import { expect } from "@playwright/test";
+
+import { clickButton, completeOnboarding } from "./support/app-actions";
+import { test } from "./support/fixtures";
+import { chooseImportFile } from "./support/import-actions";
+
+test.use({ hasTouch: true });
+
+test.beforeEach(async ({ page }) => {
+    const rows = Array.from({ length: 400 }, (_, index) => `${index + 1},Volume ${index + 100},A. Writer,0,to-read`);
+    const csv = ["Book Id,Title,Author,My Rating,Exclusive Shelf", ...rows].join("\n");
+    await completeOnboarding(page);
+    await clickButton(page, "Import from another app");
+    await chooseImportFile(page, { name: "goodreads.csv", mimeType: "text/csv", buffer: Buffer.from(csv) });
+    await clickButton(page, "Import 400 books");
+    await clickButton(page, "See my shelves");
+    await clickButton(page, "Want to read, 400 books");
+    await page.getByRole("heading", { name: "400 books" }).waitFor();
+});
+
+async function scrollToLastBook(page) {
+    const lastBook = page.getByRole("button", { name: /^Volume 499, / });
+    await expect(async () => {
+        await page.getByTestId("shelf-list").evaluate((list) => (list.scrollTop += 3000));
+        await expect(lastBook).toBeInViewport({ timeout: 200 });
+    }).toPass({ intervals: [100] });
+    return lastBook;
+}
+
+test("a shelf keeps its scroll offset while a book is open", async ({ page }) => {
+    const lastBook = await scrollToLastBook(page);
+
+    await lastBook.click();
+    await page.getByRole("button", { name: "Start reading" }).waitFor();
+    await clickButton(page, "Back");
+
+    await expect(lastBook).toBeInViewport();
+});
+
+test("searching a scrolled shelf shows the first match and keeps the field focused", async ({ page }) => {
+    await scrollToLastBook(page);
+
+    await page.getByLabel("Search this shelf").pressSequentially("volume 1", { delay: 50 });
+
+    await expect(page.getByRole("button", { name: /^Volume 100, / })).toBeInViewport();
+    await expect(page.getByLabel("Search this shelf")).toBeFocused();
+});
+
+test("a long touch selects a book, and a tap selects another", async ({ page, context }) => {
+    const session = await context.newCDPSession(page);
+    const { x, y } = await page.getByRole("button", { name: /^Volume 100, / }).boundingBox();
+
+    await session.send("Input.dispatchTouchEvent", { type: "touchStart", touchPoints: [{ x: x + 20, y: y + 20 }] });
+    await page.getByText("1 selected").waitFor();
+    await session.send("Input.dispatchTouchEvent", { type: "touchEnd", touchPoints: [] });
+    await page.getByRole("checkbox", { name: /^Volume 101, / }).tap();
+
+    await expect(page.getByText("2 selected")).toBeVisible();
+});
