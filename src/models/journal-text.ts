@@ -52,9 +52,12 @@ export function splitSearchMatches(text: string, searchText: string): TextSegmen
 /** Like `createExcerpt`, but starts shortly before the first match of `searchText` when the opening has none. */
 export function createSearchExcerpt(text: string, searchText: string): string {
     const excerpt = createExcerpt(text);
+    if (excerpt === text) {
+        return text;
+    }
     const [firstSegment, secondSegment] = splitSearchMatches(text, searchText);
     const matchOffset = firstSegment && secondSegment?.isMatch ? firstSegment.text.length : 0;
-    if (excerpt === text || matchOffset < excerpt.length - "…".length) {
+    if (matchOffset < excerpt.length - "…".length) {
         return excerpt;
     }
     const context = text

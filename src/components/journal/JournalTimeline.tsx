@@ -20,7 +20,7 @@ import { EntryCardsSkeleton } from "./EntryCardsSkeleton";
 import { TimelineList } from "./TimelineList";
 import { useAddEntryMenu } from "./use-add-entry-menu";
 
-const FIRST_PAGE_SIZE = 24;
+const FIRST_PAGE_SIZE = 20;
 
 const styles = StyleSheet.create({
     container: { flex: 1 },

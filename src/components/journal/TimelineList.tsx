@@ -23,6 +23,9 @@ interface TimelineListProps {
     onEndReached: () => void;
 }
 
+/** About one card is mounted beyond each edge of the screen. */
+const DRAW_DISTANCE = 160;
+
 const styles = StyleSheet.create({
     content: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: ADD_BUTTON_CLEARANCE },
     row: { paddingBottom: SPACING.md },
@@ -76,6 +79,7 @@ export function TimelineList({ timeline, drafts, showsBook, emptyState, onEndRea
                 ) : null
             }
             ListEmptyComponent={emptyState}
+            drawDistance={DRAW_DISTANCE}
             onEndReached={onEndReached}
             onEndReachedThreshold={1}
             // On the web, "on-drag" would also blur the search field when a new result scrolls to the top.
