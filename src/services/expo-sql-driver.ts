@@ -23,6 +23,8 @@ export function createExpoSqlDriver(database: SQLiteDatabase): SqlDriver {
 /** Opens the library's database file, creating it on first launch. */
 export async function openExpoSqlDriver(): Promise<SqlDriver> {
     const database = await openDatabaseAsync(DATABASE_FILE_NAME);
+    // Each page costs several file system calls, which dominate a bulk write at the default 4 KB.
+    await database.execAsync("pragma page_size = 32768");
     // The web file system has no shared memory, so it supports WAL only under an exclusive lock.
     await database.execAsync("pragma locking_mode = exclusive; pragma journal_mode = wal; pragma cache_size = -32000");
     return createExpoSqlDriver(database);

@@ -40,9 +40,11 @@ export async function upsertRows(
 
     for (const batch of splitIntoBatches(rows, UPSERT_BATCH_SIZE)) {
         const json = JSON.stringify(batch.map((row) => columns.map(([field]) => row[field])));
+        // Materializing parses each row once, not once per column.
         // SQLite's parser needs a WHERE clause between SELECT and ON CONFLICT.
         await connection.run(sql`
-            insert into ${table} (${nameList}) select ${valueList} from json_each(${json}) where true
+            with batch as materialized (select jsonb(value) as value from json_each(${json}))
+            insert into ${table} (${nameList}) select ${valueList} from batch where true
             on conflict do update set ${assignments}`);
     }
 }
