@@ -17,7 +17,8 @@ interface ToggleRowProps {
 
 /** A ListRow with a switch. The whole row is the touch target, and the switch is the accessible control. */
 export function ToggleRow({ title, subtitle, icon, value, onChange }: ToggleRowProps): ReactNode {
-    const { colors } = useTheme();
+    const { colors, colorScheme } = useTheme();
+    const thumbColor = colorScheme === "dark" ? colors.text : colors.surface;
     return (
         <Pressable accessible={false} tabIndex={-1} onPress={() => onChange(!value)}>
             <ListRow
@@ -34,8 +35,8 @@ export function ToggleRow({ title, subtitle, icon, value, onChange }: ToggleRowP
                             value={value}
                             onValueChange={onChange}
                             trackColor={{ false: applyOpacity(colors.textMuted, 0.45), true: colors.accent }}
-                            thumbColor={colors.surface}
-                            {...Platform.select({ web: { activeThumbColor: colors.surface } })}
+                            thumbColor={thumbColor}
+                            {...Platform.select({ web: { activeThumbColor: thumbColor } })}
                         />
                     </Pressable>
                 }
