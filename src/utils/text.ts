@@ -2,6 +2,13 @@ const UNDECOMPOSED_LETTERS: Record<string, string> = { ø: "o", ł: "l", đ: "d"
 
 /** Returns the form of `text` that search and tag matching compare: no case, accents, hyphens or curly apostrophes. */
 export function normalizeText(text: string): string {
+    // Most text is printable ASCII, for which Unicode normalization is slow and changes nothing.
+    if (!/[^ -~]/.test(text)) {
+        return text
+            .toLowerCase()
+            .replace(/[ -]{2,}|-/g, " ")
+            .trim();
+    }
     return text
         .normalize("NFKD")
         .toLowerCase()
