@@ -21,8 +21,17 @@ jest.mock("expo-localization", () => ({
     getCalendars: jest.fn(() => [{ firstWeekday: 2 }]),
 }));
 
-// jest-expo imitates Expo Go, where importing expo-notifications throws on Android. The app runs as its own build.
-jest.mock("expo", () => ({ ...jest.requireActual("expo"), isRunningInExpoGo: () => false }));
+// The real module cannot be imported under the Android preset, which lacks one of its native modules.
+jest.mock("expo-notifications", () => ({
+    AndroidImportance: { DEFAULT: 5 },
+    SchedulableTriggerInputTypes: { DAILY: "daily" },
+    getAllScheduledNotificationsAsync: jest.fn(async () => []),
+    scheduleNotificationAsync: jest.fn(),
+    cancelScheduledNotificationAsync: jest.fn(),
+    getPermissionsAsync: jest.fn(),
+    requestPermissionsAsync: jest.fn(),
+    setNotificationChannelAsync: jest.fn(),
+}));
 
 // FlashList draws nothing until it has measured itself. Its own jestSetup.js also mocks an export that 2.0 lacks.
 jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => ({
