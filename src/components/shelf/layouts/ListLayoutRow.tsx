@@ -7,6 +7,7 @@ import { Icon } from "@/components/ui/Icon";
 import { createStylesHook } from "@/hooks/theme/create-styles-hook";
 import { describeRating } from "@/models/rating";
 import { formatBookDetail } from "@/models/shelf-labels";
+import type { ShelfBook } from "@/models/shelf-query";
 import { SPACING } from "@/styles/layout";
 import { formatNumber } from "@/utils/number-format";
 
@@ -18,12 +19,10 @@ const useStyles = createStylesHook((colors) => ({
     rating: { flexDirection: "row", alignItems: "center", gap: SPACING.xs },
 }));
 
-/** A row of the list layout, which holds one book. */
-export function ListLayoutRow({ books: [book], source, selection }: LayoutRowProps): ReactNode {
+type ListedBookProps = Pick<LayoutRowProps, "source" | "selection"> & { book: ShelfBook };
+
+function ListedBook({ book, source, selection }: ListedBookProps): ReactNode {
     const styles = useStyles();
-    if (!book) {
-        return null;
-    }
     const { selectedIds } = selection;
     const rating = book.rating !== null && (
         <View style={styles.rating}>
@@ -42,4 +41,9 @@ export function ListLayoutRow({ books: [book], source, selection }: LayoutRowPro
             {...getBookPressProps(book.id, selection)}
         />
     );
+}
+
+/** A few books of the list layout, one under another. */
+export function ListLayoutRow({ books, source, selection }: LayoutRowProps): ReactNode {
+    return books.map((book, index) => <ListedBook key={index} book={book} source={source} selection={selection} />);
 }

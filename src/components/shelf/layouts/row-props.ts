@@ -26,6 +26,11 @@ export function getBookPressProps(
     bookId: string,
     { selectedIds, toggleBook }: BookSelection,
 ): Pick<TouchableProps, "role" | "aria-checked" | "onPress" | "onLongPress"> {
+    function openBook(): void {
+        Keyboard.dismiss();
+        router.navigate(`/book/${bookId}`);
+    }
+
     function onLongPress(): void {
         playHaptic();
         Keyboard.dismiss();
@@ -33,7 +38,7 @@ export function getBookPressProps(
     }
 
     if (selectedIds === null) {
-        return { onPress: () => router.navigate(`/book/${bookId}`), onLongPress };
+        return { onPress: openBook, onLongPress };
     }
     return {
         role: "checkbox",

@@ -18,12 +18,15 @@ interface LayoutDefinition {
     splitIntoRows: (books: ShelfBook[], width: number) => ShelfBook[][];
 }
 
+// Recycling an item costs FlashList two renders and a layout whatever its size, so list books are recycled in threes.
+const LIST_BATCH_SIZE = 3;
+
 export const LAYOUT_DEFINITIONS: Record<ShelfLayout, LayoutDefinition> = {
     list: {
         label: "List",
         icon: "list-outline",
         Row: ListLayoutRow,
-        splitIntoRows: (books) => splitIntoBatches(books, 1),
+        splitIntoRows: (books) => splitIntoBatches(books, LIST_BATCH_SIZE),
     },
     grid: {
         label: "Grid",

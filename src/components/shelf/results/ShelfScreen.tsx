@@ -1,5 +1,5 @@
 import { type ReactElement, type ReactNode, useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { Button } from "@/components/controls/Button";
 import { IconButton } from "@/components/controls/IconButton";
@@ -34,6 +34,7 @@ interface ShelfScreenProps {
     footer?: ReactNode;
 }
 
+const MIN_WIDTH_FOR_FULL_PLACEHOLDER = 360;
 const LAYOUT_OPTIONS = SHELF_LAYOUTS.map((value) => ({ value, ...LAYOUT_DEFINITIONS[value] }));
 
 const styles = StyleSheet.create({
@@ -45,6 +46,7 @@ const styles = StyleSheet.create({
 /** The screen of every shelf and tag: three layouts, search, filters, sorting and selection. */
 export function ShelfScreen(props: ShelfScreenProps): ReactNode {
     const { title, source, searchLabel = "Search this shelf", headerButton, menuActions = [] } = props;
+    const { width, fontScale } = useWindowDimensions();
     const openSheet = useOpenSheet();
     const selection = useBookSelection();
     const { view, isLoading, changeView } = useShelfView(source);
@@ -83,6 +85,7 @@ export function ShelfScreen(props: ShelfScreenProps): ReactNode {
                 <View style={styles.searchRow}>
                     <SearchField
                         label={searchLabel}
+                        placeholder={width / fontScale >= MIN_WIDTH_FOR_FULL_PLACEHOLDER ? searchLabel : "Search"}
                         value={searchText}
                         style={styles.searchField}
                         onChangeText={setSearchText}
