@@ -7,7 +7,7 @@ import { chooseImportFile } from "./support/import-actions";
 
 async function importFixture(page, name) {
     await chooseImportFile(page, getFixturePath(name));
-    await clickButton(page, /^Import \d+ books$/);
+    await clickButton(page, /^Import \d+ (books|highlights)$/);
     await page.getByText("Import complete").waitFor();
 }
 

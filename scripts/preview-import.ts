@@ -35,11 +35,16 @@ async function printPreview(fileArgument: string | undefined): Promise<void> {
     };
     console.log(JSON.stringify(report, null, 2));
 
+    for (const { rowNumber, reason } of result.skippedRows) {
+        console.warn(`Skipped row ${rowNumber}: ${reason}`);
+    }
     if (result.ambiguousDate !== null) {
         console.warn(`Ambiguous dates such as ${result.ambiguousDate} were read in the order of the system locale.`);
     }
-    if (result.unreadableDates.length > 0) {
-        console.warn(`Unreadable dates were left empty: ${[...new Set(result.unreadableDates)].join(", ")}`);
+    if (result.unreadableCells.length > 0) {
+        console.warn(
+            `Unreadable dates and numbers were left empty: ${[...new Set(result.unreadableCells)].join(", ")}`,
+        );
     }
 }
 

@@ -2,12 +2,13 @@ import type { FileChooser, Page } from "@playwright/test";
 
 import { clickButton } from "./app-actions";
 
-/** Presses `buttonName` on the Import screen, and answers the file chooser with `file`, a path or a buffer. */
-export async function chooseImportFile(
-    page: Page,
-    file: Parameters<FileChooser["setFiles"]>[0],
-    buttonName = "Choose a file",
-): Promise<void> {
-    const [fileChooser] = await Promise.all([page.waitForEvent("filechooser"), clickButton(page, buttonName)]);
-    await fileChooser.setFiles(file);
+/** Opens the file chooser from Import's list of sources. */
+export async function openImportChooser(page: Page): Promise<FileChooser> {
+    const [chooser] = await Promise.all([page.waitForEvent("filechooser"), clickButton(page, "Choose a file")]);
+    return chooser;
+}
+
+/** Chooses `file`, a path or a named buffer, from Import's list of sources. */
+export async function chooseImportFile(page: Page, file: Parameters<FileChooser["setFiles"]>[0]): Promise<void> {
+    await (await openImportChooser(page)).setFiles(file);
 }

@@ -1,3 +1,4 @@
+import { randomUUID } from "node:crypto";
 import { readFile, stat } from "node:fs/promises";
 import path from "node:path";
 
@@ -17,6 +18,7 @@ export async function createMemoryLibrary(clock: Clock = systemClock): Promise<I
         database: await createMemoryDatabase(clock),
         coverStore: createMemoryCoverStore(),
         clock,
+        createId: randomUUID,
         createCoverJpeg: async (imageBytes) => imageBytes,
     };
 }
@@ -35,6 +37,6 @@ export async function runImport(
 ): Promise<ImportResult> {
     const file = await openImportFile(pickedFile, createSqlJsDriver, task);
     const options = { ...getDefaultOptions(file.source), ...optionOverrides };
-    const { request } = await previewImport(library, file, options, task);
-    return commitImport(library, request, task);
+    const preview = await previewImport(library, file, options, task);
+    return commitImport(library, preview, task);
 }

@@ -40,7 +40,7 @@ export default function ImportScreen(): ReactNode {
             {state.stage === "saving" && (
                 <ImportProgressView
                     stage="saving"
-                    message="Keep this screen open. If you cancel, nothing is saved."
+                    message="Keep this screen open until it’s done."
                     books={state.preview.summary.sampleBooks}
                     progress={progress}
                     onCancel={cancelTask}

@@ -51,6 +51,8 @@ export interface Candidate {
     shelfNames: string[];
     /** Oldest first. */
     reads: CandidateRead[];
+    /** The source cells behind `status` and `reads`, where the reader's options affect those. Otherwise null. */
+    historyCells: string[] | null;
     quotes: CandidateAnnotation[];
     notes: CandidateAnnotation[];
     /** Unpacks the cover image. Null when the file holds none for this book. */
@@ -87,6 +89,7 @@ export function createCandidate(values: CandidateValues): Candidate {
         createdAt: null,
         shelfNames: [],
         reads: [],
+        historyCells: null,
         quotes: [],
         notes: [],
         readCover: null,

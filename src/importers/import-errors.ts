@@ -11,6 +11,7 @@ const REFUSAL_MESSAGES = {
     no_rows: "This file has no books in it. Export your library again and choose the new copy.",
     unrecognized:
         "This doesn’t look like a Goodreads, StoryGraph, Bookmory, Kindle or Audible export. Choose the file as it was exported, with its column headings.",
+    no_title_column: "This file has no “Title” column. Put it back, or choose the file as it was exported.",
     undecodable:
         "This file isn’t UTF-8 text, so its titles could come out garbled. Choose the original export, or save it from your spreadsheet as “CSV UTF-8”.",
     spreadsheet: "This is a spreadsheet file. Choose the original CSV export, or save this one as “CSV UTF-8”.",

@@ -44,17 +44,18 @@ export interface SkippedRow {
     title: string;
 }
 
-/** The date cells that the reader should know about, as the file spells them. */
-export interface DateReport {
+/** The cells that the reader should know about, as the file spells them. */
+export interface CellReport {
     /** A cell such as "3/2/23" when nothing in the file shows whether the day or the month is first, otherwise null. */
     ambiguousDate: string | null;
-    unreadableDates: string[];
+    /** The date and number cells that are imported as empty. */
+    unreadableCells: string[];
 }
 
 export interface ParsedFile {
     candidates: Candidate[];
     skippedRows: SkippedRow[];
-    dateReport?: DateReport;
+    cellReport?: CellReport;
 }
 
 export interface ParseContext {

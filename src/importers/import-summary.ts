@@ -2,7 +2,7 @@ import { BOOK_STATUSES, type BookCoverFields, type BookStatus } from "@/models/b
 import { groupByKey } from "@/utils/collections";
 
 import type { Candidate } from "./candidate";
-import type { DateReport, ImportSource } from "./import-file";
+import type { CellReport, ImportSource } from "./import-file";
 import type { BookChanges } from "./plan/book-changes";
 import type { ImportPlan, ImportRequest } from "./plan/plan-import";
 
@@ -16,7 +16,7 @@ export interface StatusShelf {
 
 /** What an import will do, or has done. Its record counts include only what is new to the library. */
 export interface ImportSummary
-    extends DateReport, Pick<ImportPlan, "mergedRows" | "skippedRows" | "fallbackStatusCount"> {
+    extends CellReport, Pick<ImportPlan, "mergedRows" | "skippedRows" | "fallbackStatusCount"> {
     source: ImportSource;
     /** False when the library already holds everything in the file. */
     hasChanges: boolean;
@@ -64,7 +64,7 @@ export function summarizeImport(request: ImportRequest, plan: ImportPlan): Impor
         fallbackStatusCount: plan.fallbackStatusCount,
         statusShelves: listStatusShelves(request.candidates),
         sampleBooks: listSampleBooks(request.candidates),
-        ambiguousDate: request.dateReport?.ambiguousDate ?? null,
-        unreadableDates: request.dateReport?.unreadableDates ?? [],
+        ambiguousDate: request.cellReport?.ambiguousDate ?? null,
+        unreadableCells: request.cellReport?.unreadableCells ?? [],
     };
 }

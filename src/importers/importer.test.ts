@@ -1,9 +1,12 @@
 import { createRecord } from "@tests/support/factories";
-import { loadFixture } from "@tests/support/import-files";
+import { createGoodreadsFile, loadFixture } from "@tests/support/import-files";
 import { createImportLibrary } from "@tests/support/import-library";
 import { createTestDevice } from "@tests/support/test-device";
 
+import { getDefaultOptions } from "./import-file";
 import { createImportTask, ImportCancelledError, processItems } from "./import-task";
+import { commitImport, previewImport } from "./importer";
+import { openImportFile } from "./open-import-file";
 
 const BACKUP_FILE = loadFixture("bookmory_backup.bookmory");
 
@@ -85,6 +88,17 @@ test("imports a book without a cover that cannot be decoded", async () => {
     const result = await library.importFile(BACKUP_FILE);
 
     expect(result).toMatchObject({ newBookCount: 5, coverCount: 0, unreadableCoverCount: 1 });
+});
+
+test("merges into a book that was added after the preview", async () => {
+    const task = createImportTask();
+    const file = await openImportFile(createGoodreadsFile({}), jest.fn(), task);
+    const preview = await previewImport(library.dependencies, file, getDefaultOptions(file.source), task);
+    await createRecord(device.database, "book");
+
+    const result = await commitImport(library.dependencies, preview, task);
+
+    expect(result).toMatchObject({ newBookCount: 0, mergedRows: [{ libraryTitle: "Middlemarch" }] });
 });
 
 test("lets timers run once a time slice is used up", async () => {

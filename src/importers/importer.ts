@@ -1,7 +1,10 @@
+import { sql } from "drizzle-orm";
+
 import type { Clock } from "@/services/clock";
 import type { CoverStore, StoredCover } from "@/services/cover-store";
 import { deleteUnusedCovers } from "@/storage/cover-storage";
 import type { Database } from "@/storage/database";
+import type { Connection } from "@/storage/transaction";
 import { toCalendarDate } from "@/utils/dates";
 
 import { ImportRefusedError } from "./import-errors";
@@ -16,6 +19,7 @@ export interface ImportDependencies {
     database: Database;
     coverStore: CoverStore;
     clock: Clock;
+    createId: () => string;
     /** Converts an encoded image to a JPEG within the cover size limit. Rejects when it cannot be decoded. */
     createCoverJpeg: (imageBytes: Uint8Array) => Promise<Uint8Array>;
 }
@@ -23,6 +27,9 @@ export interface ImportDependencies {
 export interface ImportPreview {
     request: ImportRequest;
     summary: ImportSummary;
+    plan: ImportPlan;
+    /** The value of `getLibraryVersion` for which `plan` holds. */
+    libraryVersion: number;
 }
 
 export interface ImportResult extends ImportSummary {
@@ -31,9 +38,15 @@ export interface ImportResult extends ImportSummary {
     unreadableCoverCount: number;
 }
 
+/** Returns a number that grows with every row written on `connection`. */
+async function getLibraryVersion(connection: Connection): Promise<number> {
+    const [row] = await connection.values<[number]>(sql`select total_changes()`);
+    return Number(row?.[0]);
+}
+
 /** Parses `file` with `options`, and works out what importing it would do. It writes nothing. */
 export async function previewImport(
-    { database, clock }: ImportDependencies,
+    { database, clock, createId }: ImportDependencies,
     file: ImportFile,
     options: ImportOptions,
     task: ImportTask,
@@ -45,10 +58,9 @@ export async function previewImport(
     }
     const request = { ...(await validateCandidates(parsedFile, task)), source: file.source, options };
 
-    let idCount = 0;
-    const createId = (): string => `preview-${(idCount += 1)}`;
+    const libraryVersion = await getLibraryVersion(database.connection);
     const plan = await planImport({ connection: database.connection, now, createId }, request, task);
-    return { request, summary: summarizeImport(request, plan) };
+    return { request, summary: summarizeImport(request, plan), plan, libraryVersion };
 }
 
 /** Stores the covers of `plan`, adding each to `coverByBookId` at once. Returns the number that were unreadable. */
@@ -72,21 +84,22 @@ async function saveCovers(
     return covers.length - coverByBookId.size;
 }
 
-/** Imports `request` in one transaction. After a failure or a cancellation, records and covers are as they were. */
+/** Imports `preview` in one transaction. After a failure or a cancellation, records and covers are as they were. */
 export async function commitImport(
     dependencies: ImportDependencies,
-    request: ImportRequest,
+    preview: ImportPreview,
     task: ImportTask,
 ): Promise<ImportResult> {
     const { database, coverStore } = dependencies;
     const coverByBookId = new Map<string, StoredCover>();
     try {
         return await database.write(async (transaction) => {
-            // The plan is made again, because sync can change the library while the preview is on screen.
-            const plan = await planImport(transaction, request, task);
+            // Sync can change the library while the preview is on screen.
+            const isPlanCurrent = (await getLibraryVersion(transaction.connection)) === preview.libraryVersion;
+            const plan = isPlanCurrent ? preview.plan : await planImport(transaction, preview.request, task);
             const unreadableCoverCount = await saveCovers(dependencies, plan, coverByBookId, task);
             await writeImportPlan(transaction, plan, coverByBookId, task);
-            return { ...summarizeImport(request, plan), coverCount: coverByBookId.size, unreadableCoverCount };
+            return { ...summarizeImport(preview.request, plan), coverCount: coverByBookId.size, unreadableCoverCount };
         });
     } catch (error) {
         const savedPaths = [...coverByBookId.values()].map((cover) => cover.coverLocalPath);

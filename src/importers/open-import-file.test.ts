@@ -20,6 +20,7 @@ describe("refusals", () => {
         ["an empty file", "empty", () => createFile("\ufeff\r\n")],
         ["a header without rows", "no_rows", () => createFile(HEADER)],
         ["an unrelated table", "unrecognized", () => createFile("Date,Amount\n2026-01-01,5")],
+        ["an export without its Title column", "no_title_column", () => createFile("Author,Exclusive Shelf\nA,read")],
         ["unrelated JSON", "unrecognized", () => createFile('[{"name":"a"}]')],
         ["truncated JSON", "damaged", () => createFile('[{"asin":"B0')],
         ["Latin-1 text", "undecodable", () => createFile(Buffer.from(`${HEADER}Brontë,read`, "latin1"))],
@@ -87,6 +88,18 @@ describe("damaged rows", () => {
         const { result } = await importIntoEmptyLibrary(file);
 
         expect(result).toMatchObject({ newBookCount: 1, skippedRows: [{ rowNumber: 1, reason: "text_too_long" }] });
+    });
+
+    test("reports a rating that is not a number", async () => {
+        const { result } = await importIntoEmptyLibrary(createGoodreadsFile({ "My Rating": "#VALUE!" }));
+
+        expect(result).toMatchObject({ newBookCount: 1, unreadableCells: ["#VALUE!"] });
+    });
+
+    test("skips a spreadsheet's total row", async () => {
+        const { result } = await importIntoEmptyLibrary(createGoodreadsFile({}, { Title: "Total", Author: "" }));
+
+        expect(result).toMatchObject({ newBookCount: 1, skippedRows: [{ rowNumber: 2 }] });
     });
 
     test("bounds the Reads that a damaged Read Count creates", async () => {

@@ -65,7 +65,7 @@ test("imports new Kindle books with the status that the reader chooses", async (
 
     await pressButton("New books (1), Paused");
     await chooseAction("Finished");
-    await pressButton("Import 1 book");
+    await pressButton("Import 1 highlight");
 
     expect(await listLiveRecords(device.database, "read")).toMatchObject([{ outcome: "finished", finishedAt: null }]);
 });
@@ -122,7 +122,9 @@ test("returns to the preview with nothing changed when the write fails", async (
 test("saves nothing when the reader cancels a running import", async () => {
     await previewFile(createGoodreadsFile({}));
     let releaseDatabase;
-    void device.database.write(() => new Promise((resolve) => (releaseDatabase = resolve)));
+    const released = new Promise((resolve) => (releaseDatabase = resolve));
+    const { executeSql } = device.driver;
+    device.driver.executeSql = (...args) => released.then(() => executeSql(...args));
     await pressButton("Import 1 book");
 
     await pressButton("Cancel");

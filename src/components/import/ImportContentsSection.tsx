@@ -31,9 +31,9 @@ export function ImportContentsSection({ title, summary }: ImportContentsSectionP
         { icon: "image-outline", title: "Covers", count: summary.coverCount ?? 0 },
         {
             icon: "alert-circle-outline",
-            title: "Dates left empty",
-            subtitle: `Deckle couldn’t read dates such as “${summary.unreadableDates[0]?.slice(0, 40)}”.`,
-            count: summary.unreadableDates.length,
+            title: "Dates or numbers left empty",
+            subtitle: `Deckle couldn’t read values such as “${summary.unreadableCells[0]?.slice(0, 40)}”.`,
+            count: summary.unreadableCells.length,
         },
         {
             icon: "alert-circle-outline",

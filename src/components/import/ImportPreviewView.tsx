@@ -9,6 +9,7 @@ import { RowGroup } from "@/components/ui/RowGroup";
 import { ScrollBody } from "@/components/ui/ScrollBody";
 import type { PreviewState } from "@/hooks/import/use-import-flow";
 import type { ImportOptions } from "@/importers/import-file";
+import type { ImportSummary } from "@/importers/import-summary";
 import { formatCount } from "@/utils/number-format";
 
 import { DateOrderSection } from "./DateOrderSection";
@@ -25,12 +26,19 @@ interface ImportPreviewViewProps {
     onShowSources: () => void;
 }
 
+function formatMainCount({ source, highlightCount, newBookCount, mergedRows }: ImportSummary): string {
+    if (source === "kindle" && highlightCount > 0) {
+        return formatCount(highlightCount, "highlight");
+    }
+    return formatCount(newBookCount + mergedRows.length, "book");
+}
+
 /** What a file holds and what importing it would do, with the reader's choices. */
 export function ImportPreviewView(props: ImportPreviewViewProps): ReactNode {
     const { state, onChangeOptions, onConfirm, onShowSources } = props;
     const { options } = state;
     const { summary, request } = state.preview;
-    const bookCountText = formatCount(summary.newBookCount + summary.mergedRows.length, "book");
+    const countText = formatMainCount(summary);
     const hasErasedBooks =
         request.options.includesErasedBooks || summary.skippedRows.some((row) => row.reason === "erased");
 
@@ -39,17 +47,19 @@ export function ImportPreviewView(props: ImportPreviewViewProps): ReactNode {
             <ScrollBody>
                 <ImportHeadline
                     summary={summary}
-                    title={summary.hasChanges ? `${bookCountText} found` : "Nothing new to import"}
+                    title={summary.hasChanges ? `${countText} found` : "Nothing new to import"}
                     caption={summary.hasChanges ? "nothing is saved until you confirm" : "your library stays as it is"}
                 />
-                {summary.ambiguousDate !== null && (
+                {summary.hasChanges && summary.ambiguousDate !== null && (
                     <DateOrderSection
                         ambiguousDate={summary.ambiguousDate}
                         dateOrder={options.dateOrder}
                         onChange={(dateOrder) => onChangeOptions({ dateOrder })}
                     />
                 )}
-                <StatusMappingSection summary={summary} options={options} onChangeOptions={onChangeOptions} />
+                {summary.hasChanges && (
+                    <StatusMappingSection summary={summary} options={options} onChangeOptions={onChangeOptions} />
+                )}
                 <SkippedRowsSection summary={summary} />
                 {hasErasedBooks && (
                     <RowGroup>
@@ -67,11 +77,7 @@ export function ImportPreviewView(props: ImportPreviewViewProps): ReactNode {
             </ScrollBody>
             <ActionFooter>
                 {summary.hasChanges ? (
-                    <Button
-                        label={`Import ${bookCountText}`}
-                        isBusy={options !== request.options}
-                        onPress={onConfirm}
-                    />
+                    <Button label={`Import ${countText}`} isBusy={options !== request.options} onPress={onConfirm} />
                 ) : (
                     <Button label="Done" onPress={navigateBack} />
                 )}

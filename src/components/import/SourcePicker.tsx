@@ -29,7 +29,7 @@ export function SourcePicker({ selectedSource, onSelectSource, onChooseFile }: S
                     <AppText role="heading" aria-level={2} variant="heading">
                         Where are your books now?
                     </AppText>
-                    <AppText color="textMuted">Your file is read on this device, and you see a preview first.</AppText>
+                    <AppText color="textMuted">You’ll see a preview before anything is saved.</AppText>
                 </View>
                 <View role="radiogroup" aria-label="Source" style={styles.sources}>
                     {IMPORT_SOURCES.map((source) => {

@@ -66,8 +66,8 @@ function getFailureState(error: unknown, fileName: string): ImportState {
 /** Drives an import from picking a file, through its preview, to the result. */
 export function useImportFlow(): ImportFlow {
     const { database } = useLibrary();
-    const { coverStore, clock } = useServices();
-    const dependencies = { database, coverStore, clock, createCoverJpeg };
+    const { coverStore, clock, createId } = useServices();
+    const dependencies = { database, coverStore, clock, createId, createCoverJpeg };
     const showToast = useShowToast();
     const { progress, startTask, cancelTask } = useImportTask();
     const [state, setState] = useState<ImportState>({ stage: "source" });
@@ -92,7 +92,7 @@ export function useImportFlow(): ImportFlow {
             return;
         }
         setState({ stage: "saving", preview: state.preview });
-        const result = await commitImport(dependencies, state.preview.request, startTask()).catch((error: unknown) => {
+        const result = await commitImport(dependencies, state.preview, startTask()).catch((error: unknown) => {
             setState(state);
             const isCancelled = error instanceof ImportCancelledError;
             throw isCancelled ? new UserFacingError("Import cancelled. Nothing was changed.") : error;

@@ -10,9 +10,10 @@ import { parseProgress, parseRuntime } from "./audible-progress";
 
 const ROLE_NAMES =
     "translator|editor|introductions?|foreword|afterword|adaptation|contributor|director|essay|cover design|illustrator";
-const ROLE_PATTERN = new RegExp(` (?:- |\\()(?:${ROLE_NAMES})\\b.*$`, "i");
+const ROLE_PATTERN = new RegExp(` (?:[-–—] |\\()(?:${ROLE_NAMES})\\b.*$`, "i");
 const PODCAST_TYPE_PATTERN = /^(parent$|episode$|podcast)/i;
 const ASIN_LENGTH = 10;
+const NUMBER_FIELDS = ["runtimeMinutes", "percentComplete", "rating", "narrationRating"] as const;
 
 function parseAuthors(text: string): string[] {
     const names = splitNames(text, " ");
@@ -29,7 +30,9 @@ function findFirstSeries(getValue: GetAudibleValue): { name?: string; position?:
     // "A, B (book 2), C (book 7)", where the first numbered series is preferred.
     const extractorMatch = /(?:^|, )([^,]+?) \(book ([^()]*)\)/i.exec(getValue("extractorSeries"));
     if (extractorMatch) {
-        return { name: extractorMatch[1], position: extractorMatch[2] };
+        const [, name = "", position] = extractorMatch;
+        // In "Memory, Sorrow, and Thorn (book 1)" the commas belong to one name.
+        return { name: /^(and|&) /.test(name) ? extractorMatch.input.split(" (book ")[0] : name, position };
     }
     // "asin:X,title:A,asin:Y,title:B"
     const amazonName = /title:(.+?)(?:,asin:|$)/i.exec(getValue("amazonSeries"))?.[1];
@@ -93,6 +96,7 @@ export function parseAudible(table: Table, context: ParseContext): Promise<Parse
     const genreSeparator = findAudibleExporter(table.columnKeys)?.genreSeparator ?? ",";
     return parseTable(table, context, {
         listDateCells: (row) => [getAudibleValue(row, "addedDate"), getAudibleValue(row, "releaseDate")],
+        listNumberCells: (row) => NUMBER_FIELDS.map((field) => getAudibleValue(row, field)),
         parseRow: (row, dateParser) => parseRow(row, dateParser, genreSeparator),
         getSkipReason: (row) => (PODCAST_TYPE_PATTERN.test(getAudibleValue(row, "contentType")) ? "podcast" : null),
     });

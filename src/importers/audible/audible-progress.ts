@@ -30,9 +30,10 @@ function parseDuration(text: string): number {
 
 /** Returns the length in minutes, or null when the row has none. */
 export function parseRuntime(getValue: GetAudibleValue): number | null {
-    const runtimeText = getValue("runtimeText");
+    const minutesText = getValue("runtimeMinutes");
+    const runtimeText = getValue("runtimeText") || minutesText;
     return (
-        toBookLength(parseInteger(getValue("runtimeMinutes"))) ??
+        toBookLength(parseInteger(minutesText)) ??
         toBookLength(TIME_LEFT_PATTERN.test(runtimeText) ? null : parseDuration(runtimeText)) ??
         toBookLength((parseInteger(getValue("runtimeSeconds")) ?? 0) / 60)
     );

@@ -23,20 +23,23 @@ function detectTableSource(columnKeys: ReadonlySet<string>): keyof typeof TABLE_
     if (columnKeys.has("eventdurationmilliseconds")) {
         throw new ImportRefusedError("listening_history");
     }
-    // OpenAudible also has StoryGraph's two identifying columns, so Audible is tested first.
+    // OpenAudible also has StoryGraph's identifying column, so Audible is tested first.
     if (findAudibleExporter(columnKeys)) {
         return "audible";
     }
-    if (columnKeys.has("title") && columnKeys.has("exclusiveshelf")) {
+    if (columnKeys.has("exclusiveshelf")) {
         return "goodreads";
     }
-    return columnKeys.has("title") && columnKeys.has("readstatus") ? "storygraph" : null;
+    return columnKeys.has("readstatus") ? "storygraph" : null;
 }
 
 function openTable(table: Table): ImportFile {
     const source = detectTableSource(table.columnKeys);
     if (source === null) {
         throw new ImportRefusedError("unrecognized");
+    }
+    if (source !== "audible" && !table.columnKeys.has("title")) {
+        throw new ImportRefusedError("no_title_column");
     }
     return { source, parseCandidates: (context) => TABLE_PARSERS[source](table, context) };
 }

@@ -1,5 +1,4 @@
 import type { BookFormat, BookStatus } from "@/models/book";
-import { normalizeText } from "@/utils/text";
 
 import { type Candidate, type CandidateFields, createCandidate, createNotes } from "../candidate";
 import { buildReads, isOpenStatus } from "../candidate-reads";
@@ -16,6 +15,8 @@ import {
     parseSeriesTitle,
     splitNames,
 } from "../values/text-values";
+
+const HISTORY_COLUMNS = ["exclusiveshelf", "dateread", "readcount", "myrating", "myreview"];
 
 function parseBinding(binding: string): BookFormat {
     if (/audio|audible|mp3/i.test(binding)) {
@@ -63,7 +64,7 @@ function parseRow(row: TableRow, dateParser: DateParser, options: ImportOptions)
     );
     const otherShelfNames = getCell("bookshelves")
         .split(",")
-        .filter((name) => name && !isBuiltInShelf(name) && normalizeText(name) !== normalizeText(exclusiveShelf));
+        .filter((name) => name && !isBuiltInShelf(name) && name.trim().toLowerCase() !== exclusiveShelf.toLowerCase());
 
     const startedCount = parseInteger(getCell("readcount")) ?? 0;
     const closedReadCount = countClosedReads(status, startedCount, finishedAt !== null || rating !== null);
@@ -78,6 +79,7 @@ function parseRow(row: TableRow, dateParser: DateParser, options: ImportOptions)
         createdAt: dateParser.parseTimestamp(getCell("dateadded")),
         shelfNames: cleanLabels([...otherShelfNames, ...customShelfNames]),
         reads,
+        historyCells: HISTORY_COLUMNS.map(getCell),
         notes: createNotes([reads.length === 0 ? review : "", convertHtmlToText(getCell("privatenotes"))]),
     });
 }
@@ -86,6 +88,7 @@ function parseRow(row: TableRow, dateParser: DateParser, options: ImportOptions)
 export function parseGoodreads(table: Table, context: ParseContext): Promise<ParsedFile> {
     return parseTable(table, context, {
         listDateCells: ({ getCell }) => [getCell("dateread"), getCell("dateadded")],
+        listNumberCells: ({ getCell }) => [getCell("myrating"), getCell("numberofpages"), getCell("readcount")],
         parseRow: (row, dateParser) => parseRow(row, dateParser, context.options),
     });
 }

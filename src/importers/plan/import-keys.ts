@@ -10,10 +10,6 @@ interface ContentKeys {
     annotationsKey: string;
 }
 
-function hashValue(value: unknown): string {
-    return hashText(JSON.stringify(value)).toString(36);
-}
-
 /** Returns a 64-bit hash of `text`. With 32 bits, two of 50,000 texts would collide one time in four. */
 export function createFingerprint(text: string): string {
     return `${hashText(text).toString(36)}-${hashText(`#${text}`).toString(36)}`;
@@ -25,11 +21,13 @@ export function getIdentityKey(source: ImportSource, { fields }: Candidate): str
     return `${source}:${createFingerprint([title, authors[0], isbn13, asin, seriesPosition].join("\n"))}`;
 }
 
-/** Hashes the content of `candidate`. A part whose key is in `Book.importKeys` is not applied again. */
-export function getContentKeys({ fields, shelfNames, status, reads, quotes, notes }: Candidate): ContentKeys {
+/** Hashes the content of one book's `candidates`. A part whose key is in `Book.importKeys` is not applied again. */
+export function getContentKeys(candidates: readonly Candidate[]): ContentKeys {
+    const hashPart = (getPart: (candidate: Candidate) => unknown): string =>
+        hashText(JSON.stringify(candidates.map(getPart))).toString(36);
     return {
-        fieldsKey: `fields:${hashValue([Object.values(fields), shelfNames])}`,
-        readsKey: `reads:${hashValue([status, reads.map(Object.values)])}`,
-        annotationsKey: `annotations:${hashValue([quotes.map(Object.values), notes.map(Object.values)])}`,
+        fieldsKey: `fields:${hashPart(({ fields, shelfNames }) => [Object.values(fields), shelfNames])}`,
+        readsKey: `reads:${hashPart(({ historyCells, status, reads }) => historyCells ?? [status, reads])}`,
+        annotationsKey: `annotations:${hashPart(({ quotes, notes }) => [quotes, notes])}`,
     };
 }

@@ -95,6 +95,16 @@ describe("Reads", () => {
         expect(book.reads).toMatchObject([{ finishedAt: "2021-08-15" }]);
     });
 
+    test("keeps the choices of the first import when the file is imported again with others", async () => {
+        const file = createGoodreadsFile({ "Exclusive Shelf": "abandoned", "Date Read": "3/2/23" });
+        await library.importFile(file, {
+            dateOrder: "dayFirst",
+            statusByShelfName: new Map([["abandoned", "paused"]]),
+        });
+
+        expect(await library.importFile(file, { dateOrder: "monthFirst" })).toMatchObject({ hasChanges: false });
+    });
+
     test("does not restore a deleted Read", async () => {
         await library.importFile(createGoodreadsFile({ "Date Read": "2021/03/09" }));
         await library.deleteFirstRecord("read");

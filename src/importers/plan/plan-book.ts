@@ -21,7 +21,7 @@ function planNewBook(group: BookGroup, candidate: Candidate, state: BookState, c
             createdAt: candidate.createdAt ?? context.now,
             status,
             shelfIds: context.resolveShelfIds(candidate.shelfNames),
-            importKeys: [...group.identityKeys, ...Object.values(getContentKeys(candidate))],
+            importKeys: [...group.identityKeys, ...Object.values(getContentKeys(group.candidates))],
         },
         changedBook: null,
         readCover: candidate.readCover,
@@ -49,7 +49,7 @@ export function planBook(group: BookGroup, state: BookState, context: PlanContex
         return planNewBook(group, candidate, state, context);
     }
 
-    const { fieldsKey, readsKey, annotationsKey } = getContentKeys(candidate);
+    const { fieldsKey, readsKey, annotationsKey } = getContentKeys(group.candidates);
     const isNew = (key: string): boolean => !book.importKeys.includes(key);
     const newKeys = [...group.identityKeys, fieldsKey, readsKey, annotationsKey].filter(isNew);
     const filledFields = isNew(fieldsKey) ? fillBook(book, candidate, context) : {};

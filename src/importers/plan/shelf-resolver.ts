@@ -15,22 +15,25 @@ export function createShelfResolver(libraryShelves: readonly Shelf[], createId: 
     const idByKey = new Map(liveShelves.map((shelf) => [normalizeText(shelf.name), shelf.id]));
     const firstSortOrder = liveShelves.reduce((next, shelf) => Math.max(next, shelf.sortOrder + 1), 0);
     const newShelves: RecordInput<"shelf">[] = [];
+    const idByImportedName = new Map<string, string | null>();
 
-    function resolveShelfId(name: string): string {
-        const key = normalizeText(name);
-        const existingId = idByKey.get(key);
-        if (existingId !== undefined) {
-            return existingId;
-        }
+    function planShelf(name: string): string {
         const id = createId();
-        idByKey.set(key, id);
+        idByKey.set(normalizeText(name), id);
         newShelves.push({ id, name, sortOrder: firstSortOrder + newShelves.length });
         return id;
     }
 
+    function resolveShelfId(importedName: string): string | null {
+        if (!idByImportedName.has(importedName)) {
+            const name = removeInvalidCharacters(importedName.slice(0, MAX_SHELF_NAME_LENGTH)).trim();
+            idByImportedName.set(importedName, name ? (idByKey.get(normalizeText(name)) ?? planShelf(name)) : null);
+        }
+        return idByImportedName.get(importedName) ?? null;
+    }
+
     function resolveShelfIds(shelfNames: readonly string[]): string[] {
-        const names = shelfNames.map((name) => removeInvalidCharacters(name.slice(0, MAX_SHELF_NAME_LENGTH)).trim());
-        return [...new Set(names.filter(Boolean).map(resolveShelfId))];
+        return [...new Set(shelfNames.map(resolveShelfId))].filter((id) => id !== null);
     }
 
     return { resolveShelfIds, newShelves };

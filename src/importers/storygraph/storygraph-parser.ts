@@ -19,6 +19,7 @@ const FORMAT_BY_NAME = new Map<string, BookFormat>([
     ["audio", "audio"],
 ]);
 
+const HISTORY_COLUMNS = ["readstatus", "datesread", "lastdateread", "readcount", "starrating", "review"];
 const NARRATOR_ROLE_PATTERN = / \(narrator\)$/i;
 
 function parseDateRange(entry: string, dateParser: DateParser): ReadDates {
@@ -81,6 +82,7 @@ function parseRow(row: TableRow, dateParser: DateParser, options: ImportOptions)
         createdAt: dateParser.parseTimestamp(getCell("dateadded")),
         shelfNames: cleanLabels([...getCell("tags").split(","), ...customShelfNames]),
         reads,
+        historyCells: HISTORY_COLUMNS.map(getCell),
         notes: createNotes(reads.length === 0 ? [review] : []),
     });
 }
@@ -89,6 +91,7 @@ function parseRow(row: TableRow, dateParser: DateParser, options: ImportOptions)
 export function parseStoryGraph(table: Table, context: ParseContext): Promise<ParsedFile> {
     return parseTable(table, context, {
         listDateCells: ({ getCell }) => [getCell("lastdateread"), getCell("datesread"), getCell("dateadded")],
+        listNumberCells: ({ getCell }) => [getCell("starrating"), getCell("readcount")],
         parseRow: (row, dateParser) => parseRow(row, dateParser, context.options),
     });
 }

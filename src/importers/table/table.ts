@@ -2,6 +2,7 @@ import type { Candidate } from "../candidate";
 import type { ParseContext, ParsedFile, SkippedRow, SkipReason } from "../import-file";
 import { processItems } from "../import-task";
 import { createDateParser, type DateParser } from "../values/date-values";
+import { parseInteger } from "../values/number-values";
 
 export interface TableRow {
     /** One-based, not counting the header or empty rows. */
@@ -21,6 +22,8 @@ export interface Table {
 interface RowFormat {
     /** Returns the cells of `row` that hold one date each. */
     listDateCells: (row: TableRow) => string[];
+    /** Returns the cells of `row` that hold one number each. */
+    listNumberCells: (row: TableRow) => string[];
     parseRow: (row: TableRow, dateParser: DateParser) => Candidate;
     getSkipReason?: (row: TableRow) => SkipReason | null;
 }
@@ -28,6 +31,14 @@ interface RowFormat {
 /** Returns the key by which a column is looked up, which is equal for "Is Finished?" and "is_finished". */
 export function toColumnKey(columnName: string): string {
     return columnName.toLowerCase().replace(/[^a-z0-9]/g, "");
+}
+
+function isTotalRow({ fields }: Candidate): boolean {
+    return fields.authors.length === 0 && /^(grand )?totals?:?$/i.test(fields.title);
+}
+
+function isUnreadableNumber(cell: string): boolean {
+    return cell !== "" && parseInteger(cell) === null;
 }
 
 /** Converts each row of `table` to a candidate or a skipped row. */
@@ -39,12 +50,13 @@ export async function parseTable(table: Table, context: ParseContext, format: Ro
 
     await processItems(context.task, "parsing", table.rows, (row) => {
         const candidate = format.parseRow(row, dateParser);
-        const reason = format.getSkipReason?.(row);
+        const reason = isTotalRow(candidate) ? "invalid_record" : format.getSkipReason?.(row);
         if (reason) {
             skippedRows.push({ rowNumber: row.rowNumber, reason, title: candidate.fields.title });
         } else {
             candidates.push(candidate);
+            dateParser.report.unreadableCells.push(...format.listNumberCells(row).filter(isUnreadableNumber));
         }
     });
-    return { candidates, skippedRows, dateReport: dateParser.report };
+    return { candidates, skippedRows, cellReport: dateParser.report };
 }

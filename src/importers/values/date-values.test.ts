@@ -33,5 +33,5 @@ test("reports the cells that are not dates", () => {
 
     ["", "last spring"].forEach(parser.parseCell);
 
-    expect(parser.report.unreadableDates).toEqual(["last spring"]);
+    expect(parser.report.unreadableCells).toEqual(["last spring"]);
 });

@@ -2,7 +2,7 @@ import { isExists } from "date-fns/isExists";
 
 import { addCalendarDays, type CalendarDate, parseDate, type PartialDate } from "@/utils/dates";
 
-import type { DateOrder, DateReport } from "../import-file";
+import type { DateOrder, CellReport } from "../import-file";
 import { parseMonthName } from "./month-names";
 
 const TIME_SUFFIX_PATTERN = /[T\s]\d{1,2}:\d{2}.*$/;
@@ -24,7 +24,7 @@ export interface DateParser {
     /** Like `parseCell`, but returns local midnight in epoch milliseconds. */
     parseTimestamp: (text: string) => number | null;
     /** Describes the cells parsed so far. */
-    report: DateReport;
+    report: CellReport;
 }
 
 function joinDateParts(year: string, month?: number, day?: number): PartialDate | null {
@@ -85,15 +85,23 @@ export function createDateParser(cells: readonly string[], preferredOrder: DateO
     }
     const [provenOrder] = provenOrders.size === 1 ? [...provenOrders] : [];
     const dateOrder = provenOrder ?? preferredOrder;
-    const report: DateReport = { ambiguousDate: provenOrder ? null : ambiguousDate, unreadableDates: [] };
+    const report: CellReport = { ambiguousDate: provenOrder ? null : ambiguousDate, unreadableCells: [] };
+
+    // Many rows share a date, and constructing a Date is slow on Hermes.
+    const dateByText = new Map<string, PartialDate | null>();
+    function parseCachedText(text: string): PartialDate | null {
+        const date = dateByText.get(text) ?? parseDateText(text, dateOrder, today);
+        dateByText.set(text, date);
+        return date;
+    }
 
     function parseCell(text: string): PartialDate | null {
         if (text === "") {
             return null;
         }
-        const date = parseDateText(text, dateOrder, today);
+        const date = parseCachedText(text);
         if (date === null) {
-            report.unreadableDates.push(text);
+            report.unreadableCells.push(text);
         }
         return date;
     }
@@ -103,5 +111,5 @@ export function createDateParser(cells: readonly string[], preferredOrder: DateO
         return date === null ? null : parseDate(date).getTime();
     }
 
-    return { isDate: (text) => parseDateText(text, dateOrder, today) !== null, parseCell, parseTimestamp, report };
+    return { isDate: (text) => parseCachedText(text) !== null, parseCell, parseTimestamp, report };
 }

@@ -1,6 +1,8 @@
 import { bookLengthSchema, bookSchema } from "@/models/book";
 import { MAX_RATING, RATING_STEP } from "@/models/rating";
 
+const DECIMAL_PATTERN = /^(\d{1,15}|\d{0,15}[.,]\d+)(e[+-]?\d{1,2})?$/i;
+const FULLWIDTH_PATTERN = /[０-９．，]+/g;
 const GROUPED_INTEGER_PATTERN = /^(\d{1,3}(?:[.,'’\s]\d{3})+)(?:[.,]0{1,2})?$/;
 
 // A spreadsheet writes booleans in its own language.
@@ -8,7 +10,8 @@ const TRUE_PATTERN = /^(true|yes|y|1|wahr|vrai|verdadero|verdadeiro|vero|waar)$/
 
 /** Parses a non-negative number with a decimal point or comma. Returns null for any other text. */
 export function parseDecimal(text: string): number | null {
-    return /^(\d{1,15}|\d{0,15}[.,]\d+)$/.test(text) ? Number(text.replace(",", ".")) : null;
+    const asciiText = text.replace(FULLWIDTH_PATTERN, (characters) => characters.normalize("NFKC"));
+    return DECIMAL_PATTERN.test(asciiText) ? Number(asciiText.replace(",", ".")) : null;
 }
 
 /** Parses a count, in which "1,088" and "1.088" both mean 1088. Returns null when `text` is not a number. */
