@@ -179,8 +179,8 @@ test.describe("saved images", () => {
         await page.goto(`/share?card=shelf&shelfId=${page.url().split("/").at(-1)}`);
         await saveCardImages(page, "shelf", "Evergreen");
 
-        await page.goto("/shelves/finished");
-        await clickButton(page, /^The Blue Castle/);
+        await page.goBack();
+        await clickButton(page, /^Howards End/);
         await page.waitForURL(/\/book\//);
         await page.goto(`/share?card=book&bookId=${page.url().split("/").at(-1)}`);
         await saveCardImages(page, "book", "Terracotta");
@@ -200,6 +200,7 @@ test.describe("saved images", () => {
             ["quote-verse", "quote&quoteId=verse", "Plum"],
             ["reader-long", "reader", "Parchment"],
         ];
+        test.slow();
         await restoreRecords(page, await buildExtremeLibrary());
         await page.goto("/share?card=book&bookId=book-0");
         await saveCardImages(page, "book-long-watermarked", "Midnight");

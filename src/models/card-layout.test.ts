@@ -30,6 +30,14 @@ test.each([1, 9, 150])("fits all of %i spines inside the box", (bookCount) => {
     expect(Math.max(...rows.map(measureSpineRow)) * scale).toBeLessThanOrEqual(BOX.width);
 });
 
+test("spreads spines evenly over their rows", () => {
+    const books = Array.from({ length: 8 }, () => ({ pageCount: 300, runtimeMinutes: null, rating: null }));
+
+    const { rows } = fitSpineRows(books, 182, { width: 452, height: 800 });
+
+    expect(rows.map((row) => row.length)).toEqual([4, 4]);
+});
+
 test("sets a short quote at the largest size", () => {
     expect(fitQuote("Only connect.", BOX, 40).fontSize).toBe(40);
 });

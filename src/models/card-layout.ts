@@ -11,8 +11,11 @@ const COVER_GAP_RATIO = 0.1;
 /** A grid with more covers than this spans the whole width, so that it aligns with the card's text. */
 const MAX_CENTERED_COVER_COUNT = 9;
 
+/** The share of the height that a centered grid may take, because large covers need more space around them. */
+const CENTERED_HEIGHT_RATIO = 0.9;
+
 const MAX_SPINE_SCALE = 2;
-const SPINE_SCALE_FACTOR = 0.97;
+const SHRINK_FACTOR = 0.97;
 
 export const QUOTE_LINE_HEIGHT = 1.36;
 
@@ -43,9 +46,20 @@ export function fitCoverGrid(coverCount: number, columnCount: number, box: Size)
 
 /** Chooses the column count at which `coverCount` covers, at least one, best fill `box`. */
 export function selectCoverGrid(coverCount: number, box: Size): CoverGrid {
-    return Array.from({ length: coverCount }, (_, index) => fitCoverGrid(coverCount, index + 1, box))
-        .filter((grid) => grid.isFullWidth || coverCount <= MAX_CENTERED_COVER_COUNT)
+    const isCentered = coverCount <= MAX_CENTERED_COVER_COUNT;
+    const gridBox = { ...box, height: box.height * (isCentered ? CENTERED_HEIGHT_RATIO : 1) };
+    return Array.from({ length: coverCount }, (_, index) => fitCoverGrid(coverCount, index + 1, gridBox))
+        .filter((grid) => grid.isFullWidth || isCentered)
         .reduce((bestGrid, grid) => (grid.coverWidth > bestGrid.coverWidth ? grid : bestGrid));
+}
+
+/** Packs `books` at the narrowest width that still takes `rowCount` rows, so that the last row is not nearly empty. */
+function balanceSpineRows(books: readonly BookSummary[], rowCount: number, maxRowWidth: number): BookSummary[][] {
+    let rowWidth = maxRowWidth;
+    while (rowWidth > maxRowWidth / 2 && packSpineRows(books, rowWidth * SHRINK_FACTOR).length <= rowCount) {
+        rowWidth *= SHRINK_FACTOR;
+    }
+    return packSpineRows(books, rowWidth);
 }
 
 /** Returns the largest scale at which `books` fit in `box`, and their rows. `rowHeight` is at a scale of 1. */
@@ -53,10 +67,10 @@ export function fitSpineRows(books: readonly BookSummary[], rowHeight: number, b
     let scale = MAX_SPINE_SCALE;
     let rows = packSpineRows(books, box.width / scale);
     while (rows.length * rowHeight * scale > box.height) {
-        scale *= SPINE_SCALE_FACTOR;
+        scale *= SHRINK_FACTOR;
         rows = packSpineRows(books, box.width / scale);
     }
-    return { scale, rows };
+    return { scale, rows: balanceSpineRows(books, rows.length, box.width / scale) };
 }
 
 /** Sizes a quote's `text` to fit in `box`. When it has too many lines to stay legible, slashes replace its line breaks. */

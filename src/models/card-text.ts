@@ -14,7 +14,7 @@ import type {
     ShelfCardContent,
     YearCardContent,
 } from "./share-card";
-import { formatHours, getLeadingAmounts, type PeriodTotals } from "./statistics";
+import { formatHours, type LeadingAmount, type PeriodTotals } from "./statistics";
 
 export type CardFigure = Pick<Figure, "value" | "label">;
 
@@ -24,8 +24,14 @@ const SHORT_LABELS: Partial<Record<Figure["kind"], string>> = {
     unloggedMinutes: "hours by runtime",
 };
 
+/** A card has room for one figure per unit, and one logged Session must not hide a whole imported year. */
+function selectLargerAmount(loggedAmount: number, unloggedAmount: number): LeadingAmount {
+    return { amount: Math.max(loggedAmount, unloggedAmount), isUnlogged: unloggedAmount > loggedAmount };
+}
+
 function listAmountFigures(totals: PeriodTotals): CardFigure[] {
-    const { pages, minutes } = getLeadingAmounts(totals);
+    const pages = selectLargerAmount(totals.pageCount, totals.unloggedPageCount);
+    const minutes = selectLargerAmount(totals.listenedMinutes, totals.unloggedMinutes);
     const figures = [
         ...(pages.amount > 0 ? [createPageFigure(pages)] : []),
         ...(minutes.amount > 0 ? [createHourFigure(minutes)] : []),
@@ -82,7 +88,8 @@ function createYearCaption({ period, totals }: YearCardContent): string {
         value: formatNumber(totals.finishedCount),
         label: pluralizeNoun(totals.finishedCount, "book"),
     };
-    return `My ${period === ALL_TIME ? "life" : period} in books: ${joinFigures([bookFigure, ...listAmountFigures(totals)])}.`;
+    const periodName = period === ALL_TIME ? "life" : period;
+    return `My ${periodName} in books: ${joinFigures([bookFigure, ...listAmountFigures(totals)])}.`;
 }
 
 function createBookCaption({ heading, book, rating }: BookCardContent): string {

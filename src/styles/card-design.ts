@@ -14,7 +14,7 @@ export const CARD_CONTENT_WIDTH = CARD_LAYOUT_WIDTH - 2 * CARD_MARGIN;
 /** A Story leaves room for the controls that social apps draw over its top and bottom. */
 export const CARD_VERTICAL_PADDING: Record<CardFormat, { paddingTop: number; paddingBottom: number }> = {
     post: { paddingTop: 46, paddingBottom: 36 },
-    story: { paddingTop: 80, paddingBottom: 64 },
+    story: { paddingTop: 72, paddingBottom: 52 },
 };
 
 export const CARD_TEXT_VARIANTS = {

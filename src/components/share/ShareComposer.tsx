@@ -7,9 +7,11 @@ import { useDiscardGuard } from "@/components/sheet/use-discard-guard";
 import { FormBody } from "@/components/ui/FormBody";
 import { TwoColumns } from "@/components/ui/TwoColumns";
 import type { ShareCard } from "@/hooks/share/use-share-card";
+import { useIsWideLayout } from "@/hooks/theme/use-is-wide-layout";
 import { CARD_FORMAT_LABELS, CARD_FORMATS, CARD_IMAGE_SIZES } from "@/models/card-options";
 import { createCaption } from "@/models/card-text";
-import { convertPixelsToPoints } from "@/services/view-capture";
+import { getCaptureWidth } from "@/services/view-capture";
+import { SPACING } from "@/styles/layout";
 
 import { ShareCardView } from "./cards/ShareCardView";
 import { ExportButtons } from "./ExportButtons";
@@ -20,11 +22,15 @@ const FORMAT_OPTIONS = CARD_FORMATS.map((value) => ({ value, label: CARD_FORMAT_
 
 const styles = StyleSheet.create({
     offscreen: { position: "absolute", bottom: 0, left: -10_000 },
+    controls: { gap: SPACING.md },
+    wideControls: { flex: 1, justifyContent: "center", gap: SPACING.xl },
     caption: { minHeight: 84 },
+    wideCaption: { minHeight: 160 },
 });
 
 /** Chooses a card's format, style and caption, and exports it. */
 export function ShareComposer({ content, handle, initialOptions }: ShareCard): ReactNode {
+    const isWideLayout = useIsWideLayout();
     const surfaceRef = useRef<View>(null);
     const [format, setFormat] = useState(initialOptions.format);
     const [cardStyle, setCardStyle] = useState(initialOptions.cardStyle);
@@ -34,15 +40,14 @@ export function ShareComposer({ content, handle, initialOptions }: ShareCard): R
 
     const caption = editedCaption ?? createCaption(content);
     const card = { content, handle, format, cardStyle };
+    const formatControl = (
+        <SegmentedControl label="Format" options={FORMAT_OPTIONS} value={format} onChange={setFormat} />
+    );
 
     return (
         <>
             <View style={styles.offscreen}>
-                <ShareCardView
-                    {...card}
-                    ref={surfaceRef}
-                    width={convertPixelsToPoints(CARD_IMAGE_SIZES[format].width)}
-                />
+                <ShareCardView {...card} ref={surfaceRef} width={getCaptureWidth(CARD_IMAGE_SIZES[format].width)} />
             </View>
             <FormBody
                 footer={
@@ -55,20 +60,21 @@ export function ShareComposer({ content, handle, initialOptions }: ShareCard): R
                     />
                 }
             >
-                <SegmentedControl label="Format" options={FORMAT_OPTIONS} value={format} onChange={setFormat} />
+                {!isWideLayout && formatControl}
                 <TwoColumns
                     left={<StyleCarousel {...card} onChange={setCardStyle} />}
                     right={
-                        <>
+                        <View style={isWideLayout ? styles.wideControls : styles.controls}>
+                            {isWideLayout && formatControl}
                             <StyleSwatches value={cardStyle} onChange={setCardStyle} />
                             <TextField
                                 label="Caption"
                                 multiline
-                                inputStyle={styles.caption}
+                                inputStyle={isWideLayout ? styles.wideCaption : styles.caption}
                                 value={caption}
                                 onChangeText={setEditedCaption}
                             />
-                        </>
+                        </View>
                     }
                 />
             </FormBody>

@@ -16,7 +16,7 @@ const STYLE_SAMPLES: { cardStyle: PaletteName; book: BookCoverFields }[] = [
     { cardStyle: "midnight", book: { title: "Passing", authors: ["Nella Larsen"] } },
     { cardStyle: "evergreen", book: { title: "My Ántonia", authors: ["Willa Cather"] } },
     { cardStyle: "terracotta", book: { title: "Orlando", authors: ["Virginia Woolf"] } },
-    { cardStyle: "plum", book: { title: "Persuasion", authors: ["Jane Austen"] } },
+    { cardStyle: "plum", book: { title: "Ethan Frome", authors: ["Edith Wharton"] } },
 ];
 
 /** The screen margins, the card's padding and the gaps between the samples. */
@@ -24,6 +24,7 @@ const HORIZONTAL_SPACING = 86;
 
 const styles = StyleSheet.create({
     card: { gap: SPACING.md },
+    heading: { gap: SPACING.xs },
     samples: { flexDirection: "row", justifyContent: "space-between" },
     sample: { alignItems: "center", gap: SPACING.xs },
 });
@@ -60,7 +61,7 @@ export function SupporterPackCard({ children }: { children?: ReactNode }): React
     const { supporter } = useSettings();
     return (
         <Card style={styles.card}>
-            <View>
+            <View style={styles.heading}>
                 <AppText role="heading" aria-level={2} variant="heading">
                     Supporter Pack
                 </AppText>

@@ -6,7 +6,7 @@ import type { Size } from "@/models/card-options";
 import { CONTENT_MAX_WIDTHS, SCREEN_MARGIN, SPACING } from "@/styles/layout";
 
 /** The height of everything above and below the preview. A wide layout has its controls beside it. */
-const RESERVED_HEIGHTS = { narrow: 376, wide: 210 };
+const RESERVED_HEIGHTS = { narrow: 388, wide: 150 };
 const MIN_PREVIEW_HEIGHT = 330;
 const MAX_PREVIEW_HEIGHT = 640;
 

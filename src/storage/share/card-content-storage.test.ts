@@ -39,6 +39,16 @@ test("counts a re-read separately in the year", async () => {
     expect(await getCaption({ card: "year", year: "2026" })).toBe("My 2026 in books: 2 books, 400 pages.");
 });
 
+test("shows the length of unlogged books when it exceeds the logged pages", async () => {
+    await createFinishedBook(database);
+    const { ids } = await createReadingBook(database);
+    await createRecord(database, "session", { ...ids, toPos: 10 });
+
+    expect(await getCaption({ card: "year", year: "2026" })).toBe(
+        "My 2026 in books: 1 book, 400 pages by book length.",
+    );
+});
+
 test("labels the runtime of an undated audiobook that has no log", async () => {
     await createFinishedBook(database, { format: "audio", runtimeMinutes: 90 }, { finishedAt: null });
 

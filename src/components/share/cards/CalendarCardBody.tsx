@@ -22,7 +22,7 @@ import { CardText } from "./CardText";
 
 // A Post is too short for figures under six weeks, so they stand beside the grid.
 const LAYOUTS = {
-    post: { gridBox: { width: 348, height: 440 }, figureColumnWidth: 86 },
+    post: { gridBox: { width: 348, height: 422 }, figureColumnWidth: 86 },
     story: { gridBox: { width: CARD_CONTENT_WIDTH, height: 566 }, figureColumnWidth: undefined },
 };
 

@@ -10,6 +10,9 @@ interface CardHeadingProps {
     isCentered?: boolean;
 }
 
+/** A long title takes two smaller lines within this multiple of `titleSize`. A single word stays on one. */
+const TITLE_HEIGHT_RATIO = 1.8;
+
 /** The uppercase label that opens a card, above its `title`. */
 export function CardHeading({ label, title, titleSize = 44, isCentered }: CardHeadingProps): ReactNode {
     return (
@@ -18,7 +21,13 @@ export function CardHeading({ label, title, titleSize = 44, isCentered }: CardHe
                 {label}
             </CardText>
             {title ? (
-                <FittedCardText variant="serif" fontSize={titleSize}>
+                <FittedCardText
+                    variant="serif"
+                    fontSize={titleSize}
+                    maxHeight={titleSize * TITLE_HEIGHT_RATIO}
+                    maxLineCount={title.includes(" ") ? 2 : 1}
+                    isCentered={isCentered}
+                >
                     {title}
                 </FittedCardText>
             ) : null}

@@ -47,7 +47,7 @@ export function CardText(props: CardTextProps): ReactNode {
 /** CardText that shrinks from `fontSize` until it fits, and is truncated only at the minimum size. */
 export function FittedCardText(props: FittedCardTextProps): ReactNode {
     const { width = CARD_CONTENT_WIDTH, maxHeight, maxLineCount = 1, ...textProps } = props;
-    const { fontSize, lineLimit } = fitWrappedText(props.children, {
+    const { fontSize, lineLimit, isTruncated } = fitWrappedText(props.children, {
         width,
         maxHeight,
         maxLineCount,
@@ -59,7 +59,7 @@ export function FittedCardText(props: FittedCardTextProps): ReactNode {
         <CardText
             {...textProps}
             fontSize={fontSize}
-            numberOfLines={lineLimit}
+            numberOfLines={isTruncated ? lineLimit : undefined}
             style={[{ maxWidth: width }, props.style]}
         />
     );

@@ -13,8 +13,8 @@ import { CardCover } from "./CardCover";
 import { CardText, FittedCardText } from "./CardText";
 
 const LAYOUTS = {
-    post: { textHeight: 416, maxFontSize: 40, coverWidth: 56 },
-    story: { textHeight: 590, maxFontSize: 46, coverWidth: 76 },
+    post: { textHeight: 420, maxFontSize: 40, coverWidth: 56 },
+    story: { textHeight: 600, maxFontSize: 46, coverWidth: 76 },
 };
 
 const SOURCE_GAP = 18;
@@ -38,12 +38,7 @@ export function QuoteCardBody({ content }: { content: QuoteCardContent }): React
             <Svg width={48} height={36} viewBox="0 0 41 31">
                 <Path d={`M16 0${MARK_OUTLINE}M38 0${MARK_OUTLINE}`} fill={colors.accent} />
             </Svg>
-            <CardText
-                variant="italic"
-                fontSize={quote.fontSize}
-                lineHeight={QUOTE_LINE_HEIGHT}
-                numberOfLines={quote.lineLimit}
-            >
+            <CardText variant="italic" fontSize={quote.fontSize} lineHeight={QUOTE_LINE_HEIGHT}>
                 {quote.text}
             </CardText>
             <View style={styles.source}>

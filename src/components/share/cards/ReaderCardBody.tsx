@@ -1,10 +1,10 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import Svg, { Path } from "react-native-svg";
 
 import { CoverFan } from "@/components/cover/CoverFan";
 import type { ReaderCardContent } from "@/models/share-card";
 import { CARD_CONTENT_WIDTH } from "@/styles/card-design";
-import { splitIntoBatches } from "@/utils/collections";
 
 import { useCardAppearance } from "./card-context";
 import { CardHeading } from "./CardHeading";
@@ -12,66 +12,68 @@ import { FittedCardText } from "./CardText";
 
 // `coverWidths` is indexed by the number of covers minus one.
 const LAYOUTS = {
-    post: { titleSize: 44, coverWidths: [168, 150, 148], moodSize: 25, gap: 20, maxGenresPerRow: 3 },
-    story: { titleSize: 56, coverWidths: [210, 186, 162], moodSize: 29, gap: 40, maxGenresPerRow: 2 },
+    post: { titleSize: 44, coverWidths: [160, 146, 146], genreSize: 18, moodSize: 25 },
+    story: { titleSize: 56, coverWidths: [220, 190, 154], genreSize: 21, moodSize: 30 },
 };
 
-const GENRE_GAP = 10;
+const GENRE_GAP = 8;
 const GENRE_PADDING = 16;
 
+/** Two chips always fit in a row, so five take at most three rows. */
+const GENRE_TEXT_WIDTH = CARD_CONTENT_WIDTH / 2 - GENRE_GAP - 2 * GENRE_PADDING;
+
 const styles = StyleSheet.create({
-    body: { flex: 1, alignItems: "center", justifyContent: "center" },
-    genreRows: { alignItems: "center", gap: GENRE_GAP },
-    genreRow: { flexDirection: "row", gap: GENRE_GAP },
-    genre: { height: 42, paddingHorizontal: GENRE_PADDING, justifyContent: "center", borderRadius: 21 },
+    body: { flex: 1, alignItems: "center", justifyContent: "space-evenly" },
+    tags: { alignSelf: "stretch", alignItems: "center" },
+    genres: { alignSelf: "stretch", flexDirection: "row", flexWrap: "wrap", justifyContent: "center", gap: GENRE_GAP },
+    genre: { paddingHorizontal: GENRE_PADDING, justifyContent: "center" },
 });
 
-function GenreRow({ genres }: { genres: readonly string[] }): ReactNode {
+/** An open book, drawn in place of the covers when no slot is filled. */
+function Ornament(): ReactNode {
     const { colors } = useCardAppearance();
-    const textWidth = (CARD_CONTENT_WIDTH + GENRE_GAP) / genres.length - GENRE_GAP - 2 * GENRE_PADDING;
     return (
-        <View style={styles.genreRow}>
-            {genres.map((genre) => (
-                <View key={genre} style={[styles.genre, { backgroundColor: colors.accent }]}>
-                    <FittedCardText
-                        variant="sansStrong"
-                        color="onAccent"
-                        fontSize={19}
-                        width={textWidth}
-                        maxHeight={36}
-                        maxLineCount={2}
-                        isCentered
-                    >
-                        {genre}
-                    </FittedCardText>
-                </View>
-            ))}
+        <Svg width={220} height={154} viewBox="0 0 100 70">
+            <Path d="M0 12h4v48q26-4 46 7 20-11 46-7V12h4v53q-28-3-50 5-22-8-50-5z" fill={colors.frame} />
+            <Path d="M8 4q24-5 40.5 8v50Q32 52 8 55zm84 0Q68-1 51.5 12v50Q68 52 92 55z" fill={colors.accent} />
+        </Svg>
+    );
+}
+
+function GenreChip({ genre, fontSize }: { genre: string; fontSize: number }): ReactNode {
+    const { colors } = useCardAppearance();
+    const height = fontSize * 2.1;
+    return (
+        <View style={[styles.genre, { height, borderRadius: height / 2, backgroundColor: colors.accent }]}>
+            <FittedCardText variant="sansStrong" color="onAccent" fontSize={fontSize} width={GENRE_TEXT_WIDTH}>
+                {genre}
+            </FittedCardText>
         </View>
     );
 }
 
-/** The reader's handle, favorite covers, genres and moods. An empty part is left out. */
+/** The reader's handle, favorite covers, genres and moods. */
 export function ReaderCardBody({ content }: { content: ReaderCardContent }): ReactNode {
-    const { titleSize, coverWidths, moodSize, gap, maxGenresPerRow } = LAYOUTS[useCardAppearance().format];
+    const { titleSize, coverWidths, genreSize, moodSize } = LAYOUTS[useCardAppearance().format];
     const { handle, books, genres, moods } = content;
     const coverWidth = coverWidths[books.length - 1];
 
     return (
-        <View style={[styles.body, { gap }]}>
+        <View style={styles.body}>
             <CardHeading label="Reader Card" title={handle || "What I read"} titleSize={titleSize} isCentered />
-            {coverWidth !== undefined && <CoverFan books={books} coverWidth={coverWidth} />}
-            {genres.length > 0 && (
-                <View style={styles.genreRows}>
-                    {splitIntoBatches(genres, maxGenresPerRow).map((rowGenres, rowIndex) => (
-                        <GenreRow key={rowIndex} genres={rowGenres} />
+            {coverWidth === undefined ? <Ornament /> : <CoverFan books={books} coverWidth={coverWidth} />}
+            <View style={[styles.tags, { gap: moodSize / 2 }]}>
+                <View style={styles.genres}>
+                    {genres.map((genre) => (
+                        <GenreChip key={genre} genre={genre} fontSize={genreSize} />
                     ))}
                 </View>
-            )}
-            {moods.length > 0 && (
-                <FittedCardText variant="italic" fontSize={moodSize} maxLineCount={2} isCentered>
-                    {moods.join(" · ")}
-                </FittedCardText>
-            )}
+                {moods.length > 0 && (
+                    <FittedCardText variant="italic" fontSize={moodSize} maxLineCount={2} isCentered>
+                        {moods.join(" · ")}
+                    </FittedCardText>
+                )}
+            </View>
         </View>
     );
 }

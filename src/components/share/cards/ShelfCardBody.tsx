@@ -15,7 +15,7 @@ import { CardCover } from "./CardCover";
 import { CardHeading } from "./CardHeading";
 import { FittedCardText } from "./CardText";
 
-const SHELF_HEIGHTS = { post: 424, story: 630 };
+const SHELF_HEIGHTS = { post: 396, story: 624 };
 
 /** The height of a row's spines, board and the space above them, at a scale of 1. */
 const ROW_HEIGHT = MAX_SPINE_HEIGHT + 22;
@@ -28,7 +28,7 @@ const styles = StyleSheet.create({
 });
 
 function SpineRow({ books, scale }: { books: readonly BookSummary[]; scale: number }): ReactNode {
-    const faceOutBook = findFaceOutBook(books);
+    const faceOutBook = books.length === 1 ? books[0] : findFaceOutBook(books);
     return (
         <View style={[styles.row, { height: ROW_HEIGHT * scale }]}>
             <View style={[styles.books, { gap: SPINE_GAP * scale }]}>

@@ -17,15 +17,16 @@ import { CardHeading } from "./CardHeading";
 import { CardText } from "./CardText";
 
 const LAYOUTS = {
-    post: { titleSize: 48, gridHeight: 300, countSize: 72 },
-    story: { titleSize: 66, gridHeight: 430, countSize: 116 },
+    post: { titleSize: 48, gridHeight: 360, countSize: 48, nounSize: 28 },
+    story: { titleSize: 66, gridHeight: 440, countSize: 116, nounSize: 36 },
 };
 
 const FAN_BOOK_COUNT = 3;
-const FAN_COVER_WIDTH = 156;
+const FAN_COVER_WIDTH = 152;
 
 const styles = StyleSheet.create({
-    body: { flex: 1, justifyContent: "space-between" },
+    body: { flex: 1, paddingBottom: 10, justifyContent: "space-between" },
+    header: { flexDirection: "row", alignItems: "flex-end", justifyContent: "space-between" },
     row: { flexDirection: "row" },
     count: { flexDirection: "row", alignItems: "baseline", gap: 10 },
 });
@@ -60,26 +61,33 @@ function FinishedCovers({ content, height }: { content: YearCardContent; height:
 
 /** The covers and totals of a year, or of all time. */
 export function YearCardBody({ content }: { content: YearCardContent }): ReactNode {
-    const { titleSize, gridHeight, countSize } = LAYOUTS[useCardAppearance().format];
+    const { format } = useCardAppearance();
+    const { titleSize, gridHeight, countSize, nounSize } = LAYOUTS[format];
     const { period, totals } = content;
+    const bookCount = (
+        <View style={styles.count}>
+            <CardText variant="serif" color="accent" fontSize={countSize}>
+                {formatNumber(totals.finishedCount)}
+            </CardText>
+            <CardText variant="italic" fontSize={nounSize}>
+                {pluralizeNoun(totals.finishedCount, "book")}
+            </CardText>
+        </View>
+    );
 
     return (
         <View style={styles.body}>
-            <CardHeading
-                label={period === ALL_TIME ? "My life in books" : "My year in books"}
-                title={formatPeriod(period)}
-                titleSize={titleSize}
-            />
+            <View style={styles.header}>
+                <CardHeading
+                    label={period === ALL_TIME ? "My life in books" : "My year in books"}
+                    title={formatPeriod(period)}
+                    titleSize={titleSize}
+                />
+                {format === "post" && bookCount}
+            </View>
             <FinishedCovers content={content} height={gridHeight} />
             <View>
-                <View style={styles.count}>
-                    <CardText variant="serif" color="accent" fontSize={countSize} lineHeight={1.2}>
-                        {formatNumber(totals.finishedCount)}
-                    </CardText>
-                    <CardText variant="italic" fontSize={34}>
-                        {pluralizeNoun(totals.finishedCount, "book")}
-                    </CardText>
-                </View>
+                {format === "story" && bookCount}
                 <CardFigures figures={listYearFigures(content)} />
             </View>
         </View>
