@@ -26,8 +26,12 @@ export function removeInvalidCharacters(text: string): string {
 
 /** Returns `labels` without those that normalize to the same text as an earlier one. */
 export function deduplicateLabels(labels: readonly string[]): string[] {
-    const keys = labels.map(normalizeText);
-    return labels.filter((label, index) => keys.indexOf(normalizeText(label)) === index);
+    const labelByKey = new Map<string, string>();
+    for (const label of labels) {
+        const key = normalizeText(label);
+        labelByKey.set(key, labelByKey.get(key) ?? label);
+    }
+    return [...labelByKey.values()];
 }
 
 /** Returns the 32-bit FNV-1a hash of `text`, which is equal on every platform. */
