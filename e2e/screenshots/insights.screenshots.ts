@@ -1,6 +1,8 @@
+import { getFixturePath } from "../../tests/support/import-files";
 import { clickButton, completeOnboarding, loadDevLibrary, openTab } from "../support/app-actions";
 import { captureScreen } from "../support/capture-screen";
 import { test } from "../support/fixtures";
+import { chooseImportFile } from "../support/import-actions";
 
 function openSection(page, name) {
     return page.getByRole("radio", { name }).click();
@@ -10,7 +12,7 @@ function scrollToHeading(page, name) {
     return page.getByRole("heading", { name }).evaluate((heading) => heading.scrollIntoView());
 }
 
-test("insights of an empty library", async ({ page }) => {
+test("insights of an empty library, then of an import", async ({ page }) => {
     await completeOnboarding(page);
     await openTab(page, "Insights");
     await page.getByText("Your reading, in numbers").waitFor();
@@ -22,6 +24,15 @@ test("insights of an empty library", async ({ page }) => {
     await page.keyboard.press("Escape");
     await openSection(page, "Habits");
     await captureScreen(page, "habits-empty");
+
+    await openSection(page, "Stats");
+    await clickButton(page, "Import your history");
+    await chooseImportFile(page, getFixturePath("goodreads-2026.csv"));
+    await clickButton(page, /^Import \d+ books$/);
+    await clickButton(page, "See my shelves");
+    await openTab(page, "Insights");
+    await page.getByText("hours listened").waitFor();
+    await captureScreen(page, "stats-imported");
 });
 
 test("insights of the sample library", async ({ page }) => {

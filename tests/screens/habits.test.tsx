@@ -9,16 +9,6 @@ import { advanceTimers, renderApp, restartApp } from "@tests/support/render-app"
 import { createSessions } from "@tests/support/sessions";
 import { createTestDevice } from "@tests/support/test-device";
 
-jest.mock("expo-notifications", () => ({
-    ...jest.requireActual("expo-notifications"),
-    getAllScheduledNotificationsAsync: jest.fn(),
-    scheduleNotificationAsync: jest.fn(),
-    cancelScheduledNotificationAsync: jest.fn(),
-    getPermissionsAsync: jest.fn(),
-    requestPermissionsAsync: jest.fn(),
-    setNotificationChannelAsync: jest.fn(),
-}));
-
 const HABITS_URL = "/insights?tab=habits";
 const notifications = jest.mocked(Notifications);
 let device;

@@ -20,13 +20,7 @@ import { useLogDay } from "./use-log-day";
 
 function renderEntries(entries: DayEntry[]): ReactNode {
     if (entries.length === 0) {
-        return (
-            <EmptyState
-                icon="calendar-outline"
-                title="Nothing logged"
-                message="If you read on this day, you can add it now."
-            />
-        );
+        return <EmptyState icon="calendar-outline" title="Nothing logged" message="If you read, you can add it now." />;
     }
     return entries.map(({ book, sessions, isFinished }) => (
         <RowGroup key={book.readId}>

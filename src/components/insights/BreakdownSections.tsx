@@ -65,52 +65,50 @@ function measureNarrator({ minutes, averageRating }: NarratorTotal): RankingMeas
     };
 }
 
-/** The rankings and distributions of `period`. They load after the overview, and those with no data are left out. */
-export function BreakdownSections({ period }: { period: Period }): ReactNode {
+/**
+ * The rankings and distributions of `period`, which load after `children` and continue its column.
+ * A section with no data is left out.
+ */
+export function BreakdownSections({ period, children }: { period: Period; children: ReactNode }): ReactNode {
     const query = usePeriodBreakdown(period);
 
     function createSelectHandler(kind: ReadFilterKind): (category: CategoryCount) => void {
         return (category) => navigateToReads(period, kind, category);
     }
 
-    return (
+    const leftColumn = (
+        <>
+            {children}
+            <RankingSection
+                title="Top tropes"
+                items={query.data?.tropes ?? []}
+                onSelect={createSelectHandler("trope")}
+            />
+            <RankingSection
+                title="Top narrators"
+                items={query.data?.narrators ?? []}
+                measureItem={measureNarrator}
+                onSelect={createSelectHandler("narrator")}
+            />
+        </>
+    );
+    const rightColumn = (
         <QueryView query={query} skeleton={<CardsSkeleton heights={[260]} />}>
             {(breakdown) => (
-                <TwoColumns
-                    left={
-                        <>
-                            <RankingSection
-                                title="Top tropes"
-                                items={breakdown.tropes}
-                                onSelect={createSelectHandler("trope")}
-                            />
-                            <RankingSection
-                                title="Top narrators"
-                                items={breakdown.narrators}
-                                measureItem={measureNarrator}
-                                onSelect={createSelectHandler("narrator")}
-                            />
-                            <RankingSection
-                                title="Top authors"
-                                items={breakdown.authors}
-                                onSelect={createSelectHandler("author")}
-                            />
-                        </>
-                    }
-                    right={
-                        <>
-                            <DonutSection
-                                title="Formats"
-                                items={breakdown.formats}
-                                onSelect={createSelectHandler("format")}
-                            />
-                            <ChipSection title="Moods" items={breakdown.moods} onSelect={createSelectHandler("mood")} />
-                            <DonutSection title="Pace" items={breakdown.paces} onSelect={createSelectHandler("pace")} />
-                            <RatingsSection breakdown={breakdown} />
-                        </>
-                    }
-                />
+                <>
+                    <RankingSection
+                        title="Top authors"
+                        items={breakdown.authors}
+                        onSelect={createSelectHandler("author")}
+                    />
+                    <DonutSection title="Formats" items={breakdown.formats} onSelect={createSelectHandler("format")} />
+                    <ChipSection title="Moods" items={breakdown.moods} onSelect={createSelectHandler("mood")} />
+                    <DonutSection title="Pace" items={breakdown.paces} onSelect={createSelectHandler("pace")} />
+                    <RatingsSection breakdown={breakdown} />
+                </>
             )}
         </QueryView>
     );
+
+    return <TwoColumns left={leftColumn} right={rightColumn} />;
 }

@@ -3,7 +3,6 @@ import type { ReactNode } from "react";
 
 import { ListRow } from "@/components/ui/ListRow";
 import { RowGroup } from "@/components/ui/RowGroup";
-import { TwoColumns } from "@/components/ui/TwoColumns";
 import type { Goal } from "@/models/goal";
 import { ALL_TIME } from "@/models/period";
 import type { PeriodOverview } from "@/models/statistics";
@@ -17,36 +16,30 @@ import { TotalsSection } from "./TotalsSection";
 export function OverviewSections({ overview, goal }: { overview: PeriodOverview; goal?: Goal }): ReactNode {
     const { period, totals, topRatedBooks } = overview;
     return (
-        <TwoColumns
-            left={
+        <>
+            <FinishedCard overview={overview} goal={goal} />
+            <TotalsSection overview={overview} />
+            {totals.finishedCount > 0 ? (
                 <>
-                    <FinishedCard overview={overview} goal={goal} />
-                    <TotalsSection overview={overview} />
+                    <GenreChart overview={overview} />
+                    <CoverBanner
+                        title={period === ALL_TIME ? "Your Life in Books" : "Your Year in Books"}
+                        subtitle="Ready to share"
+                        icon="share-outline"
+                        variant="primary"
+                        books={topRatedBooks}
+                        onPress={() => router.navigate(`/share?card=year&year=${period}`)}
+                    />
                 </>
-            }
-            right={
-                totals.finishedCount > 0 ? (
-                    <>
-                        <GenreChart overview={overview} />
-                        <CoverBanner
-                            title={period === ALL_TIME ? "Your Life in Books" : "Your Year in Books"}
-                            subtitle="Ready to share"
-                            icon="share-outline"
-                            variant="primary"
-                            books={topRatedBooks}
-                            onPress={() => router.navigate(`/share?card=year&year=${period}`)}
-                        />
-                    </>
-                ) : (
-                    <RowGroup>
-                        <ListRow
-                            icon="pie-chart-outline"
-                            title="Charts come from finished books"
-                            subtitle="Genres, tropes, ratings and your Year in Books appear with the first one."
-                        />
-                    </RowGroup>
-                )
-            }
-        />
+            ) : (
+                <RowGroup>
+                    <ListRow
+                        icon="pie-chart-outline"
+                        title="Charts come from finished books"
+                        subtitle="Genres, tropes, ratings and your Year in Books appear with the first one."
+                    />
+                </RowGroup>
+            )}
+        </>
     );
 }

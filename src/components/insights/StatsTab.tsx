@@ -11,7 +11,7 @@ import type { Goal } from "@/models/goal";
 import { findRecapYear, hasReadingHistory } from "@/models/overview";
 import { formatPeriod, getYearPeriod, listPeriods, type Period } from "@/models/period";
 import type { PeriodOverview } from "@/models/statistics";
-import { DISABLED_OPACITY, SPACING } from "@/styles/layout";
+import { DISABLED_OPACITY } from "@/styles/layout";
 
 import { BreakdownSections } from "./BreakdownSections";
 import { CardsSkeleton } from "./CardsSkeleton";
@@ -26,7 +26,7 @@ interface StatsTabProps {
     onSelectPeriod: (period: Period) => void;
 }
 
-const styles = StyleSheet.create({ content: { gap: SPACING.md }, stale: { opacity: DISABLED_OPACITY } });
+const styles = StyleSheet.create({ stale: { opacity: DISABLED_OPACITY } });
 
 /** The statistics of one year or of All time. */
 export function StatsTab({ selectedPeriod, onSelectPeriod }: StatsTabProps): ReactNode {
@@ -67,13 +67,13 @@ export function StatsTab({ selectedPeriod, onSelectPeriod }: StatsTabProps): Rea
                     onChange={onSelectPeriod}
                     onOpenPicker={() => openPicker(periods, period)}
                 />
-                <View
-                    aria-busy={query.isPlaceholderData}
-                    style={[styles.content, query.isPlaceholderData && styles.stale]}
-                >
-                    {recapYear !== null && <RecapBanner year={recapYear} onPress={() => onSelectPeriod(recapYear)} />}
-                    <OverviewSections overview={overview} goal={findGoal(overview.period)} />
-                    <BreakdownSections period={overview.period} />
+                <View aria-busy={query.isPlaceholderData} style={query.isPlaceholderData && styles.stale}>
+                    <BreakdownSections period={overview.period}>
+                        {recapYear !== null && (
+                            <RecapBanner year={recapYear} onPress={() => onSelectPeriod(recapYear)} />
+                        )}
+                        <OverviewSections overview={overview} goal={findGoal(overview.period)} />
+                    </BreakdownSections>
                 </View>
             </>
         );

@@ -1,4 +1,5 @@
 import type { ReactNode } from "react";
+import { View } from "react-native";
 
 import { ListRow } from "@/components/ui/ListRow";
 import { RowGroup } from "@/components/ui/RowGroup";
@@ -15,6 +16,8 @@ import { navigateToReads } from "./navigate-to-reads";
 export function TotalsSection({ overview }: { overview: PeriodOverview }): ReactNode {
     const { period, totals } = overview;
     const { pages, minutes } = getLeadingAmounts(totals);
+    const pageTile = <FigureTile period={period} figure={createPageFigure(pages)} />;
+    const hourTile = <FigureTile period={period} figure={createHourFigure(minutes)} />;
     const excludedFigures = listExcludedFigures(overview);
     const sessionFigure: Figure = {
         kind: "sessions",
@@ -24,9 +27,12 @@ export function TotalsSection({ overview }: { overview: PeriodOverview }): React
 
     return (
         <>
+            {/* An unlogged figure has a long label, so it takes a whole row. */}
+            {pages.isUnlogged && <View>{pageTile}</View>}
+            {minutes.isUnlogged && <View>{hourTile}</View>}
             <StatTileRow>
-                <FigureTile period={period} figure={createPageFigure(pages)} />
-                <FigureTile period={period} figure={createHourFigure(minutes)} />
+                {!pages.isUnlogged && pageTile}
+                {!minutes.isUnlogged && hourTile}
                 <FigureTile period={period} figure={sessionFigure} />
             </StatTileRow>
             {excludedFigures.length > 0 && (
