@@ -1,8 +1,10 @@
 import { defineConfig } from "@playwright/test";
 
 import { getBrowserOptions, listAppServers } from "./support/base-config";
+import { API_URLS, listStackServers } from "./support/server-stack";
 
 const APP_PORT = 4173;
+const browserOptions = getBrowserOptions(APP_PORT);
 
 export default defineConfig({
     testMatch: "*.spec.ts",
@@ -10,6 +12,9 @@ export default defineConfig({
     expect: { timeout: 20_000 },
     workers: 2,
     reporter: "list",
-    use: getBrowserOptions(APP_PORT),
-    webServer: listAppServers(".", APP_PORT),
+    use: browserOptions,
+    webServer: [
+        ...listStackServers(browserOptions.baseURL),
+        ...listAppServers(".", APP_PORT, { EXPO_PUBLIC_API_URL: API_URLS[0] }),
+    ],
 });

@@ -9,7 +9,7 @@ import { getLocalValue } from "@/storage/local-value-storage";
 import type { SettingsStore } from "@/storage/settings/settings-storage";
 import { SYNC_STATE } from "@/storage/sync-state-storage";
 
-import { assignLibrary, removeLocalLibrary } from "./library-ownership";
+import { assignLibrary, purgeLibraryFiles, removeLocalLibrary } from "./library-ownership";
 import { startSyncEngine, type SyncEngine } from "./sync-engine";
 
 export type AccountState =
@@ -90,10 +90,13 @@ export function createAccountStore(dependencies: AccountStoreDependencies): Acco
 
     async function enterDeviceMode(action: LocalLibraryAction): Promise<void> {
         if (action === "remove") {
-            await removeLocalLibrary(database, coverStore);
+            await database.write(removeLocalLibrary);
         }
         await tokenStore.deleteToken();
         await settingsStore.updateSettings({ storageMode: "device", lastSyncAt: null });
+        if (action === "remove") {
+            await purgeLibraryFiles(database.connection, coverStore);
+        }
     }
 
     async function signIn({ account, token }: Credentials, action: LocalLibraryAction): Promise<void> {

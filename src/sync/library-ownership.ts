@@ -4,7 +4,6 @@ import type { Account } from "@/api/account-api";
 import type { CoverStore } from "@/services/cover-store";
 import { clearLibrary } from "@/storage/clear-library";
 import { deleteUnusedCovers } from "@/storage/cover-storage";
-import type { Database } from "@/storage/database";
 import { getLocalValue, setLocalValue } from "@/storage/local-value-storage";
 import { localValues } from "@/storage/schema/local-values";
 import { markLibraryUnsynced, SYNC_STATE } from "@/storage/sync-state-storage";
@@ -36,14 +35,16 @@ export async function assignLibrary(transaction: Transaction, account: Account):
     });
 }
 
-/** Removes every record, draft, timer and cover from this device. It writes no tombstones. */
-export async function removeLocalLibrary(database: Database, coverStore: CoverStore): Promise<void> {
-    await database.write(async (transaction) => {
-        // SQLite otherwise leaves deleted text in the file's free pages.
-        await transaction.connection.run(sql`pragma secure_delete = on`);
-        await clearLibrary(transaction);
-        const deletedValues = await transaction.connection.delete(localValues).returning({ key: localValues.key });
-        deletedValues.forEach(({ key }) => transaction.changedScopes.add(`localValue:${key}`));
-    });
-    await deleteUnusedCovers(database.connection, coverStore, await coverStore.listCoverPaths());
+/** Removes every record, draft and timer, and the sync state. It writes no tombstones. */
+export async function removeLocalLibrary(transaction: Transaction): Promise<void> {
+    await clearLibrary(transaction);
+    const deletedValues = await transaction.connection.delete(localValues).returning({ key: localValues.key });
+    deletedValues.forEach(({ key }) => transaction.changedScopes.add(`localValue:${key}`));
+}
+
+/** Erases what `removeLocalLibrary` leaves on disk: cover files, and text in SQLite's free pages and write-ahead log. */
+export async function purgeLibraryFiles(connection: Connection, coverStore: CoverStore): Promise<void> {
+    await deleteUnusedCovers(connection, coverStore, await coverStore.listCoverPaths());
+    await connection.run(sql`vacuum`);
+    await connection.run(sql`pragma wal_checkpoint(truncate)`);
 }

@@ -48,18 +48,18 @@ async function applyPushResponse(transaction: Transaction, response: ApiSchemas[
 
 /** Pushes dirty records in batches until only refused ones remain. */
 export async function pushChanges({ database, api, reportProgress }: SyncRun): Promise<void> {
+    const pendingCount = await countPendingRecords(database.connection);
     let completedCount = 0;
-    let pendingCount = await countPendingRecords(database.connection);
-    while (pendingCount > 0) {
-        const totalCount = completedCount + pendingCount;
-        if (totalCount > MAX_BATCH_RECORD_COUNT) {
+    let batch = pendingCount > 0 ? await database.write(readBatch) : [];
+    while (batch.length > 0) {
+        if (pendingCount > MAX_BATCH_RECORD_COUNT) {
+            const totalCount = Math.max(pendingCount, completedCount + batch.length);
             reportProgress({ step: "push", completedCount, totalCount });
         }
         const { checkpoint } = await getSyncState(database.connection);
-        const batch = await database.write(readBatch);
         const response = await api.pushRecords(batch, checkpoint);
         await database.write((transaction) => applyPushResponse(transaction, response));
         completedCount += batch.length;
-        pendingCount = await countPendingRecords(database.connection);
+        batch = await database.write(readBatch);
     }
 }

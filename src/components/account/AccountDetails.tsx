@@ -16,12 +16,29 @@ import { RejectedChangesSection } from "./RejectedChangesSection";
 import { SignOutSheet } from "./SignOutSheet";
 import { SyncStatusCard } from "./SyncStatusCard";
 
+function SyncSummary({ status }: { status: SyncStatus }): ReactNode {
+    const { condition, lastSyncText, pendingCount, rejectedCount } = useSyncSummary(status);
+    return (
+        <>
+            <SyncStatusCard condition={condition} />
+            <RowGroup>
+                <ListRow icon="time-outline" title="Last sync" value={lastSyncText} />
+                <ListRow
+                    icon="cloud-upload-outline"
+                    title="Still to send"
+                    value={pendingCount > 0 ? formatCount(pendingCount, "change") : "Nothing"}
+                />
+            </RowGroup>
+            {rejectedCount > 0 && <RejectedChangesSection rejectedCount={rejectedCount} />}
+        </>
+    );
+}
+
 /** The account screen of a signed-in reader. */
 export function AccountDetails({ email, status }: { email: string; status: SyncStatus }): ReactNode {
     const openSheet = useOpenSheet();
     const showToast = useShowToast();
     const deleteAccount = useDeleteAccount();
-    const { condition, lastSyncText, pendingCount, rejectedCount } = useSyncSummary(status);
 
     function confirmDeletion(): void {
         const reportDeleted = (): void => showToast({ message: "Account deleted. Your library is still here." });
@@ -38,16 +55,11 @@ export function AccountDetails({ email, status }: { email: string; status: SyncS
 
     return (
         <ScrollBody>
-            <SyncStatusCard condition={condition} progress={status.progress} />
-            <RowGroup>
-                <ListRow icon="time-outline" title="Last sync" value={lastSyncText} />
-                <ListRow
-                    icon="cloud-upload-outline"
-                    title="Still to send"
-                    value={pendingCount > 0 ? formatCount(pendingCount, "change") : "Nothing"}
-                />
-            </RowGroup>
-            {rejectedCount > 0 && <RejectedChangesSection rejectedCount={rejectedCount} />}
+            {status.progress ? (
+                <SyncStatusCard condition="syncing" progress={status.progress} />
+            ) : (
+                <SyncSummary status={status} />
+            )}
             <Section title="Account">
                 <RowGroup>
                     <ListRow icon="mail-outline" title={email} />

@@ -75,6 +75,7 @@ export function CodeStep({ sentCode, isSigningIn, onVerified, onChangeEmail }: C
                 value={code}
                 hint={`It works for ${lifetimeText}. No email? Check your spam folder.`}
                 error={verifyCode.errorMessage ?? sendCode.errorMessage}
+                placeholder={"•".repeat(CODE_DIGIT_COUNT)}
                 autoFocus
                 inputMode="numeric"
                 autoComplete="one-time-code"

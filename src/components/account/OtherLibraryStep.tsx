@@ -34,7 +34,7 @@ export function OtherLibraryStep({ email, isSigningIn, onChoose }: OtherLibraryS
         <ScrollBody>
             <EmptyState
                 icon="library-outline"
-                title="Add this library to your account?"
+                title="Bring this library along?"
                 message={`The library on this device last synced with a different account, or one that was deleted. Nothing has been sent to ${email} yet.`}
             >
                 <Button label="Add it to this account" isDisabled={isSigningIn} onPress={() => onChoose("keep")} />

@@ -1,7 +1,10 @@
 import type { ReactNode } from "react";
+import { View } from "react-native";
 
 import { Button } from "@/components/controls/Button";
+import { AppText } from "@/components/ui/AppText";
 import { useCountdown } from "@/hooks/account/use-countdown";
+import { CONTROL_HEIGHT } from "@/styles/layout";
 
 interface ResendCodeButtonProps {
     waitSeconds: number;
@@ -9,16 +12,15 @@ interface ResendCodeButtonProps {
     onPress: () => void;
 }
 
-/** A button that is disabled for `waitSeconds` after it mounts, and counts them down. */
+/** Counts down `waitSeconds` from mounting, then shows the button. */
 export function ResendCodeButton({ waitSeconds, isBusy, onPress }: ResendCodeButtonProps): ReactNode {
     const remainingSeconds = useCountdown(waitSeconds);
-    return (
-        <Button
-            label={remainingSeconds > 0 ? `Send a new code in ${remainingSeconds}s` : "Send a new code"}
-            variant="secondary"
-            isDisabled={remainingSeconds > 0}
-            isBusy={isBusy}
-            onPress={onPress}
-        />
-    );
+    if (remainingSeconds > 0) {
+        return (
+            <View style={{ minHeight: CONTROL_HEIGHT, justifyContent: "center" }}>
+                <AppText color="textMuted" isCentered>{`You can ask for a new code in ${remainingSeconds}s`}</AppText>
+            </View>
+        );
+    }
+    return <Button label="Send a new code" variant="secondary" isBusy={isBusy} onPress={onPress} />;
 }

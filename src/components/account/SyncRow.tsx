@@ -18,9 +18,7 @@ function SignedInSyncRow({ status }: { status: SyncStatus }): ReactNode {
         <ListRow
             icon={SYNC_CONDITION_ICONS[condition]}
             title="Sync"
-            subtitle={
-                status.progress ? describeSyncProgress(status.progress) : `Last sync: ${lastSyncText}${pendingText}`
-            }
+            subtitle={`Last sync: ${lastSyncText}${pendingText}`}
             value={SYNC_CONDITION_LABELS[condition]}
             onPress={() => router.navigate("/account")}
         />
@@ -32,6 +30,16 @@ export function SyncRow(): ReactNode {
     const { serverTransport } = useServices();
     const state = useAccountState();
 
+    if (state.kind === "signedIn" && state.status.progress) {
+        return (
+            <ListRow
+                icon={SYNC_CONDITION_ICONS.syncing}
+                title="Sync"
+                subtitle={describeSyncProgress(state.status.progress)}
+                onPress={() => router.navigate("/account")}
+            />
+        );
+    }
     if (state.kind === "signedIn") {
         return <SignedInSyncRow status={state.status} />;
     }

@@ -1,12 +1,13 @@
 import { router } from "expo-router";
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { ActivityIndicator, StyleSheet, View } from "react-native";
 
 import { Button } from "@/components/controls/Button";
 import { AppText } from "@/components/ui/AppText";
 import { Card } from "@/components/ui/Card";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { ProgressBar } from "@/components/ui/ProgressBar";
+import { useTheme } from "@/context/theme-context";
 import { useSyncNow } from "@/hooks/account/use-account";
 import { computePercent } from "@/models/position";
 import { describeSyncProgress, SYNC_CONDITION_LABELS, type SyncCondition } from "@/models/sync-labels";
@@ -17,11 +18,11 @@ import { SYNC_CONDITION_ICONS } from "./sync-icons";
 
 const CONDITION_MESSAGES: Record<SyncCondition, string> = {
     syncing: "You can keep using Deckle while your library catches up.",
-    synced: "Your library is the same here as it is in your account.",
+    synced: "Everything on this device is in your account, ready for your other devices.",
     incomplete: "Everything has synced except the changes below. They're safe on this device.",
     waiting: "Can't reach your account just now. Your changes are saved here and will sync by themselves.",
     failed: "This device couldn't save what it received. Free up some storage, then try again.",
-    unauthorized: "Your sign-in has ended. Your changes are saved here and will sync once you're back in.",
+    unauthorized: "Your changes are saved on this device, and will sync once you're signed in.",
 };
 
 const styles = StyleSheet.create({ card: { paddingVertical: 0 }, progress: { gap: SPACING.sm } });
@@ -34,6 +35,7 @@ export function SyncStatusCard({
     condition: SyncCondition;
     progress?: SyncProgress;
 }): ReactNode {
+    const { colors } = useTheme();
     const syncNow = useSyncNow();
     return (
         <Card style={styles.card} aria-live="polite">
@@ -44,7 +46,9 @@ export function SyncStatusCard({
             >
                 {progress && (
                     <View style={styles.progress}>
-                        {progress.totalCount !== null && (
+                        {progress.totalCount === null ? (
+                            <ActivityIndicator color={colors.accent} aria-label="Sync progress" />
+                        ) : (
                             <ProgressBar
                                 label="Sync progress"
                                 percent={computePercent(progress.completedCount, progress.totalCount)}
@@ -55,13 +59,12 @@ export function SyncStatusCard({
                         </AppText>
                     </View>
                 )}
-                {condition === "unauthorized" ? (
-                    <Button label="Sign in" onPress={() => router.navigate("/sign-in")} />
-                ) : (
+                {condition === "unauthorized" && <Button label="Sign in" onPress={() => router.navigate("/sign-in")} />}
+                {condition !== "unauthorized" && !progress && (
                     <Button
                         label="Sync now"
                         variant="secondary"
-                        isBusy={syncNow.isPending || progress !== undefined}
+                        isBusy={syncNow.isPending}
                         onPress={() => syncNow.run()}
                     />
                 )}

@@ -12,7 +12,10 @@ interface SyncSummary extends UnsyncedCounts {
 
 const EMPTY_COUNTS: UnsyncedCounts = { pendingCount: 0, rejectedCount: 0 };
 
-/** Combines the engine's `status` with the stored time of the last sync and the counts of unsynced changes. */
+/**
+ * Combines the engine's `status` with the time of the last sync and the counts of unsynced changes. It counts again
+ * after every batch, so a screen shows `status.progress` instead while that is set.
+ */
 export function useSyncSummary(status: SyncStatus): SyncSummary {
     const today = useToday();
     const { lastSyncAt } = useSettings();

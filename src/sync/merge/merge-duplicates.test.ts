@@ -1,4 +1,6 @@
 import { READER_CARD_ID } from "@/models/reader-card";
+import { getLocalValue, setLocalValue } from "@/storage/local-value-storage";
+import { getTimerValue } from "@/storage/reading-timer-storage";
 import { createFinishedBook, createReadingBook, createRecord, listLiveRecords } from "@tests/support/factories";
 import {
     createJpegBytes,
@@ -11,6 +13,8 @@ import {
     signInDevice,
     syncDevices,
 } from "@tests/support/sync-devices";
+
+const TIMER = { resumedAt: 1000, accumulatedMs: 0 };
 
 let server, phone, tablet;
 
@@ -184,6 +188,16 @@ describe("first sign-in with a book that the account already has", () => {
         await signInTablet();
 
         expect(await loadRecord(phone, "readerCard", READER_CARD_ID)).toMatchObject({ coverBookIds: [id, null, null] });
+    });
+
+    test("keeps a running timer", async () => {
+        const { id } = await createRecord(phone.database, "book");
+        const { book } = await createReadingBook(tablet.database);
+        await tablet.database.write((transaction) => setLocalValue(transaction, getTimerValue(book.id), TIMER));
+
+        await signInTablet();
+
+        expect(await getLocalValue(tablet.database.connection, getTimerValue(id))).toEqual(TIMER);
     });
 
     test("still merges when the first sync was interrupted", async () => {

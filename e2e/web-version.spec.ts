@@ -1,0 +1,72 @@
+import { readdirSync } from "node:fs";
+import path from "node:path";
+
+import { expect } from "@playwright/test";
+
+import { addBookWithCover, countStoredCovers } from "./support/account-actions";
+import { completeOnboarding } from "./support/app-actions";
+import { REPOSITORY_ROOT } from "./support/base-config";
+import { test } from "./support/fixtures";
+
+// Without these parameters, a route redirects to its tab.
+const REQUIRED_QUERIES = { "/reads": "?period=2026&kind=finished", "/tag": "?kind=genre&label=Fantasy" };
+
+/** Returns the path of every route file outside onboarding, with `parameters` filled in. */
+function listRoutePaths(parameters) {
+    return readdirSync(path.join(REPOSITORY_ROOT, "src/app"), { recursive: true })
+        .filter((file) => file.endsWith(".tsx") && !/_layout|\+|onboarding/.test(file))
+        .map((file) => `/${file.replace(/\(\w+\)\/|\/?(index)?\.tsx$/g, "")}`)
+        .map((routePath) => routePath.replace(/\[(\w+)\]/g, (_match, name) => parameters[name]));
+}
+
+test("every route loads from its own URL", async ({ page }) => {
+    test.setTimeout(400_000);
+    await completeOnboarding(page);
+    await addBookWithCover(page, "Piranesi");
+    const bookId = new URL(page.url()).pathname.split("/").at(-1);
+
+    for (const routePath of listRoutePaths({ bookId, shelfId: "want" })) {
+        await test.step(routePath, async () => {
+            await page.goto(`${routePath}${REQUIRED_QUERIES[routePath] ?? ""}`);
+            await page.getByRole("heading").first().waitFor();
+            expect(new URL(page.url()).pathname).toBe(routePath);
+            await expect(page.getByText(/This page is missing|Your library didn't open|another tab/)).toBeHidden();
+        });
+    }
+});
+
+test("a cover is still in IndexedDB after a reload", async ({ page }) => {
+    await completeOnboarding(page);
+    await addBookWithCover(page, "Piranesi");
+
+    await page.reload();
+    await page.locator('img[src^="blob:"]').waitFor();
+
+    expect(await countStoredCovers(page)).toBe(1);
+});
+
+test("persistent storage is requested after onboarding", async ({ page }) => {
+    await page.addInitScript(() => {
+        window.persistCallCount = 0;
+        navigator.storage.persist = async () => {
+            window.persistCallCount += 1;
+            return true;
+        };
+    });
+
+    await completeOnboarding(page);
+
+    expect(await page.evaluate(() => window.persistCallCount)).toBe(1);
+});
+
+test("a second tab explains itself, and opens the library when the first closes", async ({ context, page }) => {
+    await completeOnboarding(page);
+    await addBookWithCover(page, "Piranesi");
+    const secondPage = await context.newPage();
+
+    await secondPage.goto(page.url());
+    await expect(secondPage.getByText("Deckle is open in another tab")).toBeVisible();
+    await page.close();
+
+    await expect(secondPage.getByRole("heading", { name: "Piranesi" })).toBeVisible();
+});
