@@ -22,9 +22,6 @@ const SCALE_LOSS_PER_ITEM = 0.14;
 const PAN_ACTIVATION_DISTANCE = 10;
 const SCROLL_ANIMATION = { type: "timing", duration: 260 } as const;
 
-/** How far ahead, in seconds, the velocity of a swipe is projected to choose its item. */
-const SNAP_MOMENTUM = 0.15;
-
 /** Mounts the current item and the one on each side of it. */
 const RENDER_WINDOW_SIZE = 2;
 
@@ -54,22 +51,12 @@ export function CenteredCarousel<Item>(props: CenteredCarouselProps<Item>): Reac
         carouselRef.current?.scrollTo({ index: selectedIndex });
     }, [selectedIndex]);
 
-    // The carousel does not call `onSnapToItem` when it springs back from beyond its first or last item.
-    function selectBoundaryItem(progress: number): void {
-        const boundaryIndex = [0, items.length - 1].find((index) => index === progress);
-        if (boundaryIndex !== undefined) {
-            onSelect(boundaryIndex);
-        }
-    }
-
     return (
         <Carousel
             ref={carouselRef}
             data={items}
             defaultIndex={selectedIndex}
             loop={false}
-            snapMode="nearest"
-            snapMomentum={SNAP_MOMENTUM}
             itemSize={itemWidth}
             renderWindowSize={RENDER_WINDOW_SIZE}
             animation={SCROLL_ANIMATION}
@@ -77,7 +64,6 @@ export function CenteredCarousel<Item>(props: CenteredCarouselProps<Item>): Reac
             style={{ width, height, alignSelf: "center" }}
             onConfigurePanGesture={configurePanGesture}
             onSnapToItem={onSelect}
-            onProgressChange={selectBoundaryItem}
             renderItem={({ item, index }) => <View style={styles.item}>{renderItem(item, index)}</View>}
         />
     );
