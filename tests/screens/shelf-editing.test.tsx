@@ -210,3 +210,17 @@ describe("two books selected by a long press", () => {
         });
     }
 });
+
+test.each([
+    ["/", "/shelves"],
+    ["/shelves/want", "/shelves/want"],
+])("a shelf reached through a book opened at %s goes back to %s", async (url, expectedPathname) => {
+    await renderApp(device, url);
+    await pressButton(/^Romola, /);
+    await pressButton("Book club");
+    await screen.findByRole("heading", { name: "Book club" });
+
+    await pressButton("Back");
+
+    expect(screen).toHavePathname(expectedPathname);
+});
