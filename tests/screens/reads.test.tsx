@@ -84,6 +84,18 @@ test("refuses a finish date before the start date", async () => {
     expect(await screen.findByText("This is before you started.")).toBeOnTheScreen();
 });
 
+test("clears the date error when the start date is corrected", async () => {
+    const { book } = await createReadingBook(device.database, {}, { startedAt: TODAY });
+    await renderApp(device, `/book/${book.id}/finish?date=2026-06-01`);
+    await pressButton("Save");
+    await screen.findByText("This is before you started.");
+
+    await pressButton("Started, Today");
+    await chooseAction("I don't remember");
+
+    expect(screen.queryByText("This is before you started.")).toBeNull();
+});
+
 test("asks before discarding a typed review", async () => {
     const { book } = await createReadingBook(device.database);
     await renderApp(device, `/book/${book.id}`);
@@ -136,7 +148,7 @@ test("sets a quarter star by dragging", async () => {
     await renderApp(device, `/book/${book.id}`);
     await pressButton("Book rating: Not rated");
 
-    const slider = await screen.findByRole("slider", { name: "Rating" });
+    const slider = await screen.findByRole("adjustable", { name: "Rating" });
     fireEvent(slider, "responderGrant", { nativeEvent: { pageX: 20, locationX: 20 } });
     fireEvent(slider, "responderMove", { nativeEvent: { pageX: 148 } });
     fireEvent(slider, "responderRelease", { nativeEvent: { pageX: 148 } });

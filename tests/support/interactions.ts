@@ -52,7 +52,7 @@ export async function pickDate(openPicker, date) {
 
 /** Taps the RatingInput labelled `label` just inside `rating`, a multiple of 0.5. */
 export async function tapStars(label, rating) {
-    const slider = await screen.findByRole("slider", { name: label });
+    const slider = await screen.findByRole("adjustable", { name: label });
     const offset = rating * INPUT_STAR_SIZE - 1;
     fireEvent(slider, "responderGrant", { nativeEvent: { pageX: offset, locationX: offset } });
     fireEvent(slider, "responderRelease", { nativeEvent: { pageX: offset } });

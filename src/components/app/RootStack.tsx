@@ -5,6 +5,8 @@ import { type ReactNode, useEffect } from "react";
 
 import { useTheme } from "@/context/theme-context";
 
+import { STACK_OPTIONS } from "./stack-options";
+
 /** The root navigator in the current theme. Screens draw their own headers with `Screen`. */
 export function RootStack(): ReactNode {
     const { colors, colorScheme } = useTheme();
@@ -25,7 +27,7 @@ export function RootStack(): ReactNode {
 
     return (
         <NavigationThemeProvider value={navigationTheme}>
-            <Stack screenOptions={{ headerShown: false }} />
+            <Stack screenOptions={STACK_OPTIONS} />
         </NavigationThemeProvider>
     );
 }

@@ -41,8 +41,10 @@ export function RatingInput({ label, value, onChange }: RatingInputProps): React
         return roundRating(starCount, touch.current.isDrag ? RATING_STEP : TAP_STEP);
     }
 
-    function handleTouchStart({ nativeEvent: { pageX, locationX } }: GestureResponderEvent): void {
+    function handleTouchStart({ nativeEvent: { pageX, locationX } }: GestureResponderEvent): boolean {
         touch.current = { leftEdge: pageX - locationX, startX: pageX, isDrag: false };
+        // On Android, true keeps an enclosing ScrollView from cancelling a drag that drifts vertically.
+        return true;
     }
 
     function handleTouchMove(event: GestureResponderEvent): void {
@@ -74,7 +76,8 @@ export function RatingInput({ label, value, onChange }: RatingInputProps): React
             <View style={styles.row}>
                 <View
                     accessible
-                    role="slider"
+                    // iOS derives its adjustable trait from this value, and not from role="slider".
+                    accessibilityRole="adjustable"
                     aria-label={label}
                     // Native accessibility values are integers, so the range is counted in quarter stars.
                     aria-valuemin={0}
