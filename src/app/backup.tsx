@@ -20,7 +20,7 @@ export default function BackupScreen(): ReactNode {
                     {(summary) => (
                         <LibraryOverview
                             summary={summary}
-                            title="Your library, in one file"
+                            title="Your library, in&nbsp;one&nbsp;file"
                             message={
                                 summary.bookCount > 0
                                     ? "Every book, read, quote, note and cover. Keep it somewhere safe."

@@ -20,7 +20,7 @@ export function ChooseBackupStep({ isChecking, onChooseFile }: ChooseBackupStepP
             <ScrollBody>
                 <EmptyState
                     illustration={<CoverFan coverWidth={88} />}
-                    title="Bring your library back"
+                    title="Bring your library&nbsp;back"
                     message="Books, progress, journal and covers, just as you left them."
                 />
                 <RowGroup>

@@ -11,25 +11,24 @@ interface RestoreModeSectionProps {
     onChange: (mode: RestoreOptions["mode"]) => void;
 }
 
+const MODE_CHOICES = [
+    { value: "merge", icon: "git-merge-outline", title: "Merge", subtitle: "Keep both. The later edit wins." },
+    {
+        value: "replace",
+        icon: "swap-horizontal-outline",
+        title: "Replace",
+        subtitle: "Keep only what’s in the backup.",
+    },
+] as const;
+
 /** The choice between Merge and Replace. */
 export function RestoreModeSection({ mode, onChange }: RestoreModeSectionProps): ReactNode {
     return (
         <Section title="How to restore">
             <View role="radiogroup" aria-label="How to restore" style={{ gap: SPACING.sm }}>
-                <ChoiceCard
-                    icon="git-merge-outline"
-                    title="Merge"
-                    subtitle="Keep both. The later edit wins."
-                    isSelected={mode === "merge"}
-                    onPress={() => onChange("merge")}
-                />
-                <ChoiceCard
-                    icon="swap-horizontal-outline"
-                    title="Replace"
-                    subtitle="Keep only what’s in the backup."
-                    isSelected={mode === "replace"}
-                    onPress={() => onChange("replace")}
-                />
+                {MODE_CHOICES.map(({ value, ...choice }) => (
+                    <ChoiceCard key={value} {...choice} isSelected={value === mode} onPress={() => onChange(value)} />
+                ))}
             </View>
         </Section>
     );

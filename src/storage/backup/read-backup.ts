@@ -1,4 +1,4 @@
-import { z } from "zod";
+import type { z } from "zod";
 
 import { createRecordLists, type RecordLists } from "@/models/record-lists";
 import { RECORD_SCHEMAS, type RecordByType, type RecordType } from "@/models/records";
@@ -88,7 +88,7 @@ async function readRecords(
         const schema: z.ZodType<RecordByType[RecordType]> = RECORD_SCHEMAS[type];
         const recordsOfType: RecordByType[RecordType][] = records[type];
         const ids = (idsByType[type] ??= new Set());
-        for (const record of validateContent(name, z.compile(schema.array()), parseJson(name, bytes))) {
+        for (const record of validateContent(name, schema.array(), parseJson(name, bytes))) {
             if (ids.has(record.id)) {
                 throw createDamageError(`“${name}” repeats an entry`);
             }
