@@ -3,6 +3,8 @@ import { createTestDevice, TODAY } from "@tests/support/test-device";
 
 import { findBookDetail } from "./book-detail-storage";
 import { changeBookStatuses } from "./book-status-storage";
+import { getLocalValue, setLocalValue } from "./local-value-storage";
+import { getTimerValue } from "./reading-timer-storage";
 
 let database;
 
@@ -58,4 +60,18 @@ test("keeps an open read that has sessions on Want to Read", async () => {
     await createRecord(database, "session", ids);
 
     expect(await changeStatus(book, "want")).toMatchObject({ reads: [read] });
+});
+
+test.each([
+    ["deletes", "finished", null],
+    ["deletes", "want", null],
+    ["keeps", "paused", { resumedAt: 1, accumulatedMs: 0 }],
+])("%s the timer of an empty open read when the status becomes %s", async (_, status, expectedTimer) => {
+    const { book } = await createReadingBook(database);
+    const timerValue = getTimerValue(book.id);
+    await database.write((transaction) => setLocalValue(transaction, timerValue, { resumedAt: 1, accumulatedMs: 0 }));
+
+    await changeStatus(book, status);
+
+    expect(await getLocalValue(database.connection, timerValue)).toEqual(expectedTimer);
 });

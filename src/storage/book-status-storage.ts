@@ -4,6 +4,7 @@ import { orderReads } from "@/models/read-order";
 import { toCalendarDate } from "@/utils/dates";
 
 import { listBookDetails, listReadsByBookId } from "./book-detail-storage";
+import { deleteTimers } from "./reading-timer-storage";
 import { getRecord } from "./record-queries";
 import { deleteRecords, insertRecords, updateRecord, updateRecords } from "./record-writes";
 import type { Transaction } from "./transaction";
@@ -20,7 +21,7 @@ export async function reorderReads(transaction: Transaction, bookIds: readonly s
     await updateRecords(transaction, "read", changedReads);
 }
 
-/** Moves the books with `bookIds` to `status`, opening or closing their Reads to match. */
+/** Moves the books with `bookIds` to `status`, opening or closing their Reads to match. A timer ends with its Read. */
 export async function changeBookStatuses(
     transaction: Transaction,
     bookIds: readonly string[],
@@ -33,11 +34,15 @@ export async function changeBookStatuses(
     const closedReads = changes.flatMap((change) => change.closedRead ?? []);
     const deletedReadIds = changes.flatMap((change) => change.deletedReadId ?? []);
     const bookChanges = details.flatMap(({ book }) => (book.status === status ? [] : { id: book.id, status }));
+    const endedBookIds = details.flatMap(({ book }, index) =>
+        changes[index]?.closedRead || changes[index]?.deletedReadId ? book.id : [],
+    );
 
     await insertRecords(transaction, "read", newReads);
     await updateRecords(transaction, "read", closedReads);
     await deleteRecords(transaction, "read", deletedReadIds);
     await updateRecords(transaction, "book", bookChanges);
+    await deleteTimers(transaction, endedBookIds);
     await reorderReads(transaction, bookIds);
 }
 

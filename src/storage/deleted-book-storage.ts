@@ -3,6 +3,7 @@ import { and, desc, eq, lte } from "drizzle-orm";
 import type { BookSummary } from "@/models/book";
 import { BOOK_CHILD_TYPES } from "@/models/records";
 
+import { deleteBookLocalValues } from "./book-local-value-storage";
 import { listBookChildren } from "./record-queries";
 import { deleteRecords, updateRecords } from "./record-writes";
 import { books, bookSummaryColumns } from "./schema/books";
@@ -31,7 +32,10 @@ export async function listDeletedBooks(connection: Connection): Promise<DeletedB
     return rows.map(({ deletedAt, ...book }) => ({ ...book, expiresAt: deletedAt + RETENTION_MS }));
 }
 
-/** Replaces books and all their children by empty tombstones. Returns the cover paths that they referred to. */
+/**
+ * Replaces books and all their children by empty tombstones, and deletes their timers and drafts.
+ * Returns the cover paths that they referred to.
+ */
 export async function eraseBooks(transaction: Transaction, bookIds: readonly string[]): Promise<string[]> {
     if (bookIds.length === 0) {
         return [];
@@ -41,6 +45,7 @@ export async function eraseBooks(transaction: Transaction, bookIds: readonly str
         const childIds = children.map((child) => child.id);
         await deleteRecords(transaction, type, childIds);
     }
+    await deleteBookLocalValues(transaction, bookIds);
     const erasedBooks = await deleteRecords(transaction, "book", bookIds);
     return erasedBooks.flatMap((book) => book.coverLocalPath ?? []);
 }
