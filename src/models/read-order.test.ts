@@ -23,3 +23,11 @@ test("does not count a read after an unfinished one as a re-read", () => {
 
     expect(reads.map((read) => read.isReread)).toEqual([false, false]);
 });
+
+test("orders a read finished in an unknown month by its start date", () => {
+    const reread = buildRecord("read", { outcome: "finished", startedAt: "2026-06-01", finishedAt: "2026" });
+
+    const reads = orderReads([buildFinishedRead("2026-03-01"), reread]);
+
+    expect(reads.map((read) => read.finishedAt)).toEqual(["2026-03-01", "2026"]);
+});

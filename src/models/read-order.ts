@@ -4,8 +4,10 @@ import type { Read } from "./read";
 
 type OrderedFields = Pick<Read, "outcome" | "startedAt" | "finishedAt">;
 
-function getSortDate(read: OrderedFields): string {
-    return read.finishedAt ?? read.startedAt ?? "";
+function getSortDate({ startedAt, finishedAt }: OrderedFields): string {
+    const endDate = finishedAt ?? "";
+    // A start date inside an end date that is only a month or a year is the more precise of the two.
+    return startedAt?.startsWith(endDate) ? startedAt : endDate;
 }
 
 /** Returns the Read in `reads` that is in progress, if any. */

@@ -43,9 +43,24 @@ async function writeRead(transaction: Transaction, { bookId, readId, fields }: R
     return readId;
 }
 
-/** Edits a Read, or adds a past one. */
+function isUndatedPastRead({ readId, fields }: ReadEntry): boolean {
+    return readId === undefined && fields.outcome !== "in_progress" && !fields.startedAt && !fields.finishedAt;
+}
+
+async function prependRead(transaction: Transaction, { bookId, fields }: ReadEntry): Promise<void> {
+    const reads = await listBookChildren(transaction.connection, "read", [bookId]);
+    const shiftedReads = reads.map(({ id, readIndex }) => ({ id, readIndex: readIndex + 1 }));
+    await updateRecords(transaction, "read", shiftedReads);
+    await insertRecord(transaction, "read", { ...fields, bookId, readIndex: 0 });
+}
+
+/** Edits a Read, or adds a past one. One with no dates is ordered first, so the book keeps its rating and status. */
 export async function saveRead(transaction: Transaction, entry: ReadEntry): Promise<void> {
-    await writeRead(transaction, entry);
+    if (isUndatedPastRead(entry)) {
+        await prependRead(transaction, entry);
+    } else {
+        await writeRead(transaction, entry);
+    }
     await reconcileBookWithReads(transaction, entry.bookId);
 }
 
