@@ -304,7 +304,7 @@ describe("Calendar", () => {
         await savePage("400");
         await pressButton("Mark as finished");
 
-        expect(await screen.findByRole("slider", { name: "Rating" })).toBeOnTheScreen();
+        expect(await screen.findByRole("adjustable", { name: "Rating" })).toBeOnTheScreen();
     });
 
     test("marks the finish date of a book that has no sessions", async () => {

@@ -4,7 +4,7 @@ import { View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { Icon, type IconName } from "@/components/ui/Icon";
 import { createStylesHook } from "@/hooks/theme/create-styles-hook";
-import { SHADOWS } from "@/styles/colors";
+import { applyOpacity, SHADOWS } from "@/styles/colors";
 import { MIN_TOUCH_SIZE, RADII, SPACING } from "@/styles/layout";
 
 import { Touchable } from "./Touchable";
@@ -32,7 +32,10 @@ const useStyles = createStylesHook((colors) => ({
         justifyContent: "center",
         borderRadius: RADII.control - SEGMENT_INSET,
     },
-    selectedSegment: { backgroundColor: colors.surface, boxShadow: SHADOWS.control },
+    selectedSegment: {
+        backgroundColor: colors.surface,
+        boxShadow: `0 0 0 1px ${applyOpacity(colors.text, 0.14)}, ${SHADOWS.control}`,
+    },
 }));
 
 /** Chooses one of a few options. */

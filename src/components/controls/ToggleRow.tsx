@@ -31,7 +31,7 @@ export function ToggleRow({ title, subtitle, icon, value, onChange }: ToggleRowP
                         <Switch
                             accessible
                             aria-label={title}
-                            aria-checked={value}
+                            aria-checked={Platform.OS === "web" ? undefined : value}
                             value={value}
                             onValueChange={onChange}
                             trackColor={{ false: applyOpacity(colors.textMuted, 0.45), true: colors.accent }}

@@ -29,6 +29,11 @@ function getInitial(title: string): string {
     return ([...title.replace(/^(the|an|a) |^["'“‘¿¡([]+/i, "")][0] ?? "").toUpperCase();
 }
 
+/** Returns the font size that fits `author` on one line, as a share of the cover's width. */
+function getAuthorFontScale(author: string): number {
+    return Math.max(0.048, Math.min(0.066, 0.83 / estimateTextWidth(author)));
+}
+
 /** Fills its parent, which is `width` wide, with a cover designed from the book's title and author. */
 export function GeneratedCover({ book, width }: { book: BookCoverFields; width: number }): ReactNode {
     const { background, foreground, pattern, patternColor } = getCoverDesign(book);
@@ -42,7 +47,7 @@ export function GeneratedCover({ book, width }: { book: BookCoverFields; width: 
     };
     const fontSize = fitFontSize(title, titleBox);
     const author = (book.authors[0] ?? "").toUpperCase();
-    const authorFontSize = width * Math.max(0.048, Math.min(0.066, 0.83 / estimateTextWidth(author)));
+    const authorFontSize = width * getAuthorFontScale(author);
 
     return (
         <View style={[StyleSheet.absoluteFill, { backgroundColor: background }]}>

@@ -1,4 +1,4 @@
-import { Image } from "expo-image";
+import { Image, type ImageStyle } from "expo-image";
 import { type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
@@ -25,13 +25,14 @@ export function StoredCoverImage({
     }
     const isFitted = Math.abs(aspectRatio - COVER_ASPECT_RATIO) > ASPECT_RATIO_TOLERANCE;
     // The image is fitted by its size, because view-shot's web capture ignores `contentFit`.
-    const fittedStyle = { aspectRatio, [aspectRatio > COVER_ASPECT_RATIO ? "width" : "height"]: "100%" };
+    const fittedStyle: ImageStyle =
+        aspectRatio > COVER_ASPECT_RATIO ? { aspectRatio, width: "100%" } : { aspectRatio, height: "100%" };
     return (
         <View style={styles.frame}>
             <Image
                 source={{ uri }}
                 recyclingKey={uri}
-                alt=""
+                accessibilityLabel=""
                 cachePolicy="memory"
                 onLoad={({ source }) => setAspectRatio(source.width / source.height)}
                 style={isFitted ? fittedStyle : StyleSheet.absoluteFill}
