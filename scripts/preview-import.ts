@@ -1,4 +1,4 @@
-import { existsSync } from "node:fs";
+import { statSync } from "node:fs";
 import path from "node:path";
 
 import { BOOK_STATUSES } from "@/models/book";
@@ -13,7 +13,7 @@ async function printPreview(fileArgument: string | undefined): Promise<void> {
     }
     // npm runs scripts in the project root, and passes the caller's directory in INIT_CWD.
     const filePath = path.resolve(process.env.INIT_CWD ?? ".", fileArgument);
-    if (!existsSync(filePath)) {
+    if (!statSync(filePath, { throwIfNoEntry: false })?.isFile()) {
         throw new UserFacingError(`File not found: ${filePath}`);
     }
 

@@ -19,7 +19,7 @@ export class ImportCancelledError extends Error {
     override name = "ImportCancelledError";
 }
 
-const TIME_SLICE_MS = 50;
+const TIME_SLICE_MS = 80;
 const BATCH_SIZE = 100;
 
 /** Returns a task that `signal` cancels. It calls `onProgress` at most once per time slice. */

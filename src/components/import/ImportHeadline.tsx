@@ -21,8 +21,9 @@ const styles = StyleSheet.create({ text: { marginTop: -SPACING.xs, marginBottom:
 
 /** Covers from the file, a title, and the new, merged and skipped counts. */
 export function ImportHeadline({ summary, title, caption }: ImportHeadlineProps): ReactNode {
-    const { name, rowNouns } = SOURCE_GUIDES[summary.source];
-    const skippedCount = summary.skippedRows.length;
+    const { name } = SOURCE_GUIDES[summary.source];
+    // Kindle's title counts highlights, so its first tile has to say what it counts.
+    const newLabel = summary.source === "kindle" ? pluralizeNoun(summary.newBookCount, "new book") : "new";
     return (
         <>
             <CoverFan books={summary.sampleBooks} coverWidth={72} />
@@ -35,12 +36,9 @@ export function ImportHeadline({ summary, title, caption }: ImportHeadlineProps)
                 </AppText>
             </View>
             <StatTileRow>
-                <StatTile value={formatNumber(summary.newBookCount)} label="new" />
+                <StatTile value={formatNumber(summary.newBookCount)} label={newLabel} />
                 <StatTile value={formatNumber(summary.mergedRows.length)} label="merged" />
-                <StatTile
-                    value={formatNumber(skippedCount)}
-                    label={`${pluralizeNoun(skippedCount, ...rowNouns)} skipped`}
-                />
+                <StatTile value={formatNumber(summary.skippedRows.length)} label="skipped" />
             </StatTileRow>
         </>
     );

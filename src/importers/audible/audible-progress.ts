@@ -30,10 +30,9 @@ function parseDuration(text: string): number {
 
 /** Returns the length in minutes, or null when the row has none. */
 export function parseRuntime(getValue: GetAudibleValue): number | null {
-    const minutesText = getValue("runtimeMinutes");
-    const runtimeText = getValue("runtimeText") || minutesText;
+    const runtimeText = getValue("runtimeText");
     return (
-        toBookLength(parseInteger(minutesText)) ??
+        toBookLength(parseInteger(getValue("runtimeMinutes"))) ??
         toBookLength(TIME_LEFT_PATTERN.test(runtimeText) ? null : parseDuration(runtimeText)) ??
         toBookLength((parseInteger(getValue("runtimeSeconds")) ?? 0) / 60)
     );

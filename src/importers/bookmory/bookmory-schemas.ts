@@ -2,17 +2,17 @@ import { z } from "zod";
 
 // Bookmory writes an absent value as null, as an empty value, or not at all.
 const textSchema = z.string().catch("");
-const numberSchema = z.number().min(0).catch(0);
+const numberSchema = z.coerce.number().min(0).catch(0);
 const textListSchema = z.array(z.coerce.string()).catch([]);
 const keySchema = z.union([z.string(), z.number()]).transform(String).catch("");
 
 const MAX_INSTANT = Date.UTC(3000, 0);
 
 /** Epoch milliseconds, where 0 means unset. */
-const instantSchema = z.int().min(0).max(MAX_INSTANT).catch(0);
+const instantSchema = z.coerce.number().int().min(0).max(MAX_INSTANT).catch(0);
 
 /** Seconds east of UTC. */
-const offsetSchema = z.number().min(-86_400).max(86_400).nullish().catch(null);
+const offsetSchema = z.coerce.number().min(-86_400).max(86_400).nullish().catch(null);
 
 const timedSchema = z.object({ created_at: instantSchema, recorded_tz_offset: offsetSchema });
 const pageLogSchema = timedSchema.extend({ page: numberSchema, page_type: textSchema });

@@ -29,6 +29,13 @@ export interface BookIndex {
     findGroup: (entry: IndexEntry) => BookGroup | undefined;
 }
 
+const ANY_POSITION = "*";
+
+// Buckets are split by series position, because every volume of a long series can have the same title.
+function listBucketKeys(titleKeys: readonly string[], positions: readonly (number | string | null)[]): string[] {
+    return positions.flatMap((position) => titleKeys.map((key) => `${key}\n${position}`));
+}
+
 function getShortTitle(title: string): string {
     return title.replace(/\([^()]*\)/g, "").split(":")[0] ?? "";
 }
@@ -56,18 +63,18 @@ function holdsOtherRecording({ book, candidates }: BookGroup, asin: string | nul
 /** Returns an empty index that matches the books of a file from `source`, each in constant time. */
 export function createBookIndex(source: ImportSource): BookIndex {
     const groupByExactKey = new Map<string, BookGroup>();
-    const editionsByTitleKey = new Map<string, Map<BookGroup, Edition>>();
+    const positionByGroup = new Map<BookGroup, number | null>();
+    const editionsByBucketKey = new Map<string, Map<BookGroup, Edition>>();
     const groupsByShortTitleKey = new Map<string, Set<BookGroup>>();
 
     function addEntry({ edition, exactKeys, titleKeys, shortTitleKey }: IndexEntry, group: BookGroup): void {
         exactKeys.forEach((key) => groupByExactKey.set(key, groupByExactKey.get(key) ?? group));
-        for (const key of titleKeys) {
-            const editionByGroup = editionsByTitleKey.get(key) ?? new Map<BookGroup, Edition>();
-            // Once a group has a series position, other volumes of the same title must not join it.
-            const seriesPosition = editionByGroup.get(group)?.seriesPosition ?? edition.seriesPosition;
-            const { title, authors, isbn13, asin, format } = edition;
-            editionByGroup.set(group, { title, authors, isbn13, asin, format, seriesPosition });
-            editionsByTitleKey.set(key, editionByGroup);
+        // Once a group has a series position, other volumes of the same title must not join it.
+        const seriesPosition = positionByGroup.get(group) ?? edition.seriesPosition;
+        positionByGroup.set(group, seriesPosition);
+        for (const key of listBucketKeys(titleKeys, [seriesPosition, ANY_POSITION])) {
+            const editionByGroup = editionsByBucketKey.get(key) ?? new Map<BookGroup, Edition>();
+            editionsByBucketKey.set(key, editionByGroup.set(group, edition));
         }
         if (shortTitleKey !== null && group.book) {
             const groups = groupsByShortTitleKey.get(shortTitleKey) ?? new Set<BookGroup>();
@@ -76,9 +83,17 @@ export function createBookIndex(source: ImportSource): BookIndex {
     }
 
     function findByTitle({ edition, titleKeys }: IndexEntry): BookGroup | undefined {
-        const isMatch = ([group, groupEdition]: [BookGroup, Edition]): boolean =>
-            isSameBook(groupEdition, edition) && !(source === "audible" && holdsOtherRecording(group, edition.asin));
-        return titleKeys.flatMap((key) => [...(editionsByTitleKey.get(key) ?? [])]).find(isMatch)?.[0];
+        const positions = edition.seriesPosition === null ? [ANY_POSITION] : [edition.seriesPosition, null];
+        for (const key of listBucketKeys(titleKeys, positions)) {
+            for (const [group, groupEdition] of editionsByBucketKey.get(key) ?? []) {
+                const identity = { ...groupEdition, seriesPosition: positionByGroup.get(group) ?? null };
+                const isOtherRecording = source === "audible" && holdsOtherRecording(group, edition.asin);
+                if (!isOtherRecording && isSameBook(identity, edition)) {
+                    return group;
+                }
+            }
+        }
+        return undefined;
     }
 
     function findByShortTitle({ shortTitleKey }: IndexEntry): BookGroup | undefined {

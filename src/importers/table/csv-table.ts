@@ -35,7 +35,11 @@ function unwrapRow(cells: string[]): string[] {
 
 // Exporters write `="0123"` to keep leading zeros, and `'=1+1` to keep text from running as a formula.
 function unescapeCell(cell: string): string {
-    return cell.trim().replace(/^="(.*)"$|^'(?=[=+@-])/, "$1");
+    const text = cell.trim();
+    if (text.startsWith('="') && text.endsWith('"')) {
+        return text.slice(2, -1);
+    }
+    return text.startsWith("'") ? text.replace(/^'(?=[=+@-])/, "") : text;
 }
 
 /** Returns the first line near the start of `text`, with any delimiter, whose column keys satisfy `isHeader`. */

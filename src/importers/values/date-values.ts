@@ -75,7 +75,7 @@ export function parseDateText(text: string, dateOrder: DateOrder, today: Calenda
 export function createDateParser(cells: readonly string[], preferredOrder: DateOrder, today: CalendarDate): DateParser {
     const provenOrders = new Set<DateOrder>();
     let ambiguousDate: string | null = null;
-    for (const cell of cells) {
+    for (const cell of new Set(cells)) {
         const { first = 0, second = 0 } = matchYearLastDate(cell) ?? {};
         if (first > 12 || second > 12) {
             provenOrders.add(first > 12 ? "dayFirst" : "monthFirst");
@@ -89,6 +89,8 @@ export function createDateParser(cells: readonly string[], preferredOrder: DateO
 
     // Many rows share a date, and constructing a Date is slow on Hermes.
     const dateByText = new Map<string, PartialDate | null>();
+    const timestampByDate = new Map<PartialDate, number>();
+
     function parseCachedText(text: string): PartialDate | null {
         const date = dateByText.get(text) ?? parseDateText(text, dateOrder, today);
         dateByText.set(text, date);
@@ -108,7 +110,12 @@ export function createDateParser(cells: readonly string[], preferredOrder: DateO
 
     function parseTimestamp(text: string): number | null {
         const date = parseCell(text);
-        return date === null ? null : parseDate(date).getTime();
+        if (date === null) {
+            return null;
+        }
+        const timestamp = timestampByDate.get(date) ?? parseDate(date).getTime();
+        timestampByDate.set(date, timestamp);
+        return timestamp;
     }
 
     return { isDate: (text) => parseCachedText(text) !== null, parseCell, parseTimestamp, report };
