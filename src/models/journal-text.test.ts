@@ -24,6 +24,10 @@ test("marks a matching word whatever its case and accents", () => {
     ]);
 });
 
+test("marks a word that was typed with punctuation", () => {
+    expect(splitSearchMatches("no bird;", "bird;")).toContainEqual({ text: "bird", isMatch: true });
+});
+
 test("starts a search excerpt near a match that the opening would hide", () => {
     const text = `${"orchard ".repeat(100)}whale ending`;
 

@@ -9,6 +9,9 @@ const MIN_HIDDEN_LENGTH = 80;
 /** How much of the text before a search match an excerpt shows. */
 const MATCH_CONTEXT_LENGTH = 60;
 
+/** Whitespace and punctuation between words. The capture group makes `split` return the separators too. */
+const WORD_SEPARATOR = /([\s.,;:!?"“”()—…、。]+)/;
+
 export interface TextSegment {
     text: string;
     isMatch: boolean;
@@ -29,14 +32,21 @@ export function createExcerpt(text: string): string {
     return `${opening.replace(/\s+\S{0,30}$|[\ud800-\udbff]$/, "")}…`;
 }
 
+/** Returns the normalized words of `searchText`. Punctuation is dropped, unless `searchText` has nothing else. */
+export function parseSearchWords(searchText: string): string[] {
+    const tokens = normalizeText(searchText).split(WORD_SEPARATOR).filter(Boolean);
+    const words = tokens.filter((token) => !WORD_SEPARATOR.test(token));
+    return words.length > 0 ? words : tokens;
+}
+
 /** Splits `text` into segments, marking each word that contains a word of `searchText`. */
 export function splitSearchMatches(text: string, searchText: string): TextSegment[] {
-    const searchWords = normalizeText(searchText).match(/\S+/g);
-    if (!searchWords) {
+    const searchWords = parseSearchWords(searchText);
+    if (searchWords.length === 0) {
         return [{ text, isMatch: false }];
     }
     const segments: TextSegment[] = [];
-    for (const token of text.split(/([\s.,;:!?"“”()—…、。]+)/).filter(Boolean)) {
+    for (const token of text.split(WORD_SEPARATOR).filter(Boolean)) {
         const normalizedToken = normalizeText(token);
         const isMatch = searchWords.some((word) => normalizedToken.includes(word));
         const lastSegment = segments.at(-1);

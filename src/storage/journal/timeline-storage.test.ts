@@ -68,6 +68,8 @@ test.each([
     ["text, ignoring case and accents", { searchText: "CAFE" }, ["Café scene"]],
     ["a quote's comment", { searchText: "picnic" }, ["Badly done"]],
     ["words from both the author and the text", { searchText: "eliot long" }, ["Long scene"]],
+    ["words typed with other punctuation", { searchText: "“Badly, done!”" }, ["Badly done"]],
+    ["punctuation alone", { searchText: "?" }, []],
     ["a literal percent sign", { searchText: "%" }, []],
     ["text and kind together", { searchText: "scene", kind: "review" }, ["Long scene"]],
 ])("filters by %s", async (_name, filter, expected) => {
