@@ -24,10 +24,15 @@ export interface EntryTarget {
     capturedText?: string;
 }
 
+/** Returns true for the review of a Read that was never saved, whose `draft` is stored under the book's id. */
+export function isUnsavedReadDraft(draft: EntryDraft): boolean {
+    return draft.entryId === draft.values.bookId;
+}
+
 /** Returns the draft that `target` resumes. Captured text starts its own entry, and leaves other drafts as they are. */
 export function findTargetDraft(drafts: readonly EntryDraft[], target: EntryTarget): EntryDraft | undefined {
     const { kind, entryId, bookId, capturedText } = target;
-    const kindDrafts = drafts.filter((draft) => draft.kind === kind);
+    const kindDrafts = drafts.filter((draft) => draft.kind === kind && !isUnsavedReadDraft(draft));
     if (entryId) {
         return kindDrafts.find((draft) => draft.entryId === entryId);
     }

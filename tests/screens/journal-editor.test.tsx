@@ -162,6 +162,31 @@ test("lists a draft in the Journal after a restart", async () => {
     expect(await screen.findByLabelText("Note")).toHaveDisplayValue("Half a thought");
 });
 
+describe("the review draft of a read that was never saved", () => {
+    beforeEach(async () => {
+        await renderApp(device, "/book/book/read");
+        await enterDraftText("Review", "Half a thought");
+    });
+
+    test("is saved with its own read", async () => {
+        await restartApp(device, "/journal");
+
+        await pressButton("Half a thought, Unfinished review");
+        await screen.findByDisplayValue("Half a thought");
+        await pressButton("Save");
+
+        expect(await listLiveRecords(device.database, "read")).toContainEqual(
+            expect.objectContaining({ outcome: "finished", review: "Half a thought" }),
+        );
+    });
+
+    test("is not restored into the review of another read", async () => {
+        await restartApp(device, "/entry?kind=review&bookId=book");
+
+        expect(await screen.findByLabelText("Review")).toHaveDisplayValue("");
+    });
+});
+
 test("stores the draft at once when the app leaves the foreground", async () => {
     await renderApp(device, "/entry?kind=note");
     await enterText("Note", "Half a thought");

@@ -5,19 +5,19 @@ import { RowGroup } from "@/components/ui/RowGroup";
 import type { EntryDraft } from "@/models/entry-draft";
 import { createExcerpt } from "@/models/journal-text";
 
-import { navigateToEntry } from "./entry-navigation";
+import { navigateToDraft } from "./entry-navigation";
 
-/** The entries that were left unfinished when the app closed. Each opens in the editor. */
+/** The entries that were left unfinished when the app closed. */
 export function DraftList({ drafts }: { drafts: EntryDraft[] }): ReactNode {
     return (
         <RowGroup>
-            {drafts.map(({ kind, entryId, values }) => (
+            {drafts.map((draft) => (
                 <ListRow
-                    key={entryId}
+                    key={draft.entryId}
                     icon="create-outline"
-                    title={createExcerpt(values.text.trim() || values.comment.trim() || "No text yet")}
-                    subtitle={`Unfinished ${kind}`}
-                    onPress={() => navigateToEntry({ kind, entryId })}
+                    title={createExcerpt(draft.values.text.trim() || draft.values.comment.trim() || "No text yet")}
+                    subtitle={`Unfinished ${draft.kind}`}
+                    onPress={() => navigateToDraft(draft)}
                 />
             ))}
         </RowGroup>
