@@ -121,6 +121,30 @@ test("joins a passage that continues on the next page", async () => {
     expect(await screen.findByLabelText("Quote")).toHaveDisplayValue("half agony, half hope");
 });
 
+test("confirms the kept lines while the next page is photographed", async () => {
+    await renderApp(device, "/capture");
+
+    await takePhoto();
+    await pressButton("Select all");
+    await pressButton("Add next page");
+
+    expect(screen.getByText("Lines kept. Now the next page")).toBeOnTheScreen();
+});
+
+test("stays in the editor when a photo arrives after Type it", async () => {
+    let resolvePicture;
+    takePicture.mockReturnValueOnce(new Promise((resolve) => (resolvePicture = resolve)));
+    await renderApp(device, "/capture");
+    await takePhoto();
+    await pressButton("Type it");
+    await enterText("Quote", "Typed");
+
+    resolvePicture(CAMERA_PHOTO);
+    await advanceTimers();
+
+    expect(screen.getByLabelText("Quote")).toHaveDisplayValue("Typed");
+});
+
 test("keeps all of an overlong passage and refuses to save it", async () => {
     jest.mocked(extractTextFromImage).mockResolvedValue(["a".repeat(2005)]);
     await renderApp(device, "/capture");

@@ -1,11 +1,10 @@
-import { openSettings } from "expo-linking";
 import type { ReactNode } from "react";
 
+import { OpenSettingsButton } from "@/components/add-book/OpenSettingsButton";
 import { Button } from "@/components/controls/Button";
 import { EmptyState } from "@/components/ui/EmptyState";
 import type { IconName } from "@/components/ui/Icon";
 import { ScrollBody } from "@/components/ui/ScrollBody";
-import { useAction } from "@/hooks/library/use-action";
 import type { CaptureProblem } from "@/hooks/quote-capture/use-quote-capture";
 
 interface CaptureProblemNoticeProps {
@@ -45,16 +44,13 @@ const NOTICES: Record<CaptureProblem, { icon: IconName; title: string; message: 
 /** Says why capture stopped, and offers another photo or typing. */
 export function CaptureProblemNotice({ problem, onRetry, onType }: CaptureProblemNoticeProps): ReactNode {
     const { retryLabel, ...notice } = NOTICES[problem];
-    const showSettings = useAction(openSettings, "Couldn't open Settings.");
 
     return (
         <ScrollBody>
             <EmptyState {...notice}>
                 <Button label={retryLabel} onPress={onRetry} />
                 <Button label="Type it" variant="secondary" onPress={onType} />
-                {problem === "permissionDenied" && (
-                    <Button label="Allow the camera in Settings" variant="plain" onPress={showSettings.run} />
-                )}
+                {problem === "permissionDenied" && <OpenSettingsButton />}
             </EmptyState>
         </ScrollBody>
     );

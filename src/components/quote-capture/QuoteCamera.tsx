@@ -13,6 +13,8 @@ import { CaptureFrame } from "./CaptureFrame";
 import { CaptureProblemNotice } from "./CaptureProblemNotice";
 
 interface QuoteCameraProps {
+    /** True when lines of an earlier page have been kept. */
+    isNextPage: boolean;
     onPhoto: (photo: Photo) => Promise<void>;
     onType: () => void;
 }
@@ -20,7 +22,7 @@ interface QuoteCameraProps {
 const styles = StyleSheet.create({ torchButton: { position: "absolute", top: SPACING.md, right: SPACING.md } });
 
 /** Gets a photo of a page from the camera or the photo library. */
-export function QuoteCamera({ onPhoto, onType }: QuoteCameraProps): ReactNode {
+export function QuoteCamera({ isNextPage, onPhoto, onType }: QuoteCameraProps): ReactNode {
     const cameraRef = useRef<CameraView>(null);
     const cameraAccess = useCameraAccess();
     const [cameraStatus, setCameraStatus] = useState<"starting" | "ready" | "failed">("starting");
@@ -46,7 +48,7 @@ export function QuoteCamera({ onPhoto, onType }: QuoteCameraProps): ReactNode {
     }
     return (
         <>
-            <CaptureFrame caption="Fill the frame with the passage">
+            <CaptureFrame caption={isNextPage ? "Lines kept. Now the next page" : "Fill the frame with the passage"}>
                 {cameraAccess === "granted" && (
                     <CameraView
                         ref={cameraRef}

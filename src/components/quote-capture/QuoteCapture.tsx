@@ -22,7 +22,9 @@ export function QuoteCapture({ capture }: { capture: QuoteCaptureState }): React
                 step.name === "lines" && <IconButton icon="camera-outline" label="Retake" onPress={openCamera} />
             }
         >
-            {step.name === "camera" && <QuoteCamera onPhoto={capture.recognizePhoto} onType={openEditor} />}
+            {step.name === "camera" && (
+                <QuoteCamera isNextPage={keptLines.length > 0} onPhoto={capture.recognizePhoto} onType={openEditor} />
+            )}
             {step.name === "recognizing" && <RecognitionProgress photo={step.photo} />}
             {step.name === "problem" && (
                 <CaptureProblemNotice problem={step.problem} onRetry={openCamera} onType={openEditor} />

@@ -39,10 +39,15 @@ export function useQuoteCapture(): QuoteCaptureState {
     const [step, setStep] = useState<CaptureStep>({ name: IS_TEXT_RECOGNITION_AVAILABLE ? "camera" : "editor" });
     const [keptLines, setKeptLines] = useState<string[]>([]);
 
+    // A photo can arrive after `openEditor`, and must not unmount the form.
+    function setStepUnlessEditing(nextStep: CaptureStep): void {
+        setStep((currentStep) => (currentStep.name === "editor" ? currentStep : nextStep));
+    }
+
     async function recognizePhoto(photo: Photo): Promise<void> {
         playHaptic();
-        setStep({ name: "recognizing", photo });
-        setStep(await getRecognitionStep(photo));
+        setStepUnlessEditing({ name: "recognizing", photo });
+        setStepUnlessEditing(await getRecognitionStep(photo));
     }
 
     return {
