@@ -30,9 +30,8 @@ export function setTimerRunning(timer: ReadingTimer | null, isRunning: boolean, 
     return { resumedAt: isRunning ? now : null, accumulatedMs: timer ? getElapsedMs(timer, now) : 0 };
 }
 
-/** Formats `elapsedMs` as "4:05" or "1:04:05". */
-export function formatElapsedTime(elapsedMs: number): string {
-    const totalSeconds = Math.floor(elapsedMs / 1000);
+/** Formats `totalSeconds` as "4:05" or "1:04:05". */
+export function formatElapsedTime(totalSeconds: number): string {
     const hours = Math.floor(totalSeconds / 3600);
     const minutes = String(Math.floor(totalSeconds / 60) % 60);
     const seconds = String(totalSeconds % 60).padStart(2, "0");

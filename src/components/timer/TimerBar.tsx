@@ -6,10 +6,11 @@ import { LogProgressSheet } from "@/components/progress/LogProgressSheet";
 import { AppText } from "@/components/ui/AppText";
 import { Icon } from "@/components/ui/Icon";
 import { useOpenSheet } from "@/context/sheet-context";
-import { useElapsedMs, useReadingTimer } from "@/hooks/progress/use-reading-timer";
+import { useElapsedSeconds, useReadingTimer } from "@/hooks/progress/use-reading-timer";
 import { createStylesHook } from "@/hooks/theme/create-styles-hook";
 import { formatElapsedTime, LONG_TIMER_MINUTES, type ReadingTimer } from "@/models/reading-timer";
 import { CONTROL_HEIGHT, RADII, SPACING } from "@/styles/layout";
+import { type CalendarDate, toCalendarDate } from "@/utils/dates";
 
 import { LongTimerSheet } from "./LongTimerSheet";
 
@@ -27,7 +28,7 @@ const useStyles = createStylesHook((colors) => ({
 }));
 
 function ElapsedTime({ timer }: { timer: ReadingTimer }): ReactNode {
-    const elapsedTime = formatElapsedTime(useElapsedMs(timer));
+    const elapsedTime = formatElapsedTime(useElapsedSeconds(timer));
     return (
         <AppText role="timer" variant="title" style={useStyles().time}>
             {timer.resumedAt === null ? `${elapsedTime} · paused` : elapsedTime}
@@ -41,17 +42,24 @@ export function TimerBar({ bookId }: { bookId: string }): ReactNode {
     const openSheet = useOpenSheet();
     const { timer, resumeTimer, pauseTimer, discardTimer } = useReadingTimer(bookId);
 
-    function openLogProgress(minutes: number): void {
-        openSheet(<LogProgressSheet bookId={bookId} timerMinutes={minutes} />);
+    function openLogProgress(minutes: number, date?: CalendarDate): void {
+        openSheet(<LogProgressSheet bookId={bookId} timerMinutes={minutes} initialDate={date} />);
+    }
+
+    // A timer left running overnight is logged on the day of `resumedAt`, when the reading happened.
+    function confirmMinutes(minutes: number): void {
+        const date = timer?.resumedAt ? toCalendarDate(timer.resumedAt) : undefined;
+        openSheet(
+            <LongTimerSheet
+                minutes={minutes}
+                onConfirm={(confirmedMinutes) => openLogProgress(confirmedMinutes, date)}
+            />,
+        );
     }
 
     // The timer stays paused until its entry is saved, so dismissing the sheet loses no time.
     function handleStop(): void {
-        pauseTimer((minutes) =>
-            minutes >= LONG_TIMER_MINUTES
-                ? openSheet(<LongTimerSheet minutes={minutes} onConfirm={openLogProgress} />)
-                : openLogProgress(minutes),
-        );
+        pauseTimer((minutes) => (minutes >= LONG_TIMER_MINUTES ? confirmMinutes(minutes) : openLogProgress(minutes)));
     }
 
     if (!timer) {

@@ -1,5 +1,5 @@
 import { useIsFocused } from "@react-navigation/native";
-import { useEffect, useState } from "react";
+import { useSyncExternalStore } from "react";
 
 import { useServices } from "@/context/services-context";
 import { useShowToast } from "@/context/toast-context";
@@ -36,19 +36,15 @@ export function useReadingTimer(bookId: string): ReadingTimerControls {
     };
 }
 
-/** Returns the milliseconds that `timer` has counted, updated each second while it runs on a focused screen. */
-export function useElapsedMs(timer: ReadingTimer): number {
+/** Returns the whole seconds that `timer` has counted, updated each second while it runs on a focused screen. */
+export function useElapsedSeconds(timer: ReadingTimer): number {
     const { clock } = useServices();
-    const [now, setNow] = useState(clock.getTime);
-    const isTicking = useIsFocused() && timer.resumedAt !== null;
+    const isUpdating = useIsFocused() && timer.resumedAt !== null;
 
-    useEffect(() => {
-        if (!isTicking) {
-            return undefined;
-        }
-        const intervalId = setInterval(() => setNow(clock.getTime()), 1000);
+    function subscribeToClock(onChange: () => void): () => void {
+        const intervalId = isUpdating ? setInterval(onChange, 1000) : undefined;
         return () => clearInterval(intervalId);
-    }, [isTicking, clock]);
+    }
 
-    return getElapsedMs(timer, now);
+    return useSyncExternalStore(subscribeToClock, () => Math.floor(getElapsedMs(timer, clock.getTime()) / 1000));
 }
