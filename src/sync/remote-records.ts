@@ -2,6 +2,7 @@ import { and, eq } from "drizzle-orm";
 
 import type { SyncRecord } from "@/api/sync-api";
 import { isNewerVersion, RECORD_TYPES, type RecordByType, type RecordType } from "@/models/records";
+import { deleteBookLocalValues } from "@/storage/book-local-value-storage";
 import { listRecordsById } from "@/storage/record-queries";
 import { RECORD_TABLES } from "@/storage/record-tables";
 import { putRecords } from "@/storage/record-writes";
@@ -55,6 +56,8 @@ async function applyWinners(transaction: Transaction, type: RecordType, remoteRe
         return;
     }
     await putRecords(transaction, type, winners, "server");
+    const erasedBookIds = winners.flatMap((record) => ("isErased" in record && record.isErased ? record.id : []));
+    await deleteBookLocalValues(transaction, erasedBookIds);
     await keepOverwrittenText(transaction, conflicts);
     await connection.delete(unknownRecords).where(and(eq(unknownRecords.type, type), isInList(unknownRecords.id, ids)));
     await updateSyncState(transaction, { needsMerge: true });
