@@ -23,8 +23,9 @@ interface StyleCarouselProps extends CardOptions {
 
 const CARD_STYLES = [...PALETTE_NAMES];
 
-/** The room around a card for its shadow and for the edges of its neighbors. */
-const CARD_CLEARANCE = { horizontal: 72, vertical: 32 };
+/** The share of the width that a card may take, which leaves the edges of its neighbors in view. */
+const MAX_CARD_WIDTH_RATIO = 0.8;
+const SHADOW_CLEARANCE = 32;
 
 const styles = StyleSheet.create({
     container: { marginVertical: -SPACING.sm },
@@ -37,9 +38,7 @@ export function StyleCarousel({ content, handle, format, cardStyle, onChange }: 
     const { width, height } = usePreviewSize();
     const isLocked = useIsStyleLocked(cardStyle);
     const aspectRatio = getCardAspectRatio(format);
-    const cardWidth = Math.floor(
-        Math.min(width - CARD_CLEARANCE.horizontal, (height - CARD_CLEARANCE.vertical) * aspectRatio),
-    );
+    const cardWidth = Math.floor(Math.min(width * MAX_CARD_WIDTH_RATIO, (height - SHADOW_CLEARANCE) * aspectRatio));
     const appearance = `${PALETTE_LABELS[cardStyle]} ${CARD_FORMAT_LABELS[format]}${isLocked ? ", watermarked" : ""}`;
 
     return (
