@@ -10,9 +10,15 @@ export interface ToastContent {
 
 type ShowToast = (content: ToastContent) => void;
 
-export const ToastContext = createContext<ShowToast | null>(null);
+export const ToastContext = createContext<((content: ToastContent | null) => void) | null>(null);
 
 /** Returns the function that shows a toast, replacing the current one. */
 export function useShowToast(): ShowToast {
     return useRequiredContext(ToastContext, "ToastHost");
+}
+
+/** Returns the function that hides the current toast, if there is one. */
+export function useHideToast(): () => void {
+    const setToast = useRequiredContext(ToastContext, "ToastHost");
+    return () => setToast(null);
 }
