@@ -23,6 +23,11 @@ def test_a_navigation_to_an_app_route_gets_the_index_page(web_client, path):
     assert web_client.get(path, headers={"Accept": "text/html"}).text == INDEX_HTML
 
 
+@pytest.mark.parametrize("path", ["/", "/book/0b9d6c1e", "/account"])
+def test_a_cached_index_page_must_be_revalidated(web_client, path):
+    assert web_client.get(path, headers={"Accept": "text/html"}).headers["Cache-Control"] == "no-cache"
+
+
 def test_serves_an_asset_with_its_media_type(web_client):
     assert web_client.get("/sqlite.wasm").headers["Content-Type"] == "application/wasm"
 

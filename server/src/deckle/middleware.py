@@ -3,6 +3,7 @@ import time
 import traceback
 
 from sqlalchemy.exc import DBAPIError
+from starlette.datastructures import MutableHeaders
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
 from deckle.error_handlers import create_error_response
@@ -72,3 +73,20 @@ class PayloadTooLargeMiddleware:
                 await send(message)
 
         await self.app(scope, receive, send_or_replace)
+
+
+class HtmlRevalidationMiddleware:
+    """Makes browsers revalidate `index.html`, whose cached copy would name scripts that a newer build has replaced."""
+
+    def __init__(self, app: ASGIApp) -> None:
+        self.app = app
+
+    async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
+        async def send_with_cache_control(message: Message) -> None:
+            if message["type"] == "http.response.start":
+                headers = MutableHeaders(scope=message)
+                if headers.get("Content-Type", "").startswith("text/html"):
+                    headers["Cache-Control"] = "no-cache"
+            await send(message)
+
+        await self.app(scope, receive, send_with_cache_control)
