@@ -1,0 +1,69 @@
+import { openDatabaseAsync } from "expo-sqlite";
+
+import { createExpoSqlDriver, openExpoSqlDriver } from "./expo-sql-driver";
+
+jest.mock("expo-sqlite", () => ({ openDatabaseAsync: jest.fn() }));
+
+let statement;
+let database;
+
+beforeEach(() => {
+    statement = {
+        executeForRawResultAsync: jest.fn(async () => ({ getAllAsync: async () => [["Middlemarch", 880]] })),
+        finalizeAsync: jest.fn(),
+    };
+    database = { prepareAsync: jest.fn(async () => statement), execAsync: jest.fn(), closeAsync: jest.fn() };
+    jest.mocked(openDatabaseAsync).mockResolvedValue(database);
+});
+
+function executeQuery() {
+    return createExpoSqlDriver(database).executeSql("select title, page_count from books where id = ?", ["book"]);
+}
+
+test("returns each row as an array in column order", async () => {
+    expect(await executeQuery()).toEqual([["Middlemarch", 880]]);
+});
+
+test("binds the parameters to a prepared statement", async () => {
+    await executeQuery();
+
+    expect(database.prepareAsync).toHaveBeenCalledWith("select title, page_count from books where id = ?");
+    expect(statement.executeForRawResultAsync).toHaveBeenCalledWith(["book"]);
+});
+
+test("finalizes the statement after its rows are read", async () => {
+    const events = [];
+    const getAllAsync = () => new Promise((resolve) => setTimeout(resolve)).then(() => events.push("read"));
+    statement.executeForRawResultAsync.mockResolvedValue({ getAllAsync });
+    statement.finalizeAsync.mockImplementation(async () => events.push("finalize"));
+
+    await executeQuery();
+
+    expect(events).toEqual(["read", "finalize"]);
+});
+
+test("rejects with the SQL error when finalizing also fails", async () => {
+    statement.executeForRawResultAsync.mockRejectedValue(new Error("database or disk is full"));
+    statement.finalizeAsync.mockRejectedValue(new Error("Error finalizing statement"));
+
+    await expect(executeQuery()).rejects.toThrow("database or disk is full");
+    expect(statement.finalizeAsync).toHaveBeenCalledTimes(1);
+});
+
+test("closes the database", async () => {
+    await createExpoSqlDriver(database).close();
+
+    expect(database.closeAsync).toHaveBeenCalledTimes(1);
+});
+
+test("opens deckle.db", async () => {
+    await openExpoSqlDriver();
+
+    expect(openDatabaseAsync).toHaveBeenCalledWith("deckle.db");
+});
+
+test("sets the page size before WAL mode makes it permanent", async () => {
+    await openExpoSqlDriver();
+
+    expect(database.execAsync.mock.calls.join("; ")).toMatch(/page_size.*journal_mode = wal/);
+});
