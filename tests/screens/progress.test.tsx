@@ -1,4 +1,5 @@
 import { screen } from "@testing-library/react-native";
+import { AccessibilityInfo } from "react-native";
 
 import { createReadingBook, createRecord, listLiveRecords } from "@tests/support/factories";
 import { enterText, pickDate, pressButton, pressControl } from "@tests/support/interactions";
@@ -72,6 +73,15 @@ describe("Log Progress", () => {
 
         expect(screen.getByRole("alert")).toHaveTextContent("This book is only 400 pages long.");
         expect(screen.getByLabelText("Page number")).toHaveDisplayValue("450");
+    });
+
+    test("announces a refused page to screen readers", async () => {
+        await openLogProgress({ pageCount: 320 });
+        await enterText("Page number", "450");
+
+        expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+            "This book is only 320 pages long.",
+        );
     });
 
     test("accepts that page once the length is corrected", async () => {

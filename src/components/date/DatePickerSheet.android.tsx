@@ -21,6 +21,11 @@ export function DatePickerSheet({ initialDate, maxDate, onSelect }: DatePickerSh
                     onSelect(toCalendarDate(date));
                 }
             },
+            // An open sheet blocks touches, even though this one draws nothing.
+            onError: (error) => {
+                console.warn("DateTimePickerAndroid.open failed", error);
+                closeSheet();
+            },
         });
     }, [initialDate, maxDate, onSelect, closeSheet]);
 

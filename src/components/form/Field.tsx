@@ -4,6 +4,8 @@ import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { SPACING } from "@/styles/layout";
 
+import { useAnnouncement } from "./use-announcement";
+
 export interface FieldProps {
     label?: string;
     /** Shown under the control while there is no error. */
@@ -17,6 +19,7 @@ const styles = StyleSheet.create({ field: { gap: SPACING.xs + 2 } });
 
 /** A form control with its label above it, and its hint or error under it. */
 export function Field({ label, hint, error, style, children }: FieldProps): ReactNode {
+    useAnnouncement(error);
     return (
         <View style={[styles.field, style]}>
             {Boolean(label) && (

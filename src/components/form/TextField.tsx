@@ -8,6 +8,7 @@ import { SPACING } from "@/styles/layout";
 import { MAX_FONT_SCALE } from "@/styles/typography";
 
 import { Field, type FieldProps } from "./Field";
+import { useCursorColors } from "./use-cursor-colors";
 
 export interface TextFieldProps extends Omit<TextInputProps, "style">, Pick<FieldProps, "hint" | "error" | "style"> {
     label: string;
@@ -30,6 +31,7 @@ const styles = StyleSheet.create({
 export function TextField(props: TextFieldProps): ReactNode {
     const { label, isLabelHidden, hint, error, icon, trailing, style, inputStyle, ref, ...inputProps } = props;
     const { colors } = useTheme();
+    const cursorColors = useCursorColors();
 
     return (
         <Field label={isLabelHidden ? undefined : label} hint={hint} error={error} style={style}>
@@ -44,7 +46,7 @@ export function TextField(props: TextFieldProps): ReactNode {
                     ref={ref as ComponentProps<typeof InputField>["ref"]}
                     aria-label={label}
                     placeholderTextColor={colors.textMuted}
-                    cursorColor={colors.accent}
+                    {...cursorColors}
                     maxFontSizeMultiplier={MAX_FONT_SCALE}
                     style={[styles.input, inputProps.multiline && styles.multilineInput, inputStyle]}
                     {...inputProps}

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { TextInput, View } from "react-native";
 
+import { useCursorColors } from "@/components/form/use-cursor-colors";
 import { AppText } from "@/components/ui/AppText";
 import { useTheme } from "@/context/theme-context";
 import { createStylesHook } from "@/hooks/theme/create-styles-hook";
@@ -51,6 +52,7 @@ export function LargePositionInput(props: LargePositionInputProps): ReactNode {
     const { label, unit, value, suffix, onChange, onSubmit } = props;
     const styles = useStyles();
     const { colors } = useTheme();
+    const cursorColors = useCursorColors();
     // An empty part counts as zero once the other is typed, so it must stop suggesting the last position.
     const placeholder = value.hours || value.minutes ? { pages: "", hours: "0", minutes: "0" } : props.placeholder;
 
@@ -66,7 +68,7 @@ export function LargePositionInput(props: LargePositionInputProps): ReactNode {
                 value={value[part]}
                 placeholder={placeholder[part]}
                 placeholderTextColor={applyOpacity(colors.textMuted, 0.45)}
-                cursorColor={colors.accent}
+                {...cursorColors}
                 onChangeText={(text) => onChange({ ...value, [part]: text })}
                 onSubmitEditing={onSubmit}
                 style={[

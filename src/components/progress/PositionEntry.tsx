@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 
 import { TextButton } from "@/components/controls/TextButton";
+import { useAnnouncement } from "@/components/form/use-announcement";
 import { AppText } from "@/components/ui/AppText";
 import { ProgressBar } from "@/components/ui/ProgressBar";
 import type { ProgressEntryState } from "@/hooks/progress/use-progress-entry";
@@ -77,6 +78,7 @@ export function PositionEntry({
         previousPosition,
     );
     const position = entry.position.value ?? previousPosition;
+    useAnnouncement(error);
 
     return (
         <>

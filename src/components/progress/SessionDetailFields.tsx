@@ -1,4 +1,5 @@
 import { type ReactNode, useState } from "react";
+import { Platform, StyleSheet } from "react-native";
 
 import { Chip } from "@/components/controls/Chip";
 import { ChipRow } from "@/components/controls/ChipRow";
@@ -9,6 +10,12 @@ import { useToday } from "@/context/today-context";
 import type { ProgressEntryState } from "@/hooks/progress/use-progress-entry";
 import { formatShortDate } from "@/utils/date-format";
 import { addCalendarDays } from "@/utils/dates";
+
+const styles = StyleSheet.create({
+    // A phone sizes a multiline input to its text and font scale. A browser's has two rows.
+    emptyThought: { minHeight: 45, height: Platform.OS === "web" ? 45 : undefined },
+    thought: { minHeight: 68, maxHeight: 132 },
+});
 
 /** The optional parts of a progress entry: its day, the minutes spent, and a thought. */
 export function SessionDetailFields({ entry }: { entry: ProgressEntryState }): ReactNode {
@@ -74,7 +81,7 @@ export function SessionDetailFields({ entry }: { entry: ProgressEntryState }): R
                 icon="create-outline"
                 placeholder="Add a thought (optional)"
                 multiline
-                inputStyle={values.noteText === "" ? { minHeight: 0, height: 45 } : { minHeight: 68 }}
+                inputStyle={values.noteText === "" ? styles.emptyThought : styles.thought}
                 value={values.noteText}
                 error={entry.noteError}
                 onChangeText={(noteText) => updateValues({ noteText })}

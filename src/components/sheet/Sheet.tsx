@@ -1,9 +1,10 @@
 import { type ReactNode, useEffect } from "react";
-import { Pressable, ScrollView, StyleSheet, View } from "react-native";
+import { Pressable, StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { useAnnouncement } from "@/components/form/use-announcement";
 import { AppText } from "@/components/ui/AppText";
 import { useCloseSheet } from "@/context/sheet-context";
 import { createStylesHook } from "@/hooks/theme/create-styles-hook";
@@ -11,6 +12,7 @@ import { useIsWideLayout } from "@/hooks/theme/use-is-wide-layout";
 import { RADII, SCREEN_MARGIN, SPACING } from "@/styles/layout";
 
 import { ModalLayer } from "./ModalLayer";
+import { SheetScrollView } from "./SheetScrollView";
 
 export interface SheetProps {
     title: string;
@@ -54,6 +56,8 @@ export function Sheet({ title, header, footer, isScrollable = true, onDismiss, c
     const isDialog = useIsWideLayout();
     const closeSheet = useCloseSheet();
     const dismissSheet = onDismiss ?? closeSheet;
+    const paddingBottom = Math.max(SPACING.lg, isDialog ? 0 : insets.bottom);
+    useAnnouncement(title);
 
     const offset = useSharedValue(ENTRY_OFFSET);
     const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
@@ -74,7 +78,7 @@ export function Sheet({ title, header, footer, isScrollable = true, onDismiss, c
     return (
         <>
             <View style={styles.backdrop} />
-            <ModalLayer onDismiss={dismissSheet}>
+            <ModalLayer keyboardOverlap={paddingBottom - SPACING.lg} onDismiss={dismissSheet}>
                 <View style={[styles.frame, isDialog && styles.dialogFrame, { paddingTop: insets.top + SPACING.xl }]}>
                     <Pressable
                         role="button"
@@ -89,7 +93,7 @@ export function Sheet({ title, header, footer, isScrollable = true, onDismiss, c
                             styles.panel,
                             isDialog && styles.dialogPanel,
                             !isScrollable && styles.fill,
-                            { paddingBottom: Math.max(SPACING.lg, isDialog ? 0 : insets.bottom) },
+                            { paddingBottom },
                             slideStyle,
                         ]}
                     >
@@ -104,13 +108,7 @@ export function Sheet({ title, header, footer, isScrollable = true, onDismiss, c
                             </View>
                         </GestureDetector>
                         {isScrollable ? (
-                            <ScrollView
-                                keyboardShouldPersistTaps="handled"
-                                alwaysBounceVertical={false}
-                                contentContainerStyle={styles.content}
-                            >
-                                {children}
-                            </ScrollView>
+                            <SheetScrollView contentStyle={styles.content}>{children}</SheetScrollView>
                         ) : (
                             <View style={[styles.fill, styles.content]}>{children}</View>
                         )}
