@@ -156,3 +156,14 @@ test("sets a quarter star by dragging", async () => {
 
     expect(await screen.findByRole("button", { name: "Book rating: 3.75 of 5 stars" })).toBeOnTheScreen();
 });
+
+test("keeps the rating after a vertical swipe over the stars", async () => {
+    const { book, read } = await createFinishedBook(device.database, {}, { rating: 4 });
+    await renderApp(device, `/book/${book.id}/read?readId=${read.id}`);
+
+    const slider = await screen.findByRole("adjustable", { name: "Rating" });
+    fireEvent(slider, "responderGrant", { nativeEvent: { pageX: 20, pageY: 300, locationX: 20 } });
+    fireEvent(slider, "responderRelease", { nativeEvent: { pageX: 24, pageY: 200 } });
+
+    expect(slider).toHaveAccessibilityValue({ text: "4 of 5 stars" });
+});

@@ -21,6 +21,7 @@ interface RatingInputProps {
 export const INPUT_STAR_SIZE = 40;
 const TAP_STEP = 0.5;
 const DRAG_THRESHOLD = 6;
+const SCROLL_THRESHOLD = 16;
 const STEP_COUNT_BY_KEY: Record<string, number> = { ArrowRight: 1, ArrowUp: 1, ArrowLeft: -1, ArrowDown: -1 };
 
 const styles = StyleSheet.create({
@@ -32,7 +33,7 @@ const styles = StyleSheet.create({
 
 /** Rates from a quarter star to five. A tap sets halves, and a drag sets quarters. */
 export function RatingInput({ label, value, onChange }: RatingInputProps): ReactNode {
-    const touch = useRef({ leftEdge: 0, startX: 0, isDrag: false });
+    const touch = useRef({ leftEdge: 0, startX: 0, startY: 0, isDrag: false });
     const [dragRating, setDragRating] = useState<number | null>();
     const rating = dragRating === undefined ? value : dragRating;
 
@@ -41,8 +42,8 @@ export function RatingInput({ label, value, onChange }: RatingInputProps): React
         return roundRating(starCount, touch.current.isDrag ? RATING_STEP : TAP_STEP);
     }
 
-    function handleTouchStart({ nativeEvent: { pageX, locationX } }: GestureResponderEvent): boolean {
-        touch.current = { leftEdge: pageX - locationX, startX: pageX, isDrag: false };
+    function handleTouchStart({ nativeEvent: { pageX, pageY, locationX } }: GestureResponderEvent): boolean {
+        touch.current = { leftEdge: pageX - locationX, startX: pageX, startY: pageY, isDrag: false };
         // On Android, true keeps an enclosing ScrollView from cancelling a drag that drifts vertically.
         return true;
     }
@@ -54,10 +55,17 @@ export function RatingInput({ label, value, onChange }: RatingInputProps): React
         }
     }
 
+    function isVerticalSwipe({ nativeEvent: { pageX, pageY } }: GestureResponderEvent): boolean {
+        const { startX, startY } = touch.current;
+        return Math.abs(pageY - startY) > Math.max(SCROLL_THRESHOLD, Math.abs(pageX - startX));
+    }
+
     function handleTouchEnd(event: GestureResponderEvent): void {
         setDragRating(undefined);
-        playHaptic();
-        onChange(getTouchRating(event));
+        if (!isVerticalSwipe(event)) {
+            playHaptic();
+            onChange(getTouchRating(event));
+        }
     }
 
     function stepRating(stepCount: number | undefined): void {

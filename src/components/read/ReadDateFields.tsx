@@ -8,6 +8,9 @@ import { SPACING } from "@/styles/layout";
 
 const styles = StyleSheet.create({ row: { flexDirection: "row", gap: SPACING.sm }, field: { flex: 1 } });
 
+// A change of either date can resolve the error on `finishedAt`.
+const DATE_RULES = { deps: "finishedAt" as const };
+
 /** A Read's start date and, once it is closed, its end date. */
 export function ReadDateFields({ control }: { control: Control<ReadFormValues> }): ReactNode {
     const outcome = useWatch({ control, name: "outcome" });
@@ -16,6 +19,7 @@ export function ReadDateFields({ control }: { control: Control<ReadFormValues> }
         <Controller
             control={control}
             name={name}
+            rules={DATE_RULES}
             render={({ field, fieldState }) => (
                 <PartialDateField
                     label={label}
