@@ -53,7 +53,7 @@ export default function AboutScreen(): ReactNode {
                     illustration={
                         <Image
                             source={require("../../assets/favicon.png") as number}
-                            alt=""
+                            accessibilityLabel=""
                             style={{ width: 72, height: 72 }}
                         />
                     }

@@ -28,6 +28,7 @@ const styles = StyleSheet.create({
     body: { flex: 1, justifyContent: "space-between", gap: SPACING.sm },
     position: { flexDirection: "row", gap: SPACING.sm, marginVertical: SPACING.xs + 1 },
     fill: { flex: 1 },
+    logButton: { flex: 1, paddingHorizontal: SPACING.xs },
     actions: { flexDirection: "row", gap: SPACING.sm },
 });
 
@@ -76,7 +77,7 @@ export function CurrentReadCard({ detail }: { detail: BookDetail }): ReactNode {
                         <Button
                             label="Log progress"
                             accessibilityLabel={`Log progress in ${book.title}`}
-                            style={styles.fill}
+                            style={styles.logButton}
                             onPress={() => openSheet(<LogProgressSheet bookId={book.id} />)}
                         />
                         <StartTimerButton book={book} />
