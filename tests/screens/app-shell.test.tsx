@@ -1,4 +1,5 @@
 import { act, screen } from "@testing-library/react-native";
+import { router } from "expo-router";
 import { BackHandler } from "react-native";
 
 import { createFinishedBook, createReadingBook, createRecord, listLiveRecords } from "@tests/support/factories";
@@ -107,6 +108,16 @@ describe("Recently deleted", () => {
         await pressButton("Undo");
 
         expect(await listLiveRecords(device.database, "book")).toMatchObject([{ title: "Middlemarch" }]);
+    });
+
+    test("stops offering Undo after Delete forever", async () => {
+        await screen.findByRole("button", { name: "Undo" });
+        act(() => router.navigate("/recently-deleted"));
+
+        await pressButton("Delete Middlemarch forever");
+        await pressButton("Delete forever");
+
+        expect(screen.queryByRole("button", { name: "Undo" })).toBeNull();
     });
 
     test("recovers a book after 29 days", async () => {

@@ -30,7 +30,7 @@ export function DeletedBookCard({ book }: { book: DeletedBook }): ReactNode {
                 message="Its reads, sessions, quotes and notes go with it. This can't be undone."
                 confirmLabel="Delete forever"
                 isDestructive
-                onConfirm={() => eraseBooks.run([book.id])}
+                onConfirm={() => eraseBooks.run([book.id], () => showToast({ message: "Deleted forever" }))}
             />,
         );
     }
