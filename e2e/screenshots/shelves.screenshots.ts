@@ -77,6 +77,10 @@ test("selection and custom shelves", async ({ page }) => {
     await captureScreen(page, "shelf-selection");
     await chooseLayout(page, "Spines");
     await captureScreen(page, "shelf-selection-spines");
+    await clickButton(page, "Status");
+    await clickButton(page, "Finished");
+    await captureScreen(page, "shelf-selection-status");
+    await clickButton(page, "Cancel");
     await clickButton(page, "Trope");
     await clickButton(page, "Add found family");
     await captureScreen(page, "shelf-selection-tropes");

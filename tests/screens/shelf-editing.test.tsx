@@ -131,8 +131,24 @@ describe("two books selected by a long press", () => {
     test("sets their status", async () => {
         await pressButton("Status");
         await chooseAction("Finished");
+        await pressButton("Move 2 books");
 
         expect(await listBookValues("status")).toEqual(["finished", "finished", "want"]);
+    });
+
+    test("creates no Read when the status change is cancelled", async () => {
+        await pressButton("Status");
+        await chooseAction("Finished");
+        await pressButton("Cancel");
+
+        expect(await listLiveRecords(device.database, "read")).toEqual([]);
+    });
+
+    test("keeps them selected when Select all adds the matches of a search", async () => {
+        await enterText("Search this shelf", "marner");
+        await pressButton("Select all");
+
+        expect(await screen.findByText("3 selected")).toBeOnTheScreen();
     });
 
     test.each([
@@ -173,6 +189,15 @@ describe("two books selected by a long press", () => {
         await pressButton("Undo");
 
         expect(await listBookValues("heat")).toEqual([null, null, null]);
+    });
+
+    test("hides the previous edit's toast when another action starts", async () => {
+        await setHeat("Mild");
+        await screen.findByText("2 books updated");
+
+        await pressButton("Shelf");
+
+        expect(screen.queryByText("2 books updated", { includeHiddenElements: true })).toBeNull();
     });
 
     test("deletes them", async () => {

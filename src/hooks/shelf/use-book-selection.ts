@@ -7,7 +7,7 @@ import { toggleItem } from "@/utils/toggle-item";
 export interface BookSelection {
     /** Null while a tap opens a book; a set, which may be empty, while a tap selects one. */
     selectedIds: ReadonlySet<string> | null;
-    /** Starts selecting if needed, and replaces the selection by `bookIds`. */
+    /** Starts selecting if needed, and adds `bookIds` to the selection. */
     selectBooks: (bookIds: readonly string[]) => void;
     toggleBook: (bookId: string) => void;
     stopSelecting: () => void;
@@ -31,7 +31,7 @@ export function useBookSelection(): BookSelection {
 
     return {
         selectedIds,
-        selectBooks: (bookIds) => setSelectedIds(new Set(bookIds)),
+        selectBooks: (bookIds) => setSelectedIds((ids) => new Set([...(ids ?? []), ...bookIds])),
         toggleBook: (bookId) => setSelectedIds((ids) => new Set(toggleItem([...(ids ?? [])], bookId))),
         stopSelecting: () => setSelectedIds(null),
     };

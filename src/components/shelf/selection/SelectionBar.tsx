@@ -4,6 +4,7 @@ import { View } from "react-native";
 import { Touchable } from "@/components/controls/Touchable";
 import { AppText } from "@/components/ui/AppText";
 import { Icon } from "@/components/ui/Icon";
+import { useHideToast } from "@/context/toast-context";
 import type { BookSelection } from "@/hooks/shelf/use-book-selection";
 import { useBottomInset } from "@/hooks/shelf/use-bottom-inset";
 import { createStylesHook } from "@/hooks/theme/create-styles-hook";
@@ -21,6 +22,13 @@ export function SelectionBar({ selection }: { selection: BookSelection }): React
     const styles = useStyles();
     const marginBottom = useBottomInset() + SPACING.sm;
     const { actions, isPending } = useSelectionActions(selection);
+    const hideToast = useHideToast();
+
+    function startAction(onPress: () => void): void {
+        // The previous edit's toast would cover the action's sheet.
+        hideToast();
+        onPress();
+    }
 
     return (
         <View role="toolbar" aria-label="Selected books" style={[styles.bar, { marginBottom }]}>
@@ -30,7 +38,7 @@ export function SelectionBar({ selection }: { selection: BookSelection }): React
                     label={label}
                     disabled={isPending || !selection.selectedIds?.size}
                     style={styles.action}
-                    onPress={onPress}
+                    onPress={() => startAction(onPress)}
                 >
                     <Icon name={icon} color={isDestructive ? "danger" : "accent"} />
                     <AppText variant="caption" numberOfLines={1} maxFontSizeMultiplier={1.3}>

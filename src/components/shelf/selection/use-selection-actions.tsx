@@ -1,5 +1,6 @@
 import { STATUS_ICONS } from "@/components/book/status-icons";
 import { ActionSheet, type SheetAction } from "@/components/sheet/ActionSheet";
+import { ConfirmSheet } from "@/components/sheet/ConfirmSheet";
 import type { IconName } from "@/components/ui/Icon";
 import { useOpenSheet } from "@/context/sheet-context";
 import { useShowToast } from "@/context/toast-context";
@@ -20,6 +21,15 @@ interface SelectionActions {
     isPending: boolean;
 }
 
+// A status change opens or closes Reads and has no Undo, so its confirmation states the effect.
+const STATUS_CHANGE_MESSAGES: Record<BookStatus, string> = {
+    want: "Past reads and logged progress are kept. A read with nothing logged yet is removed.",
+    reading: "Any book that isn't in progress starts a new read today, even if you've read it before.",
+    paused: "Any book that isn't in progress gets a new read, dated today and paused.",
+    finished: "Books in progress are finished today. The others count as finished, with no date.",
+    dnf: "Books in progress are set aside today. The others count as not finished, with no date.",
+};
+
 /** Returns what can be done to the selected books. Tagging keeps the selection; moving or deleting them ends it. */
 export function useSelectionActions({ selectedIds, stopSelecting }: BookSelection): SelectionActions {
     const bookIds = [...(selectedIds ?? [])];
@@ -38,11 +48,22 @@ export function useSelectionActions({ selectedIds, stopSelecting }: BookSelectio
         });
     }
 
+    function confirmStatus(status: BookStatus): void {
+        openSheet(
+            <ConfirmSheet
+                title={`Move ${countText} to ${STATUS_LABELS[status]}?`}
+                message={STATUS_CHANGE_MESSAGES[status]}
+                confirmLabel={`Move ${countText}`}
+                onConfirm={() => setStatus(status)}
+            />,
+        );
+    }
+
     function openStatusMenu(): void {
         const actions = BOOK_STATUSES.map((status) => ({
             label: STATUS_LABELS[status],
             icon: STATUS_ICONS[status],
-            onPress: () => setStatus(status),
+            onPress: () => confirmStatus(status),
         }));
         openSheet(<ActionSheet title={`Move ${countText} to`} actions={actions} />);
     }
