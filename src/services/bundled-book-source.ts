@@ -1,22 +1,33 @@
+import { toBookSearchText } from "@/models/book-search";
 import type { CatalogBook } from "@/models/catalog-book";
-import { parseIsbn } from "@/utils/isbn";
 import { normalizeText } from "@/utils/text";
 
 import catalogEntries from "../../server/src/deckle/catalog/small-press-books.json";
 import type { BookSource } from "./book-source";
+
+const ISBN_PREFIX_PATTERN = /^97[89]\d+$/;
+
+function filterByQuery(books: CatalogBook[], query: string): CatalogBook[] {
+    const words = normalizeText(toBookSearchText(query)).split(" ");
+    const compactQuery = words.join("");
+    if (compactQuery === "") {
+        return [];
+    }
+    if (ISBN_PREFIX_PATTERN.test(compactQuery)) {
+        return books.filter((book) => book.isbn13.startsWith(compactQuery));
+    }
+    return books.filter((book) => {
+        const searchText = normalizeText([book.title, ...book.authors].join(" "));
+        return words.every((word) => searchText.includes(word));
+    });
+}
 
 /** Returns the source for the small-press catalog inside the app. It makes no request. */
 export function createBundledBookSource(): BookSource {
     const books: CatalogBook[] = catalogEntries.map((entry) => ({ ...entry, publisherType: "indie" }));
 
     return {
-        searchBooks: async (query) => {
-            const words = normalizeText(parseIsbn(query) ?? query).split(" ");
-            return books.filter((book) => {
-                const searchText = normalizeText([book.title, ...book.authors, book.isbn13].join(" "));
-                return words.every((word) => searchText.includes(word));
-            });
-        },
+        searchBooks: async (query) => filterByQuery(books, query),
         findBookByIsbn: async (isbn13) => books.find((book) => book.isbn13 === isbn13) ?? null,
         discoverBooks: async (genre) =>
             books.filter((book) => genre === null || book.genres.map(normalizeText).includes(normalizeText(genre))),

@@ -81,6 +81,10 @@ describe("search", () => {
         },
     );
 
+    test("ignores the punctuation between words", async () => {
+        expect(await listTitles({ searchText: "Bronte, C." })).toEqual(["Jane Eyre"]);
+    });
+
     test("treats a SQL wildcard as text", async () => {
         expect(await listTitles({ searchText: "%" })).toEqual(["100% Wool"]);
     });

@@ -1,9 +1,9 @@
 import { and, eq, type SQL, sql, type SQLWrapper } from "drizzle-orm";
 
 import type { TagKind } from "@/models/book";
+import { toBookSearchText } from "@/models/book-search";
 import type { ShelfCriteria, ShelfSort, ShelfSource, SortKey } from "@/models/shelf-query";
 import { AUDIO_MINUTES_PER_PAGE } from "@/models/spine-packing";
-import { parseIsbn } from "@/utils/isbn";
 import { normalizeText } from "@/utils/text";
 
 import { books, bookTags } from "./schema/books";
@@ -45,7 +45,7 @@ export function matchSource(source: ShelfSource): SQL | undefined {
 /** Matches the books that pass `searchText` and `filters`. An ISBN in any notation is searched as its ISBN-13. */
 export function matchSearchAndFilters({ searchText, filters }: ShelfCriteria): SQL {
     const condition = and(
-        matchSearchText(books.searchText, parseIsbn(searchText) ?? searchText),
+        matchSearchText(books.searchText, toBookSearchText(searchText)),
         filters.heat.length > 0 ? isInList(books.heat, filters.heat) : undefined,
         filters.format.length > 0 ? isInList(books.format, filters.format) : undefined,
         filters.genre.length > 0 ? matchAnyTag("genre", filters.genre) : undefined,

@@ -132,6 +132,16 @@ test("opens a book found by its narrator in the library search", async () => {
     expect(screen).toHavePathname(`/book/${book.id}`);
 });
 
+test("passes a library search without matches to Add Book", async () => {
+    await renderApp(device, "/shelves");
+    await enterText("Search your library", "Piranesi");
+    await screen.findByText("Not in your library");
+
+    await pressButton("Add a book");
+
+    expect(screen.getByLabelText("Search the catalog")).toHaveDisplayValue("Piranesi");
+});
+
 test("shares the open shelf", async () => {
     await renderApp(device, "/shelves/finished");
 

@@ -1,3 +1,4 @@
+import { useLocalSearchParams } from "expo-router";
 import { type ReactNode, useState } from "react";
 import { StyleSheet } from "react-native";
 
@@ -12,7 +13,8 @@ const styles = StyleSheet.create({
 });
 
 export default function AddBookScreen(): ReactNode {
-    const [text, setText] = useState("");
+    const params = useLocalSearchParams();
+    const [text, setText] = useState(typeof params.query === "string" ? params.query : "");
     const query = text.trim();
     return (
         <Screen title="Add a Book">

@@ -11,6 +11,7 @@ import { useOpenSheet } from "@/context/sheet-context";
 import { useTheme } from "@/context/theme-context";
 import { useCatalogSearch } from "@/hooks/add-book/use-catalog";
 import { useLibraryMatches } from "@/hooks/add-book/use-library-matches";
+import { useSearchListProps } from "@/hooks/shelf/use-search-list-props";
 import type { CatalogBook } from "@/models/catalog-book";
 import { describeEdition } from "@/models/catalog-search";
 import { SCREEN_MARGIN, SPACING } from "@/styles/layout";
@@ -30,6 +31,7 @@ export function SearchResults({ query }: { query: string }): ReactNode {
     const { result, isLoading, retrySearch } = useCatalogSearch(query);
     const books = result?.books ?? [];
     const getLibraryMatch = useLibraryMatches(books);
+    const searchListProps = useSearchListProps<CatalogBook>(query);
 
     function renderBook({ item: book }: { item: CatalogBook }): ReactElement {
         const match = getLibraryMatch(book);
@@ -46,12 +48,10 @@ export function SearchResults({ query }: { query: string }): ReactNode {
 
     return (
         <FlashList
+            {...searchListProps}
             data={books}
             keyExtractor={(book) => book.isbn13}
             renderItem={renderBook}
-            keyboardShouldPersistTaps="handled"
-            keyboardDismissMode="on-drag"
-            maintainVisibleContentPosition={{ disabled: true }}
             contentContainerStyle={{ paddingHorizontal: SCREEN_MARGIN, paddingBottom }}
             ListHeaderComponent={
                 <View style={styles.header}>

@@ -34,7 +34,11 @@ export default function ShelvesScreen(): ReactNode {
             title="Not in your library"
             message="Search by title, author, narrator, series or ISBN."
         >
-            <Button label="Add a book" icon="add" onPress={() => router.navigate("/add")} />
+            <Button
+                label="Add a book"
+                icon="add"
+                onPress={() => router.navigate({ pathname: "/add", params: { query: searchText } })}
+            />
         </EmptyState>
     );
 

@@ -1,11 +1,12 @@
-import { FlashList, type FlashListRef, type ListRenderItemInfo } from "@shopify/flash-list";
-import { type ReactElement, type ReactNode, useEffect, useRef } from "react";
-import { Platform, StyleSheet, View } from "react-native";
+import { FlashList, type ListRenderItemInfo } from "@shopify/flash-list";
+import type { ReactElement, ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
 
 import { LAYOUT_DEFINITIONS } from "@/components/shelf/layouts/shelf-layouts";
 import { Section } from "@/components/ui/Section";
 import type { BookSelection } from "@/hooks/shelf/use-book-selection";
 import { useBottomInset } from "@/hooks/shelf/use-bottom-inset";
+import { useSearchListProps } from "@/hooks/shelf/use-search-list-props";
 import type { LoadedShelf } from "@/hooks/shelf/use-shelf-books";
 import { buildShelfItems, type ShelfItem } from "@/models/shelf-items";
 import type { ShelfLayout, ShelfQuery } from "@/models/shelf-query";
@@ -37,10 +38,8 @@ const styles = StyleSheet.create({ block: { paddingTop: SPACING.sm } });
 /** The virtualized headings and rows of a shelf. It returns to the top when `query` changes. */
 export function ShelfList(props: ShelfListProps): ReactNode {
     const { query, layout, selection, headingAction, footer, results, width } = props;
-    const listRef = useRef<FlashListRef<ShelfItem>>(null);
+    const searchListProps = useSearchListProps<ShelfItem>(JSON.stringify(query));
     const paddingBottom = useBottomInset() + SPACING.xl;
-    const queryHash = JSON.stringify(query);
-    useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [queryHash]);
 
     const { Row, splitIntoRows } = LAYOUT_DEFINITIONS[layout];
     const items = buildShelfItems(results.sections, results.books, (books) => splitIntoRows(books, width));
@@ -57,16 +56,12 @@ export function ShelfList(props: ShelfListProps): ReactNode {
 
     return (
         <FlashList
-            ref={listRef}
+            {...searchListProps}
             testID="shelf-list"
             data={items}
             renderItem={renderItem}
             getItemType={(item) => item.type}
             drawDistance={DRAW_DISTANCE}
-            maintainVisibleContentPosition={{ disabled: true }}
-            keyboardShouldPersistTaps="handled"
-            // On web, "on-drag" also reacts to the scroll to the top, and would blur the search field while typing.
-            keyboardDismissMode={Platform.OS === "web" ? "none" : "on-drag"}
             contentContainerStyle={{ paddingHorizontal: SCREEN_MARGIN, paddingBottom }}
             onEndReached={props.onEndReached}
             onEndReachedThreshold={2}
