@@ -23,7 +23,15 @@ test("finds a book by ISBN", async () => {
 });
 
 test("returns null for an ISBN that the server does not have", async () => {
-    expect(await createSource({}, 404).source.findBookByIsbn("9781234567897")).toBeNull();
+    const { source } = createSource({ code: "book_not_found" }, 404);
+
+    expect(await source.findBookByIsbn("9781234567897")).toBeNull();
+});
+
+test("rejects on a 404 that does not come from the catalog", async () => {
+    const { source } = createSource({ code: "not_found" }, 404);
+
+    await expect(source.findBookByIsbn("9781234567897")).rejects.toMatchObject({ code: "not_found" });
 });
 
 test.each([
@@ -38,5 +46,5 @@ test.each([
 });
 
 test.each(["searchBooks", "findBookByIsbn", "discoverBooks"])("%s rejects on a server error", async (functionName) => {
-    await expect(createSource({}, 503).source[functionName]("9781234567897")).rejects.toThrow("status=503");
+    await expect(createSource({}, 503).source[functionName]("9781234567897")).rejects.toThrow("HTTP status 503");
 });

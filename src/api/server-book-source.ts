@@ -1,16 +1,7 @@
 import type { BookSource } from "@/services/book-source";
 import type { ServerTransport } from "@/services/server-transport";
 
-import { createApiClient } from "./api-client";
-
-const HTTP_NOT_FOUND = 404;
-
-function getResponseData<Data>({ data, response }: { data?: Data; response: Response }): Data {
-    if (data === undefined) {
-        throw new Error(`Catalog request failed: status=${response.status}`);
-    }
-    return data;
-}
+import { createApiClient, unwrapResult } from "./api-client";
 
 /** Returns the source for the server's catalog. It sends no token, so searches are not tied to an account. */
 export function createServerBookSource(transport: ServerTransport): BookSource {
@@ -18,15 +9,15 @@ export function createServerBookSource(transport: ServerTransport): BookSource {
     return {
         searchBooks: async (query) => {
             const result = await client.GET("/catalog/search", { params: { query: { q: query } } });
-            return getResponseData(result).books;
+            return unwrapResult(result).books;
         },
         findBookByIsbn: async (isbn13) => {
             const result = await client.GET("/catalog/isbn/{isbn13}", { params: { path: { isbn13 } } });
-            return result.response.status === HTTP_NOT_FOUND ? null : getResponseData(result);
+            return result.error?.code === "book_not_found" ? null : unwrapResult(result);
         },
         discoverBooks: async (genre) => {
             const result = await client.GET("/catalog/discover", { params: { query: { genre } } });
-            return getResponseData(result).books;
+            return unwrapResult(result).books;
         },
     };
 }
