@@ -1,3 +1,4 @@
+import { groupByKey } from "@/utils/collections";
 import { formatShortDate } from "@/utils/date-format";
 import { type CalendarDate, countDaysBetween } from "@/utils/dates";
 import { formatCount } from "@/utils/number-format";
@@ -7,7 +8,7 @@ import type { ReviewCopy } from "./review-copy";
 
 const DUE_SOON_DAY_COUNT = 14;
 
-export const REVIEW_GROUPS = ["overdue", "dueSoon", "later", "posted", "declined"] as const;
+const REVIEW_GROUPS = ["overdue", "dueSoon", "later", "posted", "declined"] as const;
 
 export type ReviewGroup = (typeof REVIEW_GROUPS)[number];
 
@@ -33,6 +34,23 @@ export function getReviewGroup({ state, dueAt }: ReviewCopy, today: CalendarDate
         return "overdue";
     }
     return countDaysBetween(today, dueAt) <= DUE_SOON_DAY_COUNT ? "dueSoon" : "later";
+}
+
+function compareByLatestPosting(first: ReviewCopyWithBook, second: ReviewCopyWithBook): number {
+    return (second.reviewCopy.postedAt ?? "").localeCompare(first.reviewCopy.postedAt ?? "");
+}
+
+/** Splits `copies` into their non-empty groups. Posted copies are sorted by `postedAt`; the others keep their order. */
+export function groupReviewCopies(
+    copies: readonly ReviewCopyWithBook[],
+    today: CalendarDate,
+): { group: ReviewGroup; copies: ReviewCopyWithBook[] }[] {
+    const copiesByGroup = groupByKey(copies, ({ reviewCopy }) => getReviewGroup(reviewCopy, today));
+    copiesByGroup.get("posted")?.sort(compareByLatestPosting);
+    return REVIEW_GROUPS.flatMap((group) => {
+        const groupCopies = copiesByGroup.get(group);
+        return groupCopies ? { group, copies: groupCopies } : [];
+    });
 }
 
 /** Describes the deadline or outcome of `reviewCopy` in lower case: "due 2 days ago" or "posted 3 Jan". */

@@ -15,6 +15,7 @@ import { useUpdateReviewCopy } from "@/hooks/review-copy/use-review-copies";
 import type { ReviewCopy } from "@/models/review-copy";
 import { postedReviewFormSchema } from "@/models/review-copy-form";
 import { deduplicateLabels } from "@/utils/text";
+import { toggleItem } from "@/utils/toggle-item";
 
 const COMMON_SITES = ["Goodreads", "StoryGraph", "NetGalley", "Amazon", "Instagram", "TikTok", "Blog"];
 
@@ -28,12 +29,6 @@ export function PostedReviewSheet({ reviewCopy }: { reviewCopy: ReviewCopy }): R
         defaultValues: { postedAt: reviewCopy.postedAt ?? today, sites: reviewCopy.postedWhere, otherSite: "" },
     });
     const { value: selectedSites, onChange: setSelectedSites } = useController({ control, name: "sites" }).field;
-
-    function toggleSite(site: string): void {
-        setSelectedSites(
-            selectedSites.includes(site) ? selectedSites.filter((name) => name !== site) : [...selectedSites, site],
-        );
-    }
 
     const submitForm = handleSubmit(({ postedAt, sites, otherSite }) => {
         const postedWhere = deduplicateLabels([...sites, otherSite].filter(Boolean));
@@ -54,7 +49,7 @@ export function PostedReviewSheet({ reviewCopy }: { reviewCopy: ReviewCopy }): R
                             role="checkbox"
                             label={site}
                             isSelected={selectedSites.includes(site)}
-                            onPress={() => toggleSite(site)}
+                            onPress={() => setSelectedSites(toggleItem(selectedSites, site))}
                         />
                     ))}
                 </ChipRow>

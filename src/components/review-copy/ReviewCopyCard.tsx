@@ -25,12 +25,12 @@ const STATE_ICONS = {
 } as const;
 
 function describeDetails({ source, receivedAt, dueAt, state, postedWhere }: ReviewCopy, today: CalendarDate): string {
-    const dates = [
-        receivedAt && `received ${formatShortDate(receivedAt, today)}`,
-        `due ${formatShortDate(dueAt, today)}`,
+    const lines = [
+        state === "posted" && postedWhere.length > 0 && `On ${postedWhere.join(", ")}`,
+        `${source} · due ${formatShortDate(dueAt, today)}`,
+        receivedAt && `Received ${formatShortDate(receivedAt, today)}`,
     ];
-    const summary = [source, ...dates].filter(Boolean).join(" · ");
-    return state === "posted" && postedWhere.length > 0 ? `On ${postedWhere.join(", ")}\n${summary}` : summary;
+    return lines.filter(Boolean).join("\n");
 }
 
 /** One review copy on Book Detail, with the actions for its state. */

@@ -9,36 +9,28 @@ import { Icon } from "@/components/ui/Icon";
 import { useToday } from "@/context/today-context";
 import {
     describeReviewStatus,
-    getReviewGroup,
+    groupReviewCopies,
     REVIEW_GROUP_LABELS,
-    REVIEW_GROUPS,
     type ReviewCopyWithBook,
 } from "@/models/review-deadline";
 import { SCREEN_MARGIN, SPACING } from "@/styles/layout";
-import { groupByKey } from "@/utils/collections";
 import { formatNumber } from "@/utils/number-format";
 
 /** `copies` under the headings Overdue, Due soon, Later, Posted and Declined. */
 export function ReviewCopyList({ copies }: { copies: ReviewCopyWithBook[] }): ReactNode {
     const today = useToday();
     const insets = useSafeAreaInsets();
-    const copiesByGroup = groupByKey(copies, ({ reviewCopy }) => getReviewGroup(reviewCopy, today));
-    const items = REVIEW_GROUPS.flatMap((group) => {
-        const groupCopies = copiesByGroup.get(group);
-        // Open copies read from the nearest deadline, and posted ones from the most recent.
-        return groupCopies
-            ? [
-                  { group, copyCount: groupCopies.length },
-                  ...(group === "posted" ? [...groupCopies].reverse() : groupCopies),
-              ]
-            : [];
-    });
+    const items = groupReviewCopies(copies, today).flatMap((section) => [
+        { group: section.group, copyCount: section.copies.length },
+        ...section.copies,
+    ]);
 
     return (
         <FlashList
             data={items}
             keyExtractor={(item) => ("group" in item ? item.group : item.reviewCopy.id)}
             getItemType={(item) => ("group" in item ? "heading" : "copy")}
+            maintainVisibleContentPosition={{ disabled: true }}
             contentContainerStyle={{ paddingHorizontal: SCREEN_MARGIN, paddingBottom: insets.bottom + SPACING.lg }}
             renderItem={({ item }) =>
                 "group" in item ? (
@@ -54,7 +46,7 @@ export function ReviewCopyList({ copies }: { copies: ReviewCopyWithBook[] }): Re
                 ) : (
                     <BookRow
                         book={item.book}
-                        detail={`${item.reviewCopy.source} · ${describeReviewStatus(item.reviewCopy, today)}`}
+                        detail={`Review ${describeReviewStatus(item.reviewCopy, today)} · ${item.reviewCopy.source}`}
                         trailing={<Icon name="chevron-forward" size={17} color="textMuted" />}
                         onPress={() => router.navigate(`/book/${item.book.id}`)}
                     />
