@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
-import { AppState, Linking } from "react-native";
+import { AccessibilityInfo, AppState, Linking } from "react-native";
 
 import { SCAN_COOLDOWN_MS } from "@/hooks/add-book/use-barcode-handler";
 import { createFakeBookSource, FAKE_BOOK } from "@dev/stand-ins/fake-book-source";
@@ -238,6 +238,16 @@ describe("the scanner", () => {
         await scanBarcodes(barcode);
 
         expect(screen.getByText(/That barcode isn't an ISBN/)).toBeOnTheScreen();
+    });
+
+    test("announces a barcode that is not an ISBN to screen readers", async () => {
+        await renderApp(device, "/add/scan");
+
+        await scanBarcodes("5012345678900");
+
+        expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+            expect.stringContaining("isn't an ISBN"),
+        );
     });
 
     test("turns the torch on", async () => {

@@ -5,6 +5,7 @@ import { StyleSheet, View } from "react-native";
 
 import { Button } from "@/components/controls/Button";
 import { IconButton } from "@/components/controls/IconButton";
+import { useAnnouncement } from "@/components/form/use-announcement";
 import { ActionFooter } from "@/components/ui/ActionFooter";
 import { AppText } from "@/components/ui/AppText";
 import { useBarcodeHandler } from "@/hooks/add-book/use-barcode-handler";
@@ -19,6 +20,7 @@ interface ViewfinderProps {
 
 // An ISBN is always EAN-13. The other retail formats are detected only to tell the reader that they are not one.
 const SCANNER_SETTINGS: BarcodeSettings = { barcodeTypes: ["ean13", "ean8", "upc_a", "upc_e"] };
+const NON_ISBN_HINT = "That barcode isn't an ISBN. Look for one starting 978 or 979, or inside the front cover.";
 
 const styles = StyleSheet.create({
     preview: { flex: 1, backgroundColor: VIEWFINDER_COLORS.background },
@@ -41,6 +43,7 @@ export function Viewfinder({ onIsbn, onTypeIsbn, onCameraError }: ViewfinderProp
     const isFocused = useIsFocused();
     const [isTorchOn, setIsTorchOn] = useState(false);
     const { handleBarcode, hasNonIsbnBarcode } = useBarcodeHandler(onIsbn);
+    useAnnouncement(hasNonIsbnBarcode ? NON_ISBN_HINT : undefined);
 
     return (
         <>
@@ -67,10 +70,8 @@ export function Viewfinder({ onIsbn, onTypeIsbn, onCameraError }: ViewfinderProp
                 <View style={styles.scrim} />
             </View>
             <ActionFooter>
-                <AppText aria-live="polite" color={hasNonIsbnBarcode ? "danger" : "textMuted"} isCentered>
-                    {hasNonIsbnBarcode
-                        ? "That barcode isn't an ISBN. Look for one starting 978 or 979, or inside the front cover."
-                        : "Point at the barcode on the back cover."}
+                <AppText color={hasNonIsbnBarcode ? "danger" : "textMuted"} isCentered>
+                    {hasNonIsbnBarcode ? NON_ISBN_HINT : "Point at the barcode on the back cover."}
                 </AppText>
                 <View style={styles.actions}>
                     <Button
