@@ -16,7 +16,10 @@ import type {
 } from "./share-card";
 import { formatHours, type LeadingAmount, type PeriodTotals } from "./statistics";
 
-export type CardFigure = Pick<Figure, "value" | "label">;
+export interface CardFigure extends Pick<Figure, "value" | "label"> {
+    /** The amount in the same unit that `value` excludes, such as "+ 400 unlogged". */
+    remainder?: string;
+}
 
 /** Replacements for the Insights labels that are too long for a card. */
 const SHORT_LABELS: Partial<Record<Figure["kind"], string>> = {
@@ -24,19 +27,28 @@ const SHORT_LABELS: Partial<Record<Figure["kind"], string>> = {
     unloggedMinutes: "hours by runtime",
 };
 
-/** A card has room for one figure per unit, and one logged Session must not hide a whole imported year. */
-function selectLargerAmount(loggedAmount: number, unloggedAmount: number): LeadingAmount {
-    return { amount: Math.max(loggedAmount, unloggedAmount), isUnlogged: unloggedAmount > loggedAmount };
+/** The larger amount is the value, so that one Session does not lead an imported year. The other is the remainder. */
+function createAmountFigure(
+    createFigure: (amount: LeadingAmount) => Figure,
+    loggedAmount: number,
+    unloggedAmount: number,
+): CardFigure | null {
+    const logged = { amount: loggedAmount, isUnlogged: false };
+    const unlogged = { amount: unloggedAmount, isUnlogged: true };
+    const [larger, smaller] = unloggedAmount > loggedAmount ? [unlogged, logged] : [logged, unlogged];
+    if (larger.amount === 0) {
+        return null;
+    }
+    const { kind, value, label } = createFigure(larger);
+    const remainder = `+ ${createFigure(smaller).value} ${smaller.isUnlogged ? "unlogged" : "logged"}`;
+    return { value, label: SHORT_LABELS[kind] ?? label, remainder: smaller.amount > 0 ? remainder : undefined };
 }
 
 function listAmountFigures(totals: PeriodTotals): CardFigure[] {
-    const pages = selectLargerAmount(totals.pageCount, totals.unloggedPageCount);
-    const minutes = selectLargerAmount(totals.listenedMinutes, totals.unloggedMinutes);
-    const figures = [
-        ...(pages.amount > 0 ? [createPageFigure(pages)] : []),
-        ...(minutes.amount > 0 ? [createHourFigure(minutes)] : []),
-    ];
-    return figures.map(({ kind, value, label }) => ({ value, label: SHORT_LABELS[kind] ?? label }));
+    return [
+        createAmountFigure(createPageFigure, totals.pageCount, totals.unloggedPageCount),
+        createAmountFigure(createHourFigure, totals.listenedMinutes, totals.unloggedMinutes),
+    ].filter((figure) => figure !== null);
 }
 
 /** Returns the non-zero figures under the book count of a Year in Books card. */
@@ -66,7 +78,7 @@ export function formatShelfTotals({ bookCount, pageCount, runtimeMinutes }: Shel
 }
 
 function joinFigures(figures: readonly CardFigure[]): string {
-    return figures.map(({ value, label }) => `${value} ${label}`).join(", ");
+    return figures.map(({ value, label, remainder }) => [value, label, remainder].filter(Boolean).join(" ")).join(", ");
 }
 
 function formatAttribution({ title, authors }: BookCoverFields): string {

@@ -88,7 +88,7 @@ function selectLeadingAmount(loggedAmount: number, unloggedAmount: number): Lead
     return { amount: isUnlogged ? unloggedAmount : loggedAmount, isUnlogged };
 }
 
-/** Returns the figures that lead a tile or a card: the logged amounts, or book lengths where nothing was logged. */
+/** Returns the figures that lead the tiles: the logged amounts, or book lengths where nothing was logged. */
 export function getLeadingAmounts(totals: PeriodTotals): { pages: LeadingAmount; minutes: LeadingAmount } {
     return {
         pages: selectLeadingAmount(totals.pageCount, totals.unloggedPageCount),

@@ -36,17 +36,27 @@ test("counts a re-read separately in the year", async () => {
     await createRecord(database, "session", { ...ids, date: "2026-03-01", toPos: 400 });
     await createRecord(database, "read", { bookId: book.id, outcome: "finished", finishedAt: "2026-05" });
 
-    expect(await getCaption({ card: "year", year: "2026" })).toBe("My 2026 in books: 2 books, 400 pages.");
+    expect(await getCaption({ card: "year", year: "2026" })).toBe(
+        "My 2026 in books: 2 books, 400 pages + 400 unlogged.",
+    );
 });
 
-test("shows the length of unlogged books when it exceeds the logged pages", async () => {
+test("leads with the length of unlogged books when it exceeds the logged pages", async () => {
     await createFinishedBook(database);
     const { ids } = await createReadingBook(database);
     await createRecord(database, "session", { ...ids, toPos: 10 });
 
     expect(await getCaption({ card: "year", year: "2026" })).toBe(
-        "My 2026 in books: 1 book, 400 pages by book length.",
+        "My 2026 in books: 1 book, 400 pages by book length + 10 logged.",
     );
+});
+
+test("shows unlogged runtime beside the hours listened in a month", async () => {
+    await createFinishedBook(database, { format: "audio", runtimeMinutes: 90 }, { finishedAt: "2026-06-02" });
+    const { ids } = await createReadingBook(database, { format: "audio", runtimeMinutes: 600 });
+    await createRecord(database, "session", { ...ids, toPos: 180 });
+
+    expect(await getCaption({ card: "calendar", month: "2026-06" })).toContain("3.0 hours listened + 1.5 unlogged");
 });
 
 test("labels the runtime of an undated audiobook that has no log", async () => {

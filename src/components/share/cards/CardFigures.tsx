@@ -29,7 +29,7 @@ export function CardFigures({ figures, columnWidth }: CardFiguresProps): ReactNo
 
     return (
         <View style={columnWidth ? [styles.column, { width: columnWidth }] : rowStyle}>
-            {figures.map(({ value, label }) => (
+            {figures.map(({ value, label, remainder }) => (
                 <View key={label} style={{ maxWidth: figureWidth }}>
                     <View style={styles.value}>
                         <FittedCardText
@@ -46,6 +46,11 @@ export function CardFigures({ figures, columnWidth }: CardFiguresProps): ReactNo
                     <CardText color="textMuted" fontSize={14}>
                         {label}
                     </CardText>
+                    {remainder !== undefined && (
+                        <CardText color="textMuted" fontSize={14}>
+                            {remainder}
+                        </CardText>
+                    )}
                 </View>
             ))}
         </View>

@@ -23,6 +23,7 @@ const LAYOUTS = {
 
 const FAN_BOOK_COUNT = 3;
 const FAN_COVER_WIDTH = 152;
+const REMAINDER_LINE_HEIGHT = 18;
 
 const styles = StyleSheet.create({
     body: { flex: 1, paddingBottom: 10, justifyContent: "space-between" },
@@ -64,6 +65,8 @@ export function YearCardBody({ content }: { content: YearCardContent }): ReactNo
     const { format } = useCardAppearance();
     const { titleSize, gridHeight, countSize, nounSize } = LAYOUTS[format];
     const { period, totals } = content;
+    const figures = listYearFigures(content);
+    const remainderHeight = figures.some((figure) => figure.remainder) ? REMAINDER_LINE_HEIGHT : 0;
     const bookCount = (
         <View style={styles.count}>
             <CardText variant="serif" color="accent" fontSize={countSize}>
@@ -85,10 +88,10 @@ export function YearCardBody({ content }: { content: YearCardContent }): ReactNo
                 />
                 {format === "post" && bookCount}
             </View>
-            <FinishedCovers content={content} height={gridHeight} />
+            <FinishedCovers content={content} height={gridHeight - remainderHeight} />
             <View>
                 {format === "story" && bookCount}
-                <CardFigures figures={listYearFigures(content)} />
+                <CardFigures figures={figures} />
             </View>
         </View>
     );
