@@ -2,7 +2,13 @@ import { formatNumber, pluralizeNoun } from "@/utils/number-format";
 
 import { ALL_TIME } from "./period";
 import type { ReadFilterKind } from "./read-filter";
-import { formatHours, getLeadingAmounts, type LeadingAmount, type PeriodOverview } from "./statistics";
+import {
+    formatHours,
+    getLeadingAmounts,
+    type LeadingAmount,
+    type PeriodOverview,
+    type PeriodTotals,
+} from "./statistics";
 
 /** A formatted number, its label, and the kind of filter that lists its books. */
 export interface Figure {
@@ -32,10 +38,9 @@ function createBookFigure(kind: ReadFilterKind, readCount: number, description: 
     return { kind, value: formatNumber(readCount), label: `${pluralizeNoun(readCount, "book")} ${description}` };
 }
 
-/** Returns the non-zero figures that the tiles and the bars of `overview` leave out. */
-export function listExcludedFigures({ period, totals, finishedCountByPeriod, undatedCount }: PeriodOverview): Figure[] {
+/** Returns the non-zero unlogged figures of `totals` that do not lead a tile. */
+export function listUnloggedFigures(totals: PeriodTotals): Figure[] {
     const { pages, minutes } = getLeadingAmounts(totals);
-    const unknownMonthCount = finishedCountByPeriod[period] ?? 0;
     const figures: Figure[] = [];
 
     if (totals.unloggedPageCount > 0 && !pages.isUnlogged) {
@@ -44,6 +49,14 @@ export function listExcludedFigures({ period, totals, finishedCountByPeriod, und
     if (totals.unloggedMinutes > 0 && !minutes.isUnlogged) {
         figures.push(createHourFigure({ amount: totals.unloggedMinutes, isUnlogged: true }));
     }
+    return figures;
+}
+
+/** Returns the non-zero figures that the tiles and the bars of `overview` leave out. */
+export function listExcludedFigures({ period, totals, finishedCountByPeriod, undatedCount }: PeriodOverview): Figure[] {
+    const unknownMonthCount = finishedCountByPeriod[period] ?? 0;
+    const figures = listUnloggedFigures(totals);
+
     if (unknownMonthCount > 0) {
         figures.push(createBookFigure("unknownMonth", unknownMonthCount, `finished in ${period} with no month`));
     }

@@ -316,6 +316,16 @@ describe("Calendar", () => {
         expect(await findButton("Middlemarch, George Eliot, Finished on this day")).toBeOnTheScreen();
     });
 
+    test("shows unlogged book lengths in a month that also has logged pages", async () => {
+        await createFinishedBook(device.database, {}, { finishedAt: "2026-06-12" });
+        const { ids } = await createReadingBook(device.database, { title: "Emma" });
+        await createSessions(device.database, ids, { "2026-06-01": 30 });
+        await renderApp(device, "/insights?tab=calendar");
+
+        expect(await findButton("30 pages")).toBeOnTheScreen();
+        expect(await findButton("400 pages in books finished without a log")).toBeOnTheScreen();
+    });
+
     test("shares the month shown", async () => {
         await renderApp(device, "/insights?tab=calendar");
 

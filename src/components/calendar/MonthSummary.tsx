@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { TextButton } from "@/components/controls/TextButton";
+import { FigureRows } from "@/components/insights/FigureRows";
 import { FigureTile } from "@/components/insights/FigureTile";
 import { FilteredReadRow } from "@/components/insights/FilteredReadRow";
 import { navigateToReads } from "@/components/insights/navigate-to-reads";
@@ -13,7 +14,7 @@ import { Section } from "@/components/ui/Section";
 import { StatTileRow } from "@/components/ui/StatTile";
 import { useFilteredReads } from "@/hooks/insights/use-period-statistics";
 import type { CalendarMonth } from "@/models/calendar";
-import { createHourFigure, createPageFigure, type Figure } from "@/models/figures";
+import { createHourFigure, createPageFigure, type Figure, listUnloggedFigures } from "@/models/figures";
 import type { Period } from "@/models/period";
 import { getLeadingAmounts } from "@/models/statistics";
 import { formatDate } from "@/utils/date-format";
@@ -70,6 +71,7 @@ export function MonthSummary({ calendarMonth }: { calendarMonth: CalendarMonth }
                     </View>
                 ))}
             </StatTileRow>
+            <FigureRows period={month} figures={listUnloggedFigures(totals)} />
             {totals.finishedCount > 0 && (
                 <FinishedBooksSection key={month} month={month} finishedCount={totals.finishedCount} />
             )}
