@@ -10,5 +10,9 @@ test.each([
 });
 
 test("offers the current year even when it is empty", () => {
-    expect(listPeriods(["2019"], "2027-01-09")).toEqual(["2019", "2027", "all"]);
+    expect(listPeriods(["2019"], "all", "2027-01-09")).toEqual(["2019", "2027", "all"]);
+});
+
+test("keeps the selected year in order after it becomes empty", () => {
+    expect(listPeriods(["2019"], "2024", "2027-01-09")).toEqual(["2019", "2024", "2027", "all"]);
 });

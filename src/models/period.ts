@@ -26,9 +26,10 @@ export function getPreviousYear(date: PartialDate): Period {
     return String(Number(getYearPeriod(date)) - 1);
 }
 
-/** Returns the periods that can be chosen, in order: `activeYears` with the current year, then ALL_TIME. */
-export function listPeriods(activeYears: readonly Period[], today: CalendarDate): Period[] {
-    return [...[...new Set([...activeYears, getYearPeriod(today)])].sort(), ALL_TIME];
+/** Returns the periods that can be chosen, in order: `activeYears`, the current year and `selectedPeriod`, then ALL_TIME. */
+export function listPeriods(activeYears: readonly Period[], selectedPeriod: Period, today: CalendarDate): Period[] {
+    // ALL_TIME starts with a letter, so it sorts after every year.
+    return [...new Set([...activeYears, getYearPeriod(today), selectedPeriod, ALL_TIME])].sort();
 }
 
 /** Returns the period to show first: this year or else last year if it is in `activeYears`, otherwise ALL_TIME. */

@@ -53,7 +53,7 @@ export function StatsTab({ selectedPeriod, onSelectPeriod }: StatsTabProps): Rea
             return <EmptyStats goal={findGoal(getYearPeriod(today))} />;
         }
         const period = selectedPeriod ?? overview.period;
-        const periods = listPeriods(overview.activeYears, today);
+        const periods = listPeriods(overview.activeYears, period, today);
         const periodIndex = periods.indexOf(period);
         const recapYear = findRecapYear(overview, today);
 
