@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 
 import { SkeletonBlock } from "@/components/skeletons/SkeletonBlock";
 import { QueryView } from "@/components/ui/QueryView";
-import { useYearInBooks } from "@/hooks/insights/use-year-in-books";
+import { useYearRecap } from "@/hooks/insights/use-year-recap";
 import { formatPeriod, type Period } from "@/models/period";
 import { RADII } from "@/styles/layout";
 import { formatCount } from "@/utils/number-format";
@@ -13,7 +13,7 @@ const COVER_COUNT = 3;
 
 /** Summarizes `year`, which has just ended, while the new one has little to show. */
 export function RecapBanner({ year, onPress }: { year: Period; onPress: () => void }): ReactNode {
-    const query = useYearInBooks(year, COVER_COUNT);
+    const query = useYearRecap(year, COVER_COUNT);
     return (
         <QueryView query={query} skeleton={<SkeletonBlock height={COVER_BANNER_HEIGHT} borderRadius={RADII.card} />}>
             {({ totals, books }) => (
