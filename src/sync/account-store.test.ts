@@ -4,6 +4,7 @@ import { listRecords } from "@/storage/record-queries";
 import { localValues } from "@/storage/schema/local-values";
 import { createRecord, listLiveRecords } from "@tests/support/factories";
 import {
+    countUnsynced,
     createCredentials,
     createJpegBytes,
     createSignedInDevice,
@@ -33,6 +34,15 @@ beforeEach(async () => {
 
 test("a missing token asks for a sign-in", async () => {
     await phone.services.tokenStore.deleteToken();
+
+    await phone.account.loadAccount();
+
+    expect(getPhase(phone)).toBe("unauthorized");
+});
+
+test("an unreadable keychain asks for a sign-in", async () => {
+    jest.spyOn(console, "warn").mockImplementationOnce(() => undefined);
+    jest.spyOn(phone.services.tokenStore, "getToken").mockRejectedValue(new Error("Could not decrypt the value"));
 
     await phone.account.loadAccount();
 
@@ -153,6 +163,12 @@ describe("account deletion", () => {
 
         expect(await listServerRecords(server)).toEqual([]);
         expect(await listLiveRecords(phone.database, "book")).toEqual([book]);
+    });
+
+    test("marks the book and its cover unsynced", async () => {
+        await phone.account.deleteAccount();
+
+        expect(await countUnsynced(phone)).toMatchObject({ pendingCount: 2 });
     });
 
     test("makes the next sign-in with the same address need consent", async () => {

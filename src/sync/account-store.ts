@@ -7,7 +7,7 @@ import type { Services } from "@/services/services";
 import type { Database } from "@/storage/database";
 import { getLocalValue } from "@/storage/local-value-storage";
 import type { SettingsStore } from "@/storage/settings/settings-storage";
-import { SYNC_STATE } from "@/storage/sync-state-storage";
+import { markLibraryUnsynced, SYNC_STATE } from "@/storage/sync-state-storage";
 
 import { assignLibrary, purgeLibraryFiles, removeLocalLibrary } from "./library-ownership";
 import { startSyncEngine, type SyncEngine } from "./sync-engine";
@@ -62,6 +62,14 @@ export function createAccountStore(dependencies: AccountStoreDependencies): Acco
         }
     }
 
+    /** Returns null when the keychain cannot be read, so that the reader can still sign in again or sign out. */
+    function loadToken(): Promise<string | null> {
+        return tokenStore.getToken().catch((error: unknown) => {
+            console.warn("Reading the token failed", error);
+            return null;
+        });
+    }
+
     async function startStoredAccount(): Promise<void> {
         const syncState = isAccountMode() ? await getLocalValue(database.connection, SYNC_STATE) : null;
         if (!syncState || !transport) {
@@ -69,7 +77,7 @@ export function createAccountStore(dependencies: AccountStoreDependencies): Acco
             return;
         }
         const onStatusChange = (status: SyncStatus): void => setStatus(syncState.account, status);
-        const token = await tokenStore.getToken();
+        const token = await loadToken();
         onStatusChange({ phase: token ? "syncing" : "unauthorized" });
         if (token) {
             engine = startSyncEngine({ database, coverStore, transport, token, onStatusChange });
@@ -109,7 +117,7 @@ export function createAccountStore(dependencies: AccountStoreDependencies): Acco
     }
 
     async function signOut(action: LocalLibraryAction): Promise<void> {
-        const token = await tokenStore.getToken();
+        const token = await loadToken();
         await enterDeviceMode(action);
         if (token && transport) {
             revokeToken(transport, token).catch((error: unknown) => {
@@ -121,12 +129,13 @@ export function createAccountStore(dependencies: AccountStoreDependencies): Acco
     }
 
     async function deleteAccount(): Promise<void> {
-        const token = await tokenStore.getToken();
+        const token = await loadToken();
         if (!token || !transport) {
             throw new ApiError({ code: "unauthorized", message: "No token is stored" });
         }
         await deleteServerAccount(transport, token);
         await enterDeviceMode("keep");
+        await database.write(markLibraryUnsynced);
     }
 
     return {

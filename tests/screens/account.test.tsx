@@ -279,6 +279,17 @@ describe("leaving", () => {
         expect(await listLiveRecords(phone.database, "book")).toHaveLength(expectedCount);
     });
 
+    test("Delete account warns when this device is not up to date", async () => {
+        await renderSignedIn("/account");
+        server.switches.isOffline = true;
+        await pressButton("Sync now");
+        await screen.findByText("Waiting");
+
+        await pressButton("Delete account");
+
+        expect(await screen.findByText(/anything it hasn't received yet may be lost/)).toBeOnTheScreen();
+    });
+
     test("Delete account removes the server's data and keeps the local copy", async () => {
         await renderSignedIn("/account");
 

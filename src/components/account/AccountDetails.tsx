@@ -42,10 +42,14 @@ export function AccountDetails({ email, status }: { email: string; status: SyncS
 
     function confirmDeletion(): void {
         const reportDeleted = (): void => showToast({ message: "Account deleted. Your library is still here." });
+        const localLibraryText =
+            status.phase === "synced"
+                ? "The library on this device stays as it is."
+                : "This device keeps what it has, but it isn't up to date: anything it hasn't received yet may be lost.";
         openSheet(
             <ConfirmSheet
                 title="Delete your account?"
-                message={`This permanently deletes the account for ${email} and everything stored in it, and ends sync on all your devices. The library on this device stays as it is.`}
+                message={`This permanently deletes the account for ${email} and everything stored in it, and ends sync on all your devices. ${localLibraryText}`}
                 confirmLabel="Delete my account"
                 isDestructive
                 onConfirm={() => deleteAccount.run(undefined, reportDeleted)}
