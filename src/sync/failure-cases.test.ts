@@ -23,6 +23,7 @@ import {
     interceptResponse,
     listServerRecords,
     loadRecord,
+    signInDevice,
     syncDevices,
 } from "@tests/support/sync-devices";
 
@@ -158,6 +159,17 @@ describe("networks", () => {
         expect(await listServerRecords(server)).toEqual([encodeRecord("book", book)]);
     });
 
+    test("a restored server does not bring back a note that another device deleted", async () => {
+        const restoreBackup = server.createBackup();
+        const { id } = await createSharedRecord("note");
+        await phone.database.write((transaction) => deleteRecords(transaction, "note", [id]));
+        restoreBackup();
+
+        await syncDevices(phone, tablet);
+
+        expect(await listNoteTexts(tablet)).toEqual([]);
+    });
+
     test("no push of long notes exceeds the server's 5 MB", async () => {
         const notes = Array(40).fill({ bookId: "book", date: "2026-01-01", text: "本".repeat(50_000) });
         await phone.database.write((transaction) => insertRecords(transaction, "note", notes));
@@ -260,6 +272,50 @@ describe("unsynced text that loses to a newer version", () => {
     });
 });
 
+describe("synced text that an unsynced edit replaces", () => {
+    test("is kept as a Note when the editing device had not received it", async () => {
+        const { id } = await createSharedRecord("read");
+        await editRecord(phone, "read", { id, review: "Wise and funny." });
+        await syncDevices(phone);
+        server.clock.advanceTime(HOUR_MS);
+
+        await editRecord(tablet, "read", { id, rating: 5 });
+        await syncDevices(tablet, phone);
+
+        expect(await listNoteTexts(phone)).toEqual(["Wise and funny."]);
+    });
+
+    test("is discarded when the editing device had pushed it", async () => {
+        const { id } = await createSharedRecord("note", { text: "Earlier" });
+
+        await editRecord(phone, "note", { id, text: "Later" });
+        await syncDevices(phone);
+
+        expect(await listNoteTexts(phone)).toEqual(["Later"]);
+    });
+
+    test("is discarded when a new sign-in pulls it again", async () => {
+        const { id } = await createSharedRecord("note", { text: "Earlier" });
+
+        await editRecord(tablet, "note", { id, text: "Later" });
+        await signInDevice(tablet);
+
+        expect(await listNoteTexts(tablet)).toEqual(["Later"]);
+    });
+
+    test("is discarded when a restored server returns it", async () => {
+        const { id } = await createSharedRecord("note", { text: "Earlier" });
+        const restoreBackup = server.createBackup();
+        await editRecord(tablet, "note", { id, text: "Later" });
+        await syncDevices(tablet);
+        restoreBackup();
+
+        await syncDevices(tablet);
+
+        expect(await listNoteTexts(tablet)).toEqual(["Later"]);
+    });
+});
+
 describe("order of arrival", () => {
     test("a new device overwrites neither the Reader Card nor the Goal", async () => {
         const card = await createSharedRecord("readerCard", { id: READER_CARD_ID, handle: "nightreader" });
@@ -349,6 +405,19 @@ describe("records from a newer release", () => {
         expect(await listServerRecords(server)).toMatchObject([
             { data: { title: "Edited", translator: "Ann Goldstein" } },
         ]);
+    });
+
+    test("a restored server gets the latest version of an unknown type", async () => {
+        const latestLoan = { ...book, type: "loan", updatedAt: book.updatedAt + 1, changeId: "latest" };
+        await pushFromOtherClient({ ...book, type: "loan" });
+        const restoreBackup = server.createBackup();
+        await pushFromOtherClient(latestLoan);
+        await syncDevices(phone);
+        restoreBackup();
+
+        await syncDevices(phone);
+
+        expect(await listServerRecords(server)).toEqual([latestLoan]);
     });
 
     test.each([

@@ -10,6 +10,8 @@ import { markLibraryUnsynced, SYNC_STATE } from "@/storage/sync-state-storage";
 import type { Connection, Transaction } from "@/storage/transaction";
 import { hasAnyRecord } from "@/storage/unsynced-storage";
 
+import { markAllVersionsKnown } from "./known-versions";
+
 /** Returns true when this device holds records and last synced with an account other than `account`. */
 export async function belongsToOtherAccount(connection: Connection, account: Account): Promise<boolean> {
     const state = await getLocalValue(connection, SYNC_STATE);
@@ -26,6 +28,7 @@ export async function assignLibrary(transaction: Transaction, account: Account):
     if (!isSameAccount) {
         await markLibraryUnsynced(transaction);
     }
+    await markAllVersionsKnown(transaction);
     await setLocalValue(transaction, SYNC_STATE, {
         account,
         cursor: 0,

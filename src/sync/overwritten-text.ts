@@ -11,14 +11,10 @@ export interface Conflict {
     winner: AnyRecord;
 }
 
-function getWrittenText(record: AnyRecord): string {
-    if ("review" in record) {
-        return record.review ?? "";
-    }
-    if ("comment" in record) {
-        return record.comment ?? "";
-    }
-    return "text" in record ? record.text : "";
+/** Returns the review, quote comment or note text among a record's `fields`, or "" when it has none. */
+export function getWrittenText(fields: Record<string, unknown>): string {
+    const text = "comment" in fields ? fields.comment : (fields.review ?? fields.text);
+    return typeof text === "string" ? text : "";
 }
 
 /** Saves as a Note each loser's note text, review or quote comment that its winner does not contain. */

@@ -6,6 +6,7 @@ import { countPendingRecords } from "@/storage/unsynced-storage";
 import { groupByKey } from "@/utils/collections";
 
 import { listDirtyRecords, markUnknownRecordsPushed, markVersionsSynced, updateVersions } from "./dirty-records";
+import { markVersionsKnown } from "./known-versions";
 import { applyRemoteRecords } from "./remote-records";
 import { saveServerTime } from "./server-clock";
 import type { SyncRun } from "./sync-run";
@@ -15,16 +16,17 @@ const MAX_BATCH_RECORD_COUNT = 500;
 const MAX_BATCH_JSON_LENGTH = 500_000;
 
 // Reading in a transaction keeps a concurrent write from being pushed in part.
-async function readBatch({ connection }: Transaction): Promise<SyncRecord[]> {
+async function prepareBatch(transaction: Transaction): Promise<SyncRecord[]> {
     const batch: SyncRecord[] = [];
     let jsonLength = 0;
-    for (const record of await listDirtyRecords(connection, MAX_BATCH_RECORD_COUNT)) {
+    for (const record of await listDirtyRecords(transaction.connection, MAX_BATCH_RECORD_COUNT)) {
         jsonLength += JSON.stringify(record).length;
         if (jsonLength > MAX_BATCH_JSON_LENGTH && batch.length > 0) {
             break;
         }
         batch.push(record);
     }
+    await markVersionsKnown(transaction, batch);
     return batch;
 }
 
@@ -36,6 +38,7 @@ async function applyPushResponse(transaction: Transaction, response: ApiSchemas[
 
     await saveServerTime(transaction, serverTime);
     await applyRemoteRecords(transaction, winningRecords);
+    await markVersionsKnown(transaction, winningRecords);
     await markVersionsSynced(transaction.connection, settledResults);
     await markUnknownRecordsPushed(transaction.connection, results);
     for (const [reason, versions] of groupByKey(rejectedResults, (result) => result.reason)) {
@@ -50,7 +53,7 @@ async function applyPushResponse(transaction: Transaction, response: ApiSchemas[
 export async function pushChanges({ database, api, reportProgress }: SyncRun): Promise<void> {
     const pendingCount = await countPendingRecords(database.connection);
     let completedCount = 0;
-    let batch = pendingCount > 0 ? await database.write(readBatch) : [];
+    let batch = pendingCount > 0 ? await database.write(prepareBatch) : [];
     while (batch.length > 0) {
         if (pendingCount > MAX_BATCH_RECORD_COUNT) {
             const totalCount = Math.max(pendingCount, completedCount + batch.length);
@@ -60,6 +63,6 @@ export async function pushChanges({ database, api, reportProgress }: SyncRun): P
         const response = await api.pushRecords(batch, checkpoint);
         await database.write((transaction) => applyPushResponse(transaction, response));
         completedCount += batch.length;
-        batch = await database.write(readBatch);
+        batch = await database.write(prepareBatch);
     }
 }

@@ -14,6 +14,7 @@ import { IS_DIRTY } from "@/storage/unsynced-storage";
 import { groupByKey } from "@/utils/collections";
 
 import { markVersionsSynced } from "./dirty-records";
+import { filterConcurrentConflicts } from "./known-versions";
 import { type Conflict, keepOverwrittenText } from "./overwritten-text";
 import { decodeRecord } from "./record-codec";
 
@@ -40,7 +41,8 @@ async function applyWinners(transaction: Transaction, type: RecordType, remoteRe
     const dirtyIds = new Set(dirtyRows.map((row) => row.id));
 
     const winners: AnyRecord[] = [];
-    const conflicts: Conflict[] = [];
+    const lostConflicts: Conflict[] = [];
+    const wonConflicts: Conflict[] = [];
     for (const remoteRecord of remoteRecords) {
         const localRecord = localRecordById.get(remoteRecord.id);
         if (!localRecord) {
@@ -48,19 +50,37 @@ async function applyWinners(transaction: Transaction, type: RecordType, remoteRe
         } else if (isNewerVersion(remoteRecord, localRecord)) {
             winners.push(keepLocalCover(remoteRecord, localRecord));
             if (dirtyIds.has(localRecord.id)) {
-                conflicts.push({ loser: localRecord, winner: remoteRecord });
+                lostConflicts.push({ loser: localRecord, winner: remoteRecord });
             }
+        } else if (dirtyIds.has(localRecord.id)) {
+            wonConflicts.push({ loser: remoteRecord, winner: localRecord });
         }
     }
+    await keepOverwrittenText(transaction, await filterConcurrentConflicts(connection, wonConflicts));
     if (winners.length === 0) {
         return;
     }
     await putRecords(transaction, type, winners, "server");
     const erasedBookIds = winners.flatMap((record) => ("isErased" in record && record.isErased ? record.id : []));
     await deleteBookLocalValues(transaction, erasedBookIds);
-    await keepOverwrittenText(transaction, conflicts);
+    await keepOverwrittenText(transaction, lostConflicts);
     await connection.delete(unknownRecords).where(and(eq(unknownRecords.type, type), isInList(unknownRecords.id, ids)));
     await updateSyncState(transaction, { needsMerge: true });
+}
+
+async function storeUnknownRecords({ connection }: Transaction, syncRecords: readonly SyncRecord[]): Promise<void> {
+    if (syncRecords.length === 0) {
+        return;
+    }
+    const ids = syncRecords.map((syncRecord) => syncRecord.id);
+    const storedRows = await connection.select().from(unknownRecords).where(isInList(unknownRecords.id, ids));
+    // A restored server can return an older version than the stored one.
+    const isOutdated = (syncRecord: SyncRecord): boolean =>
+        storedRows.some(
+            (row) => row.type === syncRecord.type && row.id === syncRecord.id && isNewerVersion(row, syncRecord),
+        );
+    const rows = syncRecords.flatMap((syncRecord) => (isOutdated(syncRecord) ? [] : { ...syncRecord, isDirty: false }));
+    await upsertRows(connection, unknownRecords, rows);
 }
 
 /** Stores each of the server's `syncRecords` that wins over its local version. Unreadable ones are kept unchanged. */
@@ -82,8 +102,7 @@ export async function applyRemoteRecords(transaction: Transaction, syncRecords: 
         }
     }
 
-    const unknownRows = [...unreadableRecords].map((syncRecord) => ({ ...syncRecord, isDirty: false }));
-    await upsertRows(transaction.connection, unknownRecords, unknownRows);
+    await storeUnknownRecords(transaction, [...unreadableRecords]);
     // A dirty version that the server already holds, as after a lost response, needs no push.
     await markVersionsSynced(transaction.connection, syncRecords);
 }

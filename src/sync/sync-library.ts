@@ -3,7 +3,7 @@ import { eraseExpiredBooks } from "@/storage/deleted-book-storage";
 import { markLibraryDirty, updateSyncState } from "@/storage/sync-state-storage";
 
 import { mergeDuplicates } from "./merge/merge-duplicates";
-import { pullChanges } from "./pull-changes";
+import { pullAllRecords, pullChanges } from "./pull-changes";
 import { pushChanges } from "./push-changes";
 import { isDeviceClockAhead } from "./server-clock";
 import type { SyncRun } from "./sync-run";
@@ -30,6 +30,8 @@ export async function syncLibrary(run: SyncRun): Promise<void> {
             throw error;
         }
         // The server was restored from a backup, so it may lack anything that it once accepted.
+        // Outdated rows are replaced first: once dirty, they would count as unsynced edits and be kept as Notes.
+        await pullAllRecords(run);
         await run.database.write(async (transaction) => {
             await markLibraryDirty(transaction);
             await updateSyncState(transaction, { cursor: 0, checkpoint: null });
