@@ -1,11 +1,18 @@
 import { createEntryValues } from "@/models/entry-form";
-import { createRecord } from "@tests/support/factories";
+import { buildRecord, createRecord } from "@tests/support/factories";
 import { createTestDevice, TODAY } from "@tests/support/test-device";
 
-import { eraseBooks, eraseExpiredBooks, setBooksDeleted } from "./deleted-book-storage";
+import {
+    eraseBooks,
+    eraseExpiredBooks,
+    eraseExpiredUnsyncedBooks,
+    listDeletedBooks,
+    setBooksDeleted,
+} from "./deleted-book-storage";
 import { listDrafts, setDraft } from "./journal/draft-storage";
 import { getLocalValue, setLocalValue } from "./local-value-storage";
 import { getTimerValue } from "./reading-timer-storage";
+import { putRecords } from "./record-writes";
 
 const DAY_MS = 86_400_000;
 const TIMER = { resumedAt: null, accumulatedMs: 60_000 };
@@ -63,4 +70,16 @@ test.each([
     await database.write(eraseExpiredBooks);
 
     expect(await loadLocalValues(bookId)).toEqual(expectedValues);
+});
+
+test.each([
+    ["keeps", "server", 1],
+    ["erases", "local", 0],
+])("Device mode %s an expired book whose deletion has the origin %s", async (_, origin, expectedCount) => {
+    const book = buildRecord("book", { deleted: true, updatedAt: clock.getTime() - 30 * DAY_MS });
+    await database.write((transaction) => putRecords(transaction, "book", [book], origin));
+
+    await database.write(eraseExpiredUnsyncedBooks);
+
+    expect(await listDeletedBooks(database.connection)).toHaveLength(expectedCount);
 });

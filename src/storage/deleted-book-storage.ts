@@ -1,4 +1,4 @@
-import { and, desc, eq, lte } from "drizzle-orm";
+import { and, desc, eq, lte, type SQL } from "drizzle-orm";
 
 import type { BookSummary } from "@/models/book";
 import { BOOK_CHILD_TYPES } from "@/models/records";
@@ -8,6 +8,7 @@ import { listBookChildren } from "./record-queries";
 import { deleteRecords, updateRecords } from "./record-writes";
 import { books, bookSummaryColumns } from "./schema/books";
 import type { Connection, Transaction } from "./transaction";
+import { IS_DIRTY } from "./unsynced-storage";
 
 const RETENTION_MS = 30 * 24 * 60 * 60 * 1000;
 
@@ -50,12 +51,17 @@ export async function eraseBooks(transaction: Transaction, bookIds: readonly str
     return erasedBooks.flatMap((book) => book.coverLocalPath ?? []);
 }
 
-/** Erases the books that were deleted 30 or more days ago. Returns the cover paths that they referred to. */
-export async function eraseExpiredBooks(transaction: Transaction): Promise<string[]> {
+/** Erases the books that match `condition` and were deleted 30 or more days ago. Returns their cover paths. */
+export async function eraseExpiredBooks(transaction: Transaction, condition?: SQL): Promise<string[]> {
     const rows = await transaction.connection
         .select({ id: books.id })
         .from(books)
-        .where(and(isRecoverable, lte(books.updatedAt, transaction.now - RETENTION_MS)));
+        .where(and(isRecoverable, lte(books.updatedAt, transaction.now - RETENTION_MS), condition));
     const bookIds = rows.map((row) => row.id);
     return eraseBooks(transaction, bookIds);
+}
+
+/** Like `eraseExpiredBooks`, but skips a synced deletion, which another device may have undone since sign-out. */
+export function eraseExpiredUnsyncedBooks(transaction: Transaction): Promise<string[]> {
+    return eraseExpiredBooks(transaction, IS_DIRTY);
 }

@@ -3,7 +3,7 @@ import { useEffect } from "react";
 import { useLibrary } from "@/context/library-context";
 import { useServices } from "@/context/services-context";
 import { deleteUnusedCovers } from "@/storage/cover-storage";
-import { eraseExpiredBooks } from "@/storage/deleted-book-storage";
+import { eraseExpiredUnsyncedBooks } from "@/storage/deleted-book-storage";
 
 /** Once per launch, erases the books whose time in Recently deleted is over, and deletes unreferenced cover files. */
 export function useStartupCleanup(): void {
@@ -16,7 +16,7 @@ export function useStartupCleanup(): void {
             const coverPaths = await coverStore.listCoverPaths();
             // In account mode sync erases them after a pull, so that a recovery on another device is not undone.
             if (settingsStore.getSettings().storageMode === "device") {
-                await database.write(eraseExpiredBooks);
+                await database.write(eraseExpiredUnsyncedBooks);
             }
             await deleteUnusedCovers(database.connection, coverStore, coverPaths);
         }
