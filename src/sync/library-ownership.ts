@@ -1,10 +1,13 @@
-import { sql } from "drizzle-orm";
+import { and, eq, inArray, sql } from "drizzle-orm";
 
 import type { Account } from "@/api/account-api";
+import { BOOK_CHILD_TYPES } from "@/models/records";
 import type { CoverStore } from "@/services/cover-store";
 import { clearLibrary } from "@/storage/clear-library";
 import { deleteUnusedCovers } from "@/storage/cover-storage";
 import { getLocalValue, setLocalValue } from "@/storage/local-value-storage";
+import { RECORD_TABLES } from "@/storage/record-tables";
+import { books } from "@/storage/schema/books";
 import { localValues } from "@/storage/schema/local-values";
 import { markLibraryUnsynced, SYNC_STATE } from "@/storage/sync-state-storage";
 import type { Connection, Transaction } from "@/storage/transaction";
@@ -19,6 +22,20 @@ export async function belongsToOtherAccount(connection: Connection, account: Acc
 }
 
 /**
+ * Makes the tombstones of books that were erased before they ever synced lose to any version in the account.
+ * Such a book came from a backup, and may have been recovered on another device since.
+ */
+async function backdateUnsyncedErasures({ connection }: Transaction): Promise<void> {
+    const isUnsyncedErasure = and(eq(books.isErased, true), eq(books.hasSynced, false));
+    const bookIds = connection.select({ id: books.id }).from(books).where(isUnsyncedErasure);
+    for (const type of BOOK_CHILD_TYPES) {
+        const table = RECORD_TABLES[type];
+        await connection.update(table).set({ updatedAt: 0 }).where(inArray(table.bookId, bookIds));
+    }
+    await connection.update(books).set({ updatedAt: 0 }).where(isUnsyncedErasure);
+}
+
+/**
  * Makes `account` the one that the library syncs with. The next sync pulls from the start, because a backup may have
  * replaced the library since the last one.
  */
@@ -28,6 +45,7 @@ export async function assignLibrary(transaction: Transaction, account: Account):
     if (!isSameAccount) {
         await markLibraryUnsynced(transaction);
     }
+    await backdateUnsyncedErasures(transaction);
     await markAllVersionsKnown(transaction);
     await setLocalValue(transaction, SYNC_STATE, {
         account,
