@@ -93,3 +93,12 @@ test("is logged on the day it started when it ran overnight", async () => {
 
     expect(await listLiveRecords(device.database, "session")).toMatchObject([{ date: TODAY }]);
 });
+
+test("logs its minutes when Log progress is pressed instead of Stop", async () => {
+    device.clock.advanceTime(10 * MINUTE_MS);
+
+    await pressButton("Log progress in Middlemarch");
+    await savePage("20");
+
+    expect(await listLiveRecords(device.database, "session")).toMatchObject([{ minutes: 10 }]);
+});

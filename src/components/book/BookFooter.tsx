@@ -3,10 +3,10 @@ import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
 import { Button } from "@/components/controls/Button";
-import { LogProgressSheet } from "@/components/progress/LogProgressSheet";
 import { StartReadSheet } from "@/components/read/StartReadSheet";
 import { ActionSheet } from "@/components/sheet/ActionSheet";
 import { StartTimerButton } from "@/components/timer/StartTimerButton";
+import { useLogProgress } from "@/components/timer/use-log-progress";
 import { ActionFooter } from "@/components/ui/ActionFooter";
 import { useOpenSheet } from "@/context/sheet-context";
 import { useChangeStatus } from "@/hooks/book/use-change-status";
@@ -28,6 +28,7 @@ const styles = StyleSheet.create({
 export function BookFooter({ detail }: { detail: BookDetail }): ReactNode {
     const { book, reads } = detail;
     const openSheet = useOpenSheet();
+    const logProgress = useLogProgress(book.id);
     const changeStatus = useChangeStatus();
 
     function selectStatus(status: BookStatus): void {
@@ -60,11 +61,7 @@ export function BookFooter({ detail }: { detail: BookDetail }): ReactNode {
                 onPress={openStatusSheet}
             />
             {findOpenRead(reads) ? (
-                <Button
-                    label="Log progress"
-                    style={styles.mainButton}
-                    onPress={() => openSheet(<LogProgressSheet bookId={book.id} />)}
-                />
+                <Button label="Log progress" style={styles.mainButton} onPress={logProgress} />
             ) : (
                 <Button
                     label={reads.some((read) => read.outcome === "finished") ? "Start a re-read" : "Start reading"}

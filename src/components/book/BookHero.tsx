@@ -59,7 +59,8 @@ export function BookHero({ detail }: { detail: BookDetail }): ReactNode {
         maxFontSize: TEXT_VARIANTS.display.fontSize,
         lineHeight: TITLE_LINE_HEIGHT,
     };
-    const fontSize = Math.max(MIN_TITLE_FONT_SIZE, fitFontSize(book.title, titleBox));
+    const fittedFontSize = fitFontSize(book.title, titleBox);
+    const fontSize = Math.max(MIN_TITLE_FONT_SIZE, fittedFontSize);
 
     function handleAuthorsPress(): void {
         const actions = book.authors.map((author) => ({

@@ -5,13 +5,12 @@ import { StyleSheet, View } from "react-native";
 import { Button } from "@/components/controls/Button";
 import { Touchable } from "@/components/controls/Touchable";
 import { BookCover } from "@/components/cover/BookCover";
-import { LogProgressSheet } from "@/components/progress/LogProgressSheet";
 import { StartTimerButton } from "@/components/timer/StartTimerButton";
 import { TimerBar } from "@/components/timer/TimerBar";
+import { useLogProgress } from "@/components/timer/use-log-progress";
 import { AppText } from "@/components/ui/AppText";
 import { Card } from "@/components/ui/Card";
 import { ProgressBar } from "@/components/ui/ProgressBar";
-import { useOpenSheet } from "@/context/sheet-context";
 import { useToday } from "@/context/today-context";
 import { type BookDetail, getReadProgress } from "@/models/book-detail";
 import { estimateDaysLeft } from "@/models/pace";
@@ -36,7 +35,7 @@ const styles = StyleSheet.create({
 export function CurrentReadCard({ detail }: { detail: BookDetail }): ReactNode {
     const { book } = detail;
     const today = useToday();
-    const openSheet = useOpenSheet();
+    const logProgress = useLogProgress(book.id);
     const progress = getReadProgress(detail, findOpenRead(detail.reads));
     const { position, length, unit } = progress;
     const percent = length === null ? null : computePercent(position, length);
@@ -78,7 +77,7 @@ export function CurrentReadCard({ detail }: { detail: BookDetail }): ReactNode {
                             label="Log progress"
                             accessibilityLabel={`Log progress in ${book.title}`}
                             style={styles.logButton}
-                            onPress={() => openSheet(<LogProgressSheet bookId={book.id} />)}
+                            onPress={logProgress}
                         />
                         <StartTimerButton book={book} />
                     </View>
