@@ -29,9 +29,11 @@ export type ReadFields = Pick<
     "outcome" | "format" | "startedAt" | "finishedAt" | "startPos" | "rating" | "narrationRating" | "review"
 >;
 
-function parseStartPosition({ format, startPosition }: ReadFormValues, { book }: BookDetail): ParsedPosition {
+function parseStartPosition({ format, startPosition }: ReadFormValues, { book, reads }: BookDetail): ParsedPosition {
     const unit = getPositionUnit(format);
-    return parsePositionText(startPosition, unit, getBookLength(book, unit));
+    // A stored value is accepted even past the book's length, because the Finish form has no field to correct it.
+    const isStored = reads.some((read) => read.startPos === parsePositionText(startPosition, unit).value);
+    return parsePositionText(startPosition, unit, isStored ? null : getBookLength(book, unit));
 }
 
 /** Returns the schema of the forms that start, finish and edit a Read of the book in `detail`. */
