@@ -33,12 +33,12 @@ export function getBrowserOptions(port: number): NonNullable<PlaywrightTestConfi
 
 /** Returns the server that exports the web build of `projectRoot` and serves it on `port`; none when APP_URL is set. */
 export function listAppServers(projectRoot: "." | "dev", port: number, env: Record<string, string> = {}): WebServer[] {
-    const outputDirectory = path.join(REPOSITORY_ROOT, projectRoot, ".expo", `web-${port}`);
-    const exportCommand = `npx expo export ${projectRoot} --platform web --output-dir "${outputDirectory}"`;
+    const outputDirectory = `.expo/web-${port}`;
+    const exportCommand = `npx expo export --platform web --output-dir "${outputDirectory}"`;
     const serveCommand = `npx sirv "${outputDirectory}" --single --quiet --etag --host 127.0.0.1 --port ${port}`;
     const server = {
         command: `${exportCommand} && ${serveCommand}`,
-        cwd: REPOSITORY_ROOT,
+        cwd: path.join(REPOSITORY_ROOT, projectRoot),
         port,
         env,
         timeout: 900_000,
