@@ -18,7 +18,7 @@ import {
     manifestSchema,
     SETTINGS_ENTRY_NAME,
 } from "./backup-format";
-import { limitUnpackedSize, openZipArchive, type ZipArchive } from "./zip-archive";
+import { limitUnpackedSize, openZipArchive, selectParentDirectory, type ZipArchive } from "./zip-archive";
 
 /** A validated backup. Covers stay in `archive` until they are restored. */
 export interface Backup {
@@ -57,6 +57,13 @@ function validateContent<Value>(name: string, schema: z.ZodType<Value>, content:
         throw createDamageError(`“${name}” holds something Deckle doesn’t recognize`);
     }
     return result.data;
+}
+
+// Safari and the Files app unpack a zip file into a directory. Compressing it again puts every entry in there.
+async function openBackupArchive(bytes: Uint8Array): Promise<ZipArchive> {
+    const archive = await openZipArchive(bytes);
+    const manifestName = archive.entryNames.find((name) => name.split("/").at(-1) === MANIFEST_ENTRY_NAME);
+    return selectParentDirectory(archive, manifestName ?? MANIFEST_ENTRY_NAME);
 }
 
 async function readManifest(archive: ZipArchive): Promise<Manifest> {
@@ -121,7 +128,7 @@ export async function readBackup(
     bytes: Uint8Array,
     { computeSha256, freeByteCount }: ReadBackupOptions,
 ): Promise<Backup> {
-    const archive = await openZipArchive(bytes);
+    const archive = await openBackupArchive(bytes);
     const limitedArchive = limitUnpackedSize(archive, freeByteCount);
     const manifest = await readManifest(archive);
     const settings = parseJson(SETTINGS_ENTRY_NAME, await archive.readEntry(SETTINGS_ENTRY_NAME));

@@ -1,3 +1,7 @@
+import JSZip from "jszip";
+
+import { getLocalValue, setLocalValue } from "@/storage/local-value-storage";
+import { getTimerValue } from "@/storage/reading-timer-storage";
 import { dumpLibrary, editBackupFixture, readBackupFixture, restoreDevice } from "@tests/support/backups";
 import { createReadingBook } from "@tests/support/factories";
 import { createTestDevice } from "@tests/support/test-device";
@@ -20,6 +24,33 @@ test("replace leaves the same records and covers as a restore to a fresh install
     await restoreDevice(device, BACKUP_BYTES, { mode: "replace" });
 
     expect(await dumpLibrary(device)).toEqual(await dumpLibrary(freshDevice));
+});
+
+test("replace deletes the timer of a book that it removes", async () => {
+    const device = await createTestDevice();
+    const { book } = await createReadingBook(device.database);
+    const timerValue = getTimerValue(book.id);
+    await device.database.write((transaction) =>
+        setLocalValue(transaction, timerValue, { resumedAt: 1, accumulatedMs: 0 }),
+    );
+
+    await restoreDevice(device, BACKUP_BYTES, { mode: "replace" });
+
+    expect(await getLocalValue(device.database.connection, timerValue)).toBeNull();
+});
+
+test("restores a backup that was unpacked to a directory and zipped again", async () => {
+    const zip = new JSZip();
+    for (const entry of (await JSZip.loadAsync(BACKUP_BYTES)).file(/./)) {
+        zip.file(`deckle-backup-2026-06-10/${entry.name}`, entry.async("uint8array"));
+    }
+    const device = await createTestDevice();
+    const referenceDevice = await createTestDevice();
+    await restoreDevice(referenceDevice, BACKUP_BYTES);
+
+    await restoreDevice(device, await zip.generateAsync({ type: "uint8array", compression: "DEFLATE" }));
+
+    expect(await dumpLibrary(device)).toEqual(await dumpLibrary(referenceDevice));
 });
 
 test("replace is refused in account mode", async () => {

@@ -4,9 +4,11 @@ import { RECORD_TYPES } from "@/models/records";
 import type { Settings } from "@/models/settings";
 import { UserFacingError } from "@/models/user-facing-error";
 import { createStoredCover } from "@/services/cover-store";
+import { deleteBookLocalValues } from "@/storage/book-local-value-storage";
 import { clearLibrary } from "@/storage/clear-library";
 import { deleteUnusedCovers, listUsedCoverPaths } from "@/storage/cover-storage";
 import { putRecords } from "@/storage/record-writes";
+import { books } from "@/storage/schema/books";
 import type { Transaction } from "@/storage/transaction";
 import { hasAnyRecord } from "@/storage/unsynced-storage";
 
@@ -31,6 +33,10 @@ function linkCover(book: Book, storedPaths: ReadonlySet<string>): Book {
 }
 
 async function replaceRecords(transaction: Transaction, records: RecordLists): Promise<void> {
+    const keptBookIds = new Set(records.book.filter((book) => !book.isErased).map((book) => book.id));
+    const storedBooks = await transaction.connection.select({ id: books.id }).from(books);
+    const removedBookIds = storedBooks.map((book) => book.id).filter((id) => !keptBookIds.has(id));
+    await deleteBookLocalValues(transaction, removedBookIds);
     await clearLibrary(transaction);
     for (const type of RECORD_TYPES) {
         await putRecords(transaction, type, records[type], "local");

@@ -84,6 +84,15 @@ export async function openZipArchive(bytes: Uint8Array, limits: ArchiveLimits = 
     };
 }
 
+/** Returns a view of the directory in `archive` that holds `entryName`, with names relative to that directory. */
+export function selectParentDirectory(archive: ZipArchive, entryName: string): ZipArchive {
+    const prefix = entryName.slice(0, entryName.lastIndexOf("/") + 1);
+    return {
+        entryNames: archive.entryNames.flatMap((name) => (name.startsWith(prefix) ? name.slice(prefix.length) : [])),
+        readEntry: (name) => archive.readEntry(prefix + name),
+    };
+}
+
 /** Throws a UserFacingError when `byteCount` is more than `freeByteCount`. */
 export function assertFreeSpace(byteCount: number, freeByteCount: number): void {
     if (byteCount > freeByteCount) {
