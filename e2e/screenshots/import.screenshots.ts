@@ -47,7 +47,8 @@ test("import questions and skipped rows", async ({ page }) => {
 });
 
 test("import refusals", async ({ page }) => {
-    const backup = await new JSZip().file("manifest.json", "{}").generateAsync({ type: "nodebuffer" });
+    const manifest = JSON.stringify({ format: "deckle-backup" });
+    const backup = await new JSZip().file("manifest.json", manifest).generateAsync({ type: "nodebuffer" });
     await captureFile(page, getFixturePath("bookmory_workbook.xlsx"), "Can’t import this file", "import-refused");
     await clickButton(page, "How to get the file");
     await captureFile(page, createUpload("deckle-backup.zip", backup), "That’s a backup", "import-deckle-backup");

@@ -16,6 +16,8 @@ const REFUSAL_MESSAGES = {
         "This file isn’t UTF-8 text, so its titles could come out garbled. Choose the original export, or save it from your spreadsheet as “CSV UTF-8”.",
     spreadsheet: "This is a spreadsheet file. Choose the original CSV export, or save this one as “CSV UTF-8”.",
     damaged: "This file is damaged or cut short. Export it again and choose the new copy.",
+    unbalanced_quote:
+        "A quotation mark in this file isn’t closed, so the rows after it would be lost. Choose the original export, or save it from your spreadsheet as “CSV UTF-8”.",
     bookmory_table:
         "This Bookmory export leaves out your daily logs and covers. In Bookmory, export the database backup (Database.bookmory) and choose that instead.",
     listening_history: "This is Audible’s listening history. Choose Library.csv from the same download instead.",

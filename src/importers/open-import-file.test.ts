@@ -2,6 +2,7 @@ import { readFileSync } from "node:fs";
 
 import JSZip from "jszip";
 
+import { readBackupFixture } from "@tests/support/backups";
 import {
     createBookmoryFile,
     createFile,
@@ -32,8 +33,14 @@ describe("refusals", () => {
         ["Bookmory's text export", "bookmory_table", () => createZipFile({ "Dune.md": "### Book information" })],
         ["a damaged Bookmory database", "damaged", () => createZipFile({ "new_bookmory.db": "not SQLite" })],
         ["Audible's listening history", "listening_history", () => createFile("ASIN,Event Duration Milliseconds")],
-        ["a Deckle backup", "deckle_backup", () => createZipFile({ "manifest.json": "{}" })],
-        ["another zip file", "other_archive", () => createZipFile({ "photo.jpg": "" })],
+        ["a Deckle backup", "deckle_backup", () => createFile(readBackupFixture("version-1-backup.zip"))],
+        ["another app's zip file", "other_archive", () => createZipFile({ "manifest.json": "{}" })],
+        ["a quote that is never closed", "unbalanced_quote", () => createFile(`${HEADER}"Emma,read\nCane,read\n`)],
+        [
+            "an unescaped quote that a later row closes",
+            "unbalanced_quote",
+            () => createFile(`${HEADER}"Emma" Annotated,read\nCane,read\n"Quicksand",read\n`),
+        ],
         ["100,001 rows", "too_many_rows", () => createFile(HEADER + "Emma,read\n".repeat(100_001))],
     ])("refuses %s as %s", async (_description, reason, createInput) => {
         await expect(importIntoEmptyLibrary(await createInput())).rejects.toMatchObject({ reason });

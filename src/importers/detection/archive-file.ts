@@ -1,4 +1,5 @@
-import { openZipArchive, type ZipArchive } from "@/storage/backup/zip-archive";
+import { BACKUP_FORMAT_NAME } from "@/storage/backup/backup-format";
+import { openZipArchive, selectParentDirectory, type ZipArchive } from "@/storage/backup/zip-archive";
 
 import { type BookmoryBackup, parseBookmory } from "../bookmory/bookmory-parser";
 import { type OpenSqliteFile, readJsonLineRecords, readSqliteRecords } from "../bookmory/sembast-records";
@@ -20,7 +21,7 @@ async function hasEntryText(archive: ZipArchive, namePattern: RegExp, textPatter
 }
 
 async function getRefusalReason(archive: ZipArchive): Promise<RefusalReason> {
-    if (findEntry(archive, /^manifest\.json$/)) {
+    if (await hasEntryText(archive, /^manifest\.json$/, new RegExp(BACKUP_FORMAT_NAME))) {
         return "deckle_backup";
     }
     if (await hasEntryText(archive, /^sharedStrings\.xml$|\.(txt|md)$/, /Reading log 1|Book information/)) {
@@ -41,15 +42,15 @@ async function readBookmoryBackup(
     }
 
     const bytes = await archive.readEntry(databaseName);
-    const directory = databaseName.slice(0, databaseName.lastIndexOf("/") + 1);
-    const entryNames = new Set(archive.entryNames);
+    const directory = selectParentDirectory(archive, databaseName);
+    const entryNames = new Set(directory.entryNames);
     return {
         records: sqliteName
             ? await readSqliteRecords(bytes, openSqliteFile, task)
             : await readJsonLineRecords(decodeText(bytes), task),
         findCover: (imagePath) => {
-            const entryName = directory + imagePath.replace(/^.*bookmory_data\//, "");
-            return entryNames.has(entryName) ? () => archive.readEntry(entryName) : null;
+            const entryName = imagePath.replace(/^.*bookmory_data\//, "");
+            return entryNames.has(entryName) ? () => directory.readEntry(entryName) : null;
         },
     };
 }

@@ -1,6 +1,6 @@
 import Papa from "papaparse";
 
-import { assertRowCount } from "../import-errors";
+import { assertRowCount, ImportRefusedError } from "../import-errors";
 import type { ImportTask } from "../import-task";
 import { type Table, toColumnKey } from "./table";
 
@@ -57,13 +57,23 @@ export function findCsvHeader(text: string, isHeader: (columnKeys: Set<string>) 
     return null;
 }
 
+// Papa extends a cell with an unbalanced quote to the next closing quote, which can be many rows later.
+function assertBalancedQuotes({ data, errors }: Papa.ParseResult<string[]>): void {
+    const cells = errors.flatMap(({ type, row = -1 }) => (type === "Quotes" ? (data[row] ?? []) : []));
+    if (cells.some((cell) => cell.trim().includes(NEWLINE))) {
+        throw new ImportRefusedError("unbalanced_quote");
+    }
+}
+
 function splitRows(text: string, delimiter: string, task: ImportTask): Promise<string[][]> {
     const rows: string[][] = [];
 
-    async function appendChunk({ data, meta }: Papa.ParseResult<string[]>): Promise<void> {
-        data.forEach((cells) => rows.push(cells));
+    async function appendChunk(chunk: Papa.ParseResult<string[]>): Promise<void> {
+        assertBalancedQuotes(chunk);
+        // Papa's `skipEmptyLines` would shift `data` against the row indexes in `errors`.
+        chunk.data.filter((cells) => !cells.every(isBlank)).forEach((cells) => rows.push(cells));
         assertRowCount(rows.length);
-        await task.reportProgress("reading", meta.cursor / Math.max(text.length, 1));
+        await task.reportProgress("reading", chunk.meta.cursor / Math.max(text.length, 1));
     }
 
     return new Promise((resolve, reject) => {
@@ -71,7 +81,6 @@ function splitRows(text: string, delimiter: string, task: ImportTask): Promise<s
         Papa.parse<string[]>(text as unknown as Papa.LocalFile, {
             delimiter,
             newline: NEWLINE,
-            skipEmptyLines: "greedy",
             chunkSize: CHUNK_LENGTH,
             chunk: (result, parser) => {
                 parser.pause();
