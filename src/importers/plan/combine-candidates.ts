@@ -1,18 +1,43 @@
 import type { BookStatus } from "@/models/book";
-import { orderReads } from "@/models/read-order";
+import { getPositionUnit } from "@/models/position";
+import { findOpenRead, orderReads } from "@/models/read-order";
 import { deduplicateLabels } from "@/utils/text";
 
 import type { Candidate, CandidateAnnotation, CandidateRead } from "../candidate";
 import { pickMissingFields } from "./empty-fields";
-import { hasSameFinish, hasUnknownFinish, pairReads } from "./pair-reads";
+import { hasSameFinish, hasUnknownFinish, type PairingRule, pairReads } from "./pair-reads";
 
 const STATUS_PRIORITY: (BookStatus | null)[] = ["reading", "paused", "finished", "dnf", "want", null];
 
+// A pair keeps the format of `read`, so the Sessions of `other` must already be in its unit.
+const PAIRING_RULES = [hasSameFinish, hasUnknownFinish].map(
+    (rule): PairingRule<CandidateRead, CandidateRead> =>
+        (other, read) =>
+            rule(other, read) &&
+            (other.sessions.length === 0 || getPositionUnit(other.format) === getPositionUnit(read.format)),
+);
+
+function combineReadPair(read: CandidateRead, other: CandidateRead | undefined): CandidateRead {
+    if (!other) {
+        return read;
+    }
+    const sessionTimes = new Set(read.sessions.map((session) => session.createdAt));
+    const otherSessions = other.sessions.filter((session) => !sessionTimes.has(session.createdAt));
+    const sessions = [...read.sessions, ...otherSessions].sort((first, second) => first.createdAt - second.createdAt);
+    return { ...read, ...pickMissingFields(read, other), sessions };
+}
+
 function combineReads(reads: readonly CandidateRead[], otherReads: readonly CandidateRead[]): CandidateRead[] {
-    const otherByRead = pairReads(otherReads, reads, [hasSameFinish, hasUnknownFinish]);
+    const otherByRead = pairReads(otherReads, reads, PAIRING_RULES);
     const pairedReads = new Set(otherByRead.values());
-    const filledReads = reads.map((read) => ({ ...read, ...pickMissingFields(read, otherByRead.get(read) ?? read) }));
-    return orderReads([...otherReads.filter((read) => !pairedReads.has(read)), ...filledReads]);
+    const filledReads = reads.map((read) => combineReadPair(read, otherByRead.get(read)));
+    // A book has at most one open Read, so a second one in the other unit is closed.
+    const unpairedReads = otherReads
+        .filter((read) => !pairedReads.has(read))
+        .map((read): CandidateRead =>
+            read.outcome === "in_progress" && findOpenRead(reads) ? { ...read, outcome: "dnf" } : read,
+        );
+    return orderReads([...unpairedReads, ...filledReads]);
 }
 
 function combineAnnotations(first: CandidateAnnotation[], second: CandidateAnnotation[]): CandidateAnnotation[] {

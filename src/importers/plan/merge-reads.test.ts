@@ -24,6 +24,23 @@ describe("status", () => {
         expect(book).toMatchObject({ status: "finished", reads: [{ finishedAt: "2026-05-01" }] });
     });
 
+    test("finishes a Want book that was rated before it was read", async () => {
+        await library.importFile(createGoodreadsFile({ "Exclusive Shelf": "to-read", "My Rating": 5 }));
+
+        const book = await importBook(createGoodreadsFile({ "Date Read": "2026/12/01", "My Rating": 5 }));
+
+        expect(book).toMatchObject({ status: "finished", reads: [{ finishedAt: "2026-12-01" }] });
+    });
+
+    test("keeps a book that the reader moved to Want when its earlier Read gains a date", async () => {
+        await library.importFile(createGoodreadsFile({}));
+        await library.editFirstRecord("book", { status: "want" });
+
+        const book = await importBook(createGoodreadsFile({ "Date Read": "2019/05/01" }));
+
+        expect(book.status).toBe("want");
+    });
+
     test("closes the open Read of a book that has since been read", async () => {
         await createReadingBook(library.database, {}, { startedAt: "2026-04-01" });
 
@@ -190,5 +207,72 @@ describe("Bookmory", () => {
         const book = await importBook(await createBackup("READING", [50]));
 
         expect(book).toMatchObject({ status: "finished", reads: [{ outcome: "finished", sessions: [{ toPos: 50 }] }] });
+    });
+
+    test("keeps the logs of an open read when the library has only an Audible Read", async () => {
+        await library.importFile(createAudibleFile({ is_finished: "True" }));
+
+        const book = await importBook(await createBackup("READING", [50]));
+
+        expect(book).toMatchObject({
+            status: "reading",
+            reads: [{ format: "audio" }, { outcome: "in_progress", sessions: [{ toPos: 50 }] }],
+        });
+    });
+
+    test("keeps the logs of an open read that a later Read in the library replaced", async () => {
+        await createFinishedBook(library.database, {}, { startedAt: "2026-04-01", finishedAt: "2026-05-01" });
+
+        const book = await importBook(await createBackup("PAUSE", [50]));
+
+        expect(book).toMatchObject({
+            status: "finished",
+            reads: [{ outcome: "dnf", sessions: [{ toPos: 50 }] }, { outcome: "finished" }],
+        });
+    });
+
+    test("does not open a second Read beside an open Audible Read", async () => {
+        await library.importFile(createAudibleFile({ percent_complete: 50 }));
+
+        const book = await importBook(await createBackup("READING", [50]));
+
+        expect(book.reads).toMatchObject([{ outcome: "dnf", sessions: [{ toPos: 50 }] }, { outcome: "in_progress" }]);
+    });
+
+    describe("with two entries for one book", () => {
+        function createBackupWithDuplicate(firstRead, secondRead) {
+            const value = { title: "Middlemarch", authors: ["George Eliot"], reads: [secondRead] };
+            return createBookmoryFile([firstRead], [JSON.stringify({ store: "books", key: "2", value })]);
+        }
+
+        test("keeps the logs of both", async () => {
+            const file = await createBackupWithDuplicate(
+                { status: "READING", page_log_list: [createLog(90)] },
+                { status: "READING", page_log_list: [createLog(50)] },
+            );
+
+            expect((await importBook(file)).reads).toMatchObject([{ sessions: [{ toPos: 50 }, { toPos: 90 }] }]);
+        });
+
+        test("leaves one Read open when they are in different units", async () => {
+            const file = await createBackupWithDuplicate(
+                { status: "READING", book_type: "audioBook" },
+                { status: "READING", page_log_list: [createLog(50)] },
+            );
+
+            expect((await importBook(file)).reads).toMatchObject([{ outcome: "dnf" }, { outcome: "in_progress" }]);
+        });
+
+        test("does not store the page logs of one as minutes of the other", async () => {
+            const file = await createBackupWithDuplicate(
+                { status: "DONE", book_type: "audioBook" },
+                { status: "DONE", page_log_list: [createLog(400)] },
+            );
+
+            expect((await importBook(file)).reads).toMatchObject([
+                { format: "print", sessions: [{ toPos: 400 }] },
+                { format: "audio", sessions: [] },
+            ]);
+        });
     });
 });

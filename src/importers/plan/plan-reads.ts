@@ -1,8 +1,9 @@
 import type { BookStatus } from "@/models/book";
 import { deriveStatus } from "@/models/book-status";
-import type { Read } from "@/models/read";
+import type { Read, ReadOutcome } from "@/models/read";
 import { findOpenRead, orderReads } from "@/models/read-order";
 import type { RecordInput } from "@/models/records";
+import { isDateBefore, toCalendarDate } from "@/utils/dates";
 
 import type { Candidate, ReadFields } from "../candidate";
 import type { BookChanges, BookState, PlanContext } from "./book-changes";
@@ -42,6 +43,33 @@ function listNewSessions(
         .filter((session) => !importedKeys.has(session.importKey));
 }
 
+/** Returns the outcome with which the unmatched `incoming` is added, or null when it is left out. */
+function chooseOutcome(
+    incoming: KeyedRead,
+    libraryReads: readonly ReadFields[],
+    canOpenRead: boolean,
+): ReadOutcome | null {
+    if (incoming.outcome !== "in_progress" || canOpenRead) {
+        return incoming.outcome;
+    }
+    const lastSessionDate = incoming.sessions.at(-1)?.date;
+    if (lastSessionDate === undefined) {
+        return null;
+    }
+    // Sessions are never left out. Their Read is closed when a Read in the library is open or has ended since.
+    const isReplaced = libraryReads.some(
+        ({ outcome, finishedAt }) =>
+            outcome === "in_progress" || (finishedAt !== null && !isDateBefore(finishedAt, lastSessionDate)),
+    );
+    return isReplaced ? "dnf" : "in_progress";
+}
+
+/** Returns true when `read` gives `storedRead` a finish date that is not before the day on which it was stored. */
+function isFinishedSinceStored(storedRead: Read, read: PlannedRead | undefined): boolean {
+    const finishedAt = storedRead.finishedAt === null ? (read?.finishedAt ?? null) : null;
+    return finishedAt !== null && finishedAt >= toCalendarDate(storedRead.createdAt);
+}
+
 function hasChanged(storedRead: Read, read: PlannedRead): boolean {
     return Object.entries(read).some(([field, value]) => storedRead[field as keyof Read] !== value);
 }
@@ -63,13 +91,14 @@ export function planReads(
 
     for (const incoming of incomingReads) {
         const read = matches.get(incoming);
+        const addedOutcome = read ? null : chooseOutcome(incoming, [...readById.values()], canOpenRead);
         if (read && !read.deleted) {
             readById.set(read.id, fillRead(read, incoming, state, context));
             sessionLists.push(listNewSessions(incoming, read.id, state, context));
-        } else if (!read && (incoming.outcome !== "in_progress" || canOpenRead)) {
+        } else if (addedOutcome) {
             const { sessions: _sessions, ...fields } = incoming;
             const id = context.createId();
-            addedReads.push({ ...fields, id, bookId: state.bookId });
+            addedReads.push({ ...fields, outcome: addedOutcome, id, bookId: state.bookId });
             sessionLists.push(listNewSessions(incoming, id, state, context));
         }
     }
@@ -80,7 +109,10 @@ export function planReads(
     const laterReads = addedReads.filter((read) => !earlierReads.includes(read));
     const reads = orderReads([...earlierReads, ...readById.values(), ...laterReads]);
 
-    const hasAdvanced = addedReads.length > 0 || findOpenRead(liveReads)?.id !== findOpenRead(reads)?.id;
+    const hasAdvanced =
+        addedReads.length > 0 ||
+        findOpenRead(liveReads)?.id !== findOpenRead(reads)?.id ||
+        liveReads.some((read) => isFinishedSinceStored(read, readById.get(read.id)));
     const takesImportedStatus = currentStatus === "want" || findOpenRead(addedReads) !== undefined;
     const preferredStatus = takesImportedStatus ? (candidate.status ?? currentStatus) : currentStatus;
     return {
