@@ -34,7 +34,8 @@ export function RowListSheet({ title, explanation, rows }: RowListSheetProps): R
         >
             <AppText color="textMuted">{explanation}</AppText>
             {isVirtualized ? (
-                <FlashList data={rows} renderItem={({ item }) => <ListRow {...item} />} />
+                // The rows take no focus, so a keyboard scrolls the list through its container.
+                <FlashList tabIndex={0} data={rows} renderItem={({ item }) => <ListRow {...item} />} />
             ) : (
                 <RowGroup>
                     {rows.map((row, index) => (

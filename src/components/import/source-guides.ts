@@ -29,7 +29,7 @@ export const SOURCE_GUIDES: Record<ImportSource, SourceGuide> = {
         icon: "bar-chart-outline",
         contents: "Every dated read, moods, pace and tags",
         steps: [
-            "In StoryGraph, open Manage Account and tap Export StoryGraph Library.",
+            "In StoryGraph, open Manage Account. Under Manage Your Data, tap Export StoryGraph Library.",
             "Tap Generate export, then download it when it’s ready.",
             "Choose that CSV file below.",
         ],
@@ -40,7 +40,7 @@ export const SOURCE_GUIDES: Record<ImportSource, SourceGuide> = {
         icon: "calendar-outline",
         contents: "Daily logs, timers, notes and covers",
         steps: [
-            "In Bookmory’s settings, export the database backup, not Excel or CSV.",
+            "In Bookmory, open Export and choose Database, not Excel or CSV.",
             "Save it to your files, then choose Database.bookmory below.",
         ],
         rowNouns: ["entry", "entries"],
