@@ -26,7 +26,7 @@ export type SkipReason =
     | "missing_title"
     | "column_count_mismatch"
     | "invalid_record"
-    | "text_too_long"
+    | "title_too_long"
     | "missing_book"
     | "podcast"
     | "bookmark"

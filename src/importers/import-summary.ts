@@ -5,6 +5,7 @@ import type { Candidate } from "./candidate";
 import type { CellReport, ImportSource } from "./import-file";
 import type { BookChanges } from "./plan/book-changes";
 import type { ImportPlan, ImportRequest } from "./plan/plan-import";
+import type { OmittedField } from "./plan/validate-candidates";
 
 /** A user-defined status shelf in the file. */
 export interface StatusShelf {
@@ -27,6 +28,7 @@ export interface ImportSummary
     noteCount: number;
     shelfCount: number;
     statusShelves: StatusShelf[];
+    omittedFields: OmittedField[];
     /** Up to three of the file's books, to illustrate it. */
     sampleBooks: BookCoverFields[];
 }
@@ -61,6 +63,7 @@ export function summarizeImport(request: ImportRequest, plan: ImportPlan): Impor
         shelfCount: plan.newShelves.length,
         mergedRows: plan.mergedRows,
         skippedRows: plan.skippedRows,
+        omittedFields: request.omittedFields,
         fallbackStatusCount: plan.fallbackStatusCount,
         statusShelves: listStatusShelves(request.candidates),
         sampleBooks: listSampleBooks(request.candidates),

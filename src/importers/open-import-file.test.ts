@@ -89,12 +89,37 @@ describe("damaged rows", () => {
         expect(books.map((book) => [book.title, book.reads[0].review])).toEqual(rows.map((row) => [row.Title, review]));
     });
 
-    test("skips a row whose review is past the length limit", async () => {
-        const file = createGoodreadsFile({ "My Review": "a".repeat(50_001) }, { Title: "Romola" });
+    test("skips a row whose title is past the length limit", async () => {
+        const file = createGoodreadsFile({ Title: "a".repeat(1001) }, { Title: "Romola" });
 
         const { result } = await importIntoEmptyLibrary(file);
 
-        expect(result).toMatchObject({ newBookCount: 1, skippedRows: [{ rowNumber: 1, reason: "text_too_long" }] });
+        expect(result).toMatchObject({ newBookCount: 1, skippedRows: [{ rowNumber: 1, reason: "title_too_long" }] });
+    });
+
+    test("imports a book without a publisher that is past the length limit", async () => {
+        const { result, books } = await importIntoEmptyLibrary(createGoodreadsFile({ Publisher: "a".repeat(201) }));
+
+        expect(books).toMatchObject([{ title: "Middlemarch", publisher: null }]);
+        expect(result.omittedFields).toEqual([{ rowNumber: 1, title: "Middlemarch", field: "publisher" }]);
+    });
+
+    test("imports a Read without a review that is past the length limit", async () => {
+        const file = createGoodreadsFile({ "My Rating": 4, "My Review": "a".repeat(50_001) });
+
+        const { result, books } = await importIntoEmptyLibrary(file);
+
+        expect(books).toMatchObject([{ reads: [{ rating: 4, review: null }] }]);
+        expect(result.omittedFields).toMatchObject([{ field: "review" }]);
+    });
+
+    test("omits only the invalid name from a list of authors", async () => {
+        const file = createGoodreadsFile({ "Additional Authors": "a".repeat(201) });
+
+        const { result, books } = await importIntoEmptyLibrary(file);
+
+        expect(books).toMatchObject([{ authors: ["George Eliot"] }]);
+        expect(result.omittedFields).toMatchObject([{ field: "authors" }]);
     });
 
     test("reports a rating that is not a number", async () => {

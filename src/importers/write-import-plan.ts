@@ -35,6 +35,7 @@ export async function writeImportPlan(
     const newReads = bookChanges.flatMap((changes) => changes.newReads);
     const changedReads = bookChanges.flatMap((changes) => changes.changedReads);
     const newSessions = bookChanges.flatMap((changes) => changes.newSessions);
+    const changedSessions = bookChanges.flatMap((changes) => changes.changedSessions);
     const newQuotes = bookChanges.flatMap((changes) => changes.newQuotes);
     const changedQuotes = bookChanges.flatMap((changes) => changes.changedQuotes);
     const newNotes = bookChanges.flatMap((changes) => changes.newNotes);
@@ -47,6 +48,7 @@ export async function writeImportPlan(
         ...batchInserts("read", newReads),
         ...batchUpdates("read", changedReads),
         ...batchInserts("session", newSessions),
+        ...batchUpdates("session", changedSessions),
         ...batchInserts("quote", newQuotes),
         ...batchUpdates("quote", changedQuotes),
         ...batchInserts("note", newNotes),

@@ -16,6 +16,7 @@ import { DateOrderSection } from "./DateOrderSection";
 import { ImportContentsSection } from "./ImportContentsSection";
 import { ImportHeadline } from "./ImportHeadline";
 import { MergedRowsSection } from "./MergedRowsSection";
+import { OmittedFieldsSection } from "./OmittedFieldsSection";
 import { SkippedRowsSection } from "./SkippedRowsSection";
 import { StatusMappingSection } from "./StatusMappingSection";
 
@@ -71,6 +72,7 @@ export function ImportPreviewView(props: ImportPreviewViewProps): ReactNode {
                         />
                     </RowGroup>
                 )}
+                <OmittedFieldsSection summary={summary} />
                 <MergedRowsSection mergedRows={summary.mergedRows} />
                 <ImportContentsSection title="Coming with them" summary={summary} />
                 <TextButton label="Choose another file" onPress={onShowSources} />

@@ -10,6 +10,7 @@ import type { ImportResult } from "@/importers/importer";
 import { ImportContentsSection } from "./ImportContentsSection";
 import { ImportHeadline } from "./ImportHeadline";
 import { MergedRowsSection } from "./MergedRowsSection";
+import { OmittedFieldsSection } from "./OmittedFieldsSection";
 import { SkippedRowsSection } from "./SkippedRowsSection";
 
 interface ImportResultViewProps {
@@ -25,6 +26,7 @@ export function ImportResultView({ result, onShowSources }: ImportResultViewProp
                 <ImportHeadline summary={result} title="Import complete" caption="saved to your library" />
                 <ImportContentsSection title="Also added" summary={result} />
                 <SkippedRowsSection summary={result} />
+                <OmittedFieldsSection summary={result} />
                 <MergedRowsSection mergedRows={result.mergedRows} />
                 <TextButton label="Import another file" onPress={onShowSources} />
             </ScrollBody>

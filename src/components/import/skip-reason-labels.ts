@@ -1,6 +1,5 @@
 import type { SkipReason } from "@/importers/import-file";
 import { MAX_TITLE_LENGTH } from "@/models/book";
-import { MAX_LABEL_LENGTH, MAX_LONG_TEXT_LENGTH } from "@/models/fields";
 import { formatNumber } from "@/utils/number-format";
 
 export const SKIP_REASON_LABELS: Record<SkipReason, { title: string; explanation: string }> = {
@@ -16,9 +15,9 @@ export const SKIP_REASON_LABELS: Record<SkipReason, { title: string; explanation
         title: "Unreadable",
         explanation: "These entries are damaged, or in a form or language that Deckle doesn’t know.",
     },
-    text_too_long: {
-        title: "Text too long",
-        explanation: `A review can have ${formatNumber(MAX_LONG_TEXT_LENGTH)} characters, a title ${formatNumber(MAX_TITLE_LENGTH)} and a name ${MAX_LABEL_LENGTH}. Shorten the text and import the file again.`,
+    title_too_long: {
+        title: "Title too long",
+        explanation: `A title can have ${formatNumber(MAX_TITLE_LENGTH)} characters. Shorten it and import the file again.`,
     },
     missing_book: { title: "Notes without a book", explanation: "The books they belong to aren’t in the backup." },
     podcast: { title: "Podcasts", explanation: "Deckle imports audiobooks, not podcasts or their episodes." },

@@ -8,9 +8,11 @@ import type { RecordChanges } from "@/storage/record-writes";
 import type { Candidate } from "../candidate";
 import type { ImportOptions, ImportSource } from "../import-file";
 
-/** The stored children of one book, tombstones included. */
+/** What is stored for one book, tombstones included. */
 export interface BookState {
     bookId: string;
+    /** `Book.importKeys`; empty for a new book. */
+    importKeys: readonly string[];
     /** Oldest first. */
     reads: Read[];
     sessions: Session[];
@@ -27,6 +29,7 @@ export interface BookChanges {
     newReads: RecordInput<"read">[];
     changedReads: RecordChanges<"read">[];
     newSessions: RecordInput<"session">[];
+    changedSessions: RecordChanges<"session">[];
     newQuotes: RecordInput<"quote">[];
     changedQuotes: RecordChanges<"quote">[];
     newNotes: RecordInput<"note">[];

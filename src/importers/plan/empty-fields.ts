@@ -1,4 +1,5 @@
-function isEmpty(value: unknown): boolean {
+/** Returns true when `value` is null, false or an empty list. */
+export function isEmpty(value: unknown): boolean {
     return value === null || value === false || (Array.isArray(value) && value.length === 0);
 }
 

@@ -1,11 +1,17 @@
-import { hashText } from "@/utils/text";
+import { hashText, normalizeText } from "@/utils/text";
 
 import type { Candidate } from "../candidate";
 import type { ImportSource } from "../import-file";
+import { isEmpty, pickMissingFields } from "./empty-fields";
+
+/** The scope of the field keys of the Book itself. */
+export const BOOK_SCOPE = "book";
+
+/** Records that an import has supplied the book's cover image. */
+export const COVER_KEY = `${BOOK_SCOPE}:cover`;
 
 /** The keys that record which version of each part of a source row has been applied to a book. */
 interface ContentKeys {
-    fieldsKey: string;
     readsKey: string;
     annotationsKey: string;
 }
@@ -26,8 +32,44 @@ export function getContentKeys(candidates: readonly Candidate[]): ContentKeys {
     const hashPart = (getPart: (candidate: Candidate) => unknown): string =>
         hashText(JSON.stringify(candidates.map(getPart))).toString(36);
     return {
-        fieldsKey: `fields:${hashPart(({ fields, shelfNames }) => [Object.values(fields), shelfNames])}`,
         readsKey: `reads:${hashPart(({ historyCells, status, reads }) => historyCells ?? [status, reads])}`,
         annotationsKey: `annotations:${hashPart(({ quotes, notes }) => [quotes, notes])}`,
     };
+}
+
+/** Returns the key that records that an import has put a book on the shelf named `shelfName`. */
+export function getShelfKey(shelfName: string): string {
+    return `shelf:${hashText(normalizeText(shelfName)).toString(36)}`;
+}
+
+/** Returns the scope of the field keys of the Read with `readId`. */
+export function getReadScope(readId: string): string {
+    return `read:${hashText(readId).toString(36)}`;
+}
+
+function getFieldKey(scope: string, field: string): string {
+    return `${scope}:${field}`;
+}
+
+/** Returns the keys that record which of `fields` an import has supplied for the record in `scope`. */
+export function listFieldKeys(scope: string, fields: Record<string, unknown>): string[] {
+    return Object.keys(fields)
+        .filter((field) => !isEmpty(fields[field]))
+        .map((field) => getFieldKey(scope, field));
+}
+
+/**
+ * Returns the values of `fields` that `record` lacks. An empty field whose key is in `importKeys` was cleared by the
+ * reader, so it is left out.
+ */
+export function pickFillableFields<Fields extends object>(
+    scope: string,
+    record: NoInfer<Fields>,
+    fields: Fields,
+    importKeys: readonly string[],
+): Partial<Fields> {
+    const entries = Object.entries(pickMissingFields(record, fields));
+    return Object.fromEntries(
+        entries.filter(([field]) => !importKeys.includes(getFieldKey(scope, field))),
+    ) as Partial<Fields>;
 }

@@ -3,7 +3,7 @@ import { getPositionUnit } from "@/models/position";
 import type { Read } from "@/models/read";
 import { isDateBefore } from "@/utils/dates";
 
-import type { CandidateRead } from "../candidate";
+import type { Candidate, CandidateRead } from "../candidate";
 import type { ImportSource } from "../import-file";
 import { hasSameFinish, hasUnknownFinish, type PairingRule, pairReads } from "./pair-reads";
 
@@ -15,11 +15,24 @@ export type KeyedRead = CandidateRead & {
 
 type LibraryRule = PairingRule<Read, KeyedRead>;
 
+const PLACEHOLDER_KEY_SUFFIX = ":placeholder";
+
+/** Returns true for the only, undated Read of a book that was imported as Want. It exists to hold the rating. */
+export function isPlaceholderRead({ importKey, finishedAt }: Pick<Read, "importKey" | "finishedAt">): boolean {
+    return finishedAt === null && Boolean(importKey?.endsWith(PLACEHOLDER_KEY_SUFFIX));
+}
+
 /** Adds import keys to one book's `reads`, which are oldest first. */
-export function listKeyedReads(source: ImportSource, reads: readonly CandidateRead[]): KeyedRead[] {
+export function listKeyedReads(
+    source: ImportSource,
+    { status, reads }: Pick<Candidate, "status" | "reads">,
+): KeyedRead[] {
+    const isPlaceholder = status === "want" && reads.length === 1 && reads[0]?.finishedAt === null;
     return reads.map((read, index) => ({
         ...read,
-        importKey: `${source}:${read.outcome}:${read.finishedAt ?? `#${index}`}`,
+        importKey: isPlaceholder
+            ? `${source}${PLACEHOLDER_KEY_SUFFIX}`
+            : `${source}:${read.outcome}:${read.finishedAt ?? `#${index}`}`,
         openKey: `${source}:in_progress:#${index}`,
     }));
 }
@@ -61,8 +74,8 @@ export function matchLibraryReads(
     return pairReads(libraryReads, incomingReads, [
         (read, incoming) => read.importKey === incoming.importKey,
         restrictToLiveReads((read, incoming) => read.importKey === incoming.openKey),
-        restrictToLiveReads(hasSameFinish),
-        restrictToLiveReads(hasUnknownFinish),
+        restrictToLiveReads((read, incoming) => !isPlaceholderRead(read) && hasSameFinish(read, incoming)),
+        restrictToLiveReads((read, incoming) => !isPlaceholderRead(read) && hasUnknownFinish(read, incoming)),
         // Goodreads dates only the latest read, so one that was deleted here can come back without its date.
         (read, { outcome, finishedAt }) =>
             read.deleted &&
@@ -70,6 +83,8 @@ export function matchLibraryReads(
             outcome !== "in_progress" &&
             Boolean(read.importKey?.startsWith(`${source}:${outcome}:`)),
         restrictToLiveReads(closesOpenRead),
+        // A placeholder pairs after the open Read, which it would otherwise keep from closing.
+        restrictToLiveReads((read, incoming) => isPlaceholderRead(read) && hasUnknownFinish(read, incoming)),
         restrictToLiveReads(holdsSessions),
     ]);
 }

@@ -1,5 +1,10 @@
 import { createRecord, listLiveRecords } from "@tests/support/factories";
-import { createAudibleFile, createClippingsFile, createGoodreadsFile } from "@tests/support/import-files";
+import {
+    createAudibleFile,
+    createClippingsFile,
+    createCsvFile,
+    createGoodreadsFile,
+} from "@tests/support/import-files";
 import { createImportLibrary } from "@tests/support/import-library";
 
 let library;
@@ -94,6 +99,42 @@ describe("fields", () => {
         await library.importFile(createGoodreadsFile({ ...row, "My Rating": 5 }));
 
         expect(await library.getFirstBook()).toMatchObject({ publisher: null, shelves: [] });
+    });
+
+    test("does not fill a cleared field when its value changes in the source", async () => {
+        await library.importFile(createGoodreadsFile({ Publisher: "Penguin" }));
+        await library.editFirstRecord("book", { publisher: null });
+
+        await library.importFile(createGoodreadsFile({ Publisher: "Penguin Classics", "Number of Pages": 904 }));
+
+        expect(await library.getFirstBook()).toMatchObject({ publisher: null, pageCount: 904 });
+    });
+
+    test("adds a new shelf without the one that the reader removed", async () => {
+        await library.importFile(createGoodreadsFile({ Bookshelves: "classics" }));
+        await library.editFirstRecord("book", { shelfIds: [] });
+
+        await library.importFile(createGoodreadsFile({ Bookshelves: "classics, victorian" }));
+
+        expect(await library.getFirstBook()).toMatchObject({ shelves: ["victorian"] });
+    });
+
+    test("does not restore a removed mood when the row changes", async () => {
+        const row = { Title: "Middlemarch", Authors: "George Eliot", "Read Status": "read", Moods: "reflective" };
+        await library.importFile(createCsvFile([row]));
+        await library.editFirstRecord("book", { moods: [] });
+
+        await library.importFile(createCsvFile([{ ...row, Pace: "slow" }]));
+
+        expect(await library.getFirstBook()).toMatchObject({ moods: [], pace: "slow" });
+    });
+
+    test("fills an omitted field from a corrected file", async () => {
+        await library.importFile(createGoodreadsFile({ Publisher: "a".repeat(201) }));
+
+        await library.importFile(createGoodreadsFile({ Publisher: "Penguin" }));
+
+        expect(await library.listBooks()).toMatchObject([{ publisher: "Penguin" }]);
     });
 });
 

@@ -1,8 +1,9 @@
-import { createFinishedBook, createReadingBook, createRecord } from "@tests/support/factories";
-import { createAudibleFile, createBookmoryFile, createCsvFile, createGoodreadsFile } from "@tests/support/import-files";
+import { createFinishedBook, createReadingBook, createRecord, listLiveRecords } from "@tests/support/factories";
+import { createAudibleFile, createCsvFile, createGoodreadsFile } from "@tests/support/import-files";
 import { createImportLibrary } from "@tests/support/import-library";
 
 const READING_ROW = { "Exclusive Shelf": "currently-reading", "Read Count": 1 };
+const RATED_WANT_ROW = { "Exclusive Shelf": "to-read", "My Rating": 5 };
 
 let library;
 
@@ -25,11 +26,37 @@ describe("status", () => {
     });
 
     test("finishes a Want book that was rated before it was read", async () => {
-        await library.importFile(createGoodreadsFile({ "Exclusive Shelf": "to-read", "My Rating": 5 }));
+        await library.importFile(createGoodreadsFile(RATED_WANT_ROW));
 
         const book = await importBook(createGoodreadsFile({ "Date Read": "2026/12/01", "My Rating": 5 }));
 
         expect(book).toMatchObject({ status: "finished", reads: [{ finishedAt: "2026-12-01" }] });
+    });
+
+    test("finishes a rated Want book whose newer export has no finish date", async () => {
+        await library.importFile(createGoodreadsFile(RATED_WANT_ROW));
+
+        const book = await importBook(createGoodreadsFile({ "My Rating": 5 }));
+
+        expect(book).toMatchObject({ status: "finished", reads: [{ rating: 5, finishedAt: null }] });
+    });
+
+    test("keeps a rated Want book when only its rating changes", async () => {
+        await library.importFile(createGoodreadsFile(RATED_WANT_ROW));
+
+        const book = await importBook(createGoodreadsFile({ ...RATED_WANT_ROW, "My Rating": 4 }));
+
+        expect(book).toMatchObject({ status: "want", reads: [{ rating: 5 }] });
+    });
+
+    test("does not finish a rated book again after the reader moves it back to Want", async () => {
+        await library.importFile(createGoodreadsFile(RATED_WANT_ROW));
+        await library.importFile(createGoodreadsFile({ "My Rating": 5 }));
+        await library.editFirstRecord("book", { status: "want" });
+
+        const book = await importBook(createGoodreadsFile({ "My Rating": 4 }));
+
+        expect(book.status).toBe("want");
     });
 
     test("keeps a book that the reader moved to Want when its earlier Read gains a date", async () => {
@@ -50,6 +77,17 @@ describe("status", () => {
             status: "finished",
             reads: [{ startedAt: "2026-04-01", finishedAt: "2026-05-01" }],
         });
+    });
+
+    test("closes the open Read of a book that was imported as a rated Want book", async () => {
+        await library.importFile(createGoodreadsFile(RATED_WANT_ROW));
+        const [{ id: bookId }] = await listLiveRecords(library.database, "book");
+        await createRecord(library.database, "read", { bookId, outcome: "in_progress", readIndex: 1 });
+        await library.editFirstRecord("book", { status: "reading" });
+
+        const book = await importBook(createGoodreadsFile({ "My Rating": 5 }));
+
+        expect(book.status).toBe("finished");
     });
 
     test("keeps a Read open when the imported one ended before it started", async () => {
@@ -122,6 +160,15 @@ describe("Reads", () => {
         expect(await library.importFile(file, { dateOrder: "monthFirst" })).toMatchObject({ hasChanges: false });
     });
 
+    test("fills a new rating without the review that the reader cleared", async () => {
+        await library.importFile(createGoodreadsFile({ "My Review": "Wise." }));
+        await library.editFirstRecord("read", { review: null });
+
+        const book = await importBook(createGoodreadsFile({ "My Review": "Wise.", "My Rating": 5 }));
+
+        expect(book.reads).toMatchObject([{ rating: 5, review: null }]);
+    });
+
     test("does not restore a deleted Read", async () => {
         await library.importFile(createGoodreadsFile({ "Date Read": "2021/03/09" }));
         await library.deleteFirstRecord("read");
@@ -142,6 +189,25 @@ describe("Reads", () => {
 });
 
 describe("Audible", () => {
+    const createRatedAudibleFile = (progress) => createAudibleFile({ "My Rating": 5, Progress: progress });
+
+    test("finishes a book that was rated before it was heard", async () => {
+        await library.importFile(createRatedAudibleFile(""));
+
+        const book = await importBook(createRatedAudibleFile("Finished"));
+
+        expect(book).toMatchObject({ status: "finished", reads: [{ rating: 5 }] });
+    });
+
+    test("finishes a book that was rated and then partly heard", async () => {
+        await library.importFile(createRatedAudibleFile(""));
+        await library.importFile(createRatedAudibleFile("5h 0m left"));
+
+        const book = await importBook(createRatedAudibleFile("Finished"));
+
+        expect(book.status).toBe("finished");
+    });
+
     test("does not close a print Read", async () => {
         await createReadingBook(library.database);
 
@@ -165,114 +231,5 @@ describe("Audible", () => {
         const book = await importBook(createAudibleFile({ percent_complete: 50 }));
 
         expect(book.reads).toMatchObject([{ startPos: 0 }]);
-    });
-});
-
-describe("Bookmory", () => {
-    const createLog = (page) => ({ page, page_type: "PAGE", created_at: Date.UTC(2026, 0, 1) + page });
-    const createBackup = (status, pages) =>
-        createBookmoryFile([{ nth: 1, status, page_log_list: pages.map(createLog) }]);
-
-    test("continues a Read with the logs of a newer backup", async () => {
-        await library.importFile(await createBackup("READING", [50]));
-
-        const book = await importBook(await createBackup("DONE", [50, 400]));
-
-        expect(book).toMatchObject({ status: "finished", reads: [{ sessions: [{ toPos: 50 }, { fromPos: 50 }] }] });
-    });
-
-    test("does not restore a deleted Session", async () => {
-        await library.importFile(await createBackup("READING", [50]));
-        await library.deleteFirstRecord("session");
-
-        const book = await importBook(await createBackup("READING", [50, 90]));
-
-        expect(book.reads).toMatchObject([{ sessions: [{ toPos: 90 }] }]);
-    });
-
-    test("does not add page logs to an audio Read", async () => {
-        await createFinishedBook(library.database, { format: "audio" });
-
-        const book = await importBook(await createBackup("DONE", [400]));
-
-        expect(book.reads).toMatchObject([
-            { format: "print", sessions: [{}] },
-            { format: "audio", sessions: [] },
-        ]);
-    });
-
-    test("keeps the logs of an open read that the library has since finished", async () => {
-        await createFinishedBook(library.database);
-
-        const book = await importBook(await createBackup("READING", [50]));
-
-        expect(book).toMatchObject({ status: "finished", reads: [{ outcome: "finished", sessions: [{ toPos: 50 }] }] });
-    });
-
-    test("keeps the logs of an open read when the library has only an Audible Read", async () => {
-        await library.importFile(createAudibleFile({ is_finished: "True" }));
-
-        const book = await importBook(await createBackup("READING", [50]));
-
-        expect(book).toMatchObject({
-            status: "reading",
-            reads: [{ format: "audio" }, { outcome: "in_progress", sessions: [{ toPos: 50 }] }],
-        });
-    });
-
-    test("keeps the logs of an open read that a later Read in the library replaced", async () => {
-        await createFinishedBook(library.database, {}, { startedAt: "2026-04-01", finishedAt: "2026-05-01" });
-
-        const book = await importBook(await createBackup("PAUSE", [50]));
-
-        expect(book).toMatchObject({
-            status: "finished",
-            reads: [{ outcome: "dnf", sessions: [{ toPos: 50 }] }, { outcome: "finished" }],
-        });
-    });
-
-    test("does not open a second Read beside an open Audible Read", async () => {
-        await library.importFile(createAudibleFile({ percent_complete: 50 }));
-
-        const book = await importBook(await createBackup("READING", [50]));
-
-        expect(book.reads).toMatchObject([{ outcome: "dnf", sessions: [{ toPos: 50 }] }, { outcome: "in_progress" }]);
-    });
-
-    describe("with two entries for one book", () => {
-        function createBackupWithDuplicate(firstRead, secondRead) {
-            const value = { title: "Middlemarch", authors: ["George Eliot"], reads: [secondRead] };
-            return createBookmoryFile([firstRead], [JSON.stringify({ store: "books", key: "2", value })]);
-        }
-
-        test("keeps the logs of both", async () => {
-            const file = await createBackupWithDuplicate(
-                { status: "READING", page_log_list: [createLog(90)] },
-                { status: "READING", page_log_list: [createLog(50)] },
-            );
-
-            expect((await importBook(file)).reads).toMatchObject([{ sessions: [{ toPos: 50 }, { toPos: 90 }] }]);
-        });
-
-        test("leaves one Read open when they are in different units", async () => {
-            const file = await createBackupWithDuplicate(
-                { status: "READING", book_type: "audioBook" },
-                { status: "READING", page_log_list: [createLog(50)] },
-            );
-
-            expect((await importBook(file)).reads).toMatchObject([{ outcome: "dnf" }, { outcome: "in_progress" }]);
-        });
-
-        test("does not store the page logs of one as minutes of the other", async () => {
-            const file = await createBackupWithDuplicate(
-                { status: "DONE", book_type: "audioBook" },
-                { status: "DONE", page_log_list: [createLog(400)] },
-            );
-
-            expect((await importBook(file)).reads).toMatchObject([
-                { format: "print", sessions: [{ toPos: 400 }] },
-                { format: "audio", sessions: [] },
-            ]);
-        });
     });
 });

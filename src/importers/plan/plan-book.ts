@@ -1,19 +1,32 @@
 import type { Book } from "@/models/book";
 
-import type { Candidate } from "../candidate";
+import type { Candidate, CandidateFields } from "../candidate";
 import { buildReads } from "../candidate-reads";
 import type { BookChanges, BookState, PlanContext } from "./book-changes";
 import type { BookGroup } from "./book-index";
 import { combineCandidates } from "./combine-candidates";
-import { pickMissingFields } from "./empty-fields";
-import { getContentKeys } from "./import-keys";
+import { BOOK_SCOPE, COVER_KEY, getContentKeys, getShelfKey, listFieldKeys, pickFillableFields } from "./import-keys";
 import { planNotes, planQuotes } from "./plan-annotations";
 import { planReads } from "./plan-reads";
+
+function getOptionalFields({ fields }: Candidate): Omit<CandidateFields, "title" | "format"> {
+    const { title: _title, format: _format, ...optionalFields } = fields;
+    return optionalFields;
+}
+
+/** Returns the keys of the Book fields, shelves and cover that `candidate` supplies. */
+function listSuppliedKeys(candidate: Candidate): string[] {
+    return [
+        ...listFieldKeys(BOOK_SCOPE, getOptionalFields(candidate)),
+        ...candidate.shelfNames.map(getShelfKey),
+        ...(candidate.readCover ? [COVER_KEY] : []),
+    ];
+}
 
 function planNewBook(group: BookGroup, candidate: Candidate, state: BookState, context: PlanContext): BookChanges {
     const status = candidate.status ?? context.options.fallbackStatus;
     const reads = candidate.status === null ? buildReads({ status, format: candidate.fields.format }) : candidate.reads;
-    const { newReads, newSessions } = planReads({ status, reads }, status, state, context);
+    const { newReads, newSessions, fieldKeys } = planReads({ status, reads }, status, state, context);
     return {
         newBook: {
             ...candidate.fields,
@@ -21,21 +34,28 @@ function planNewBook(group: BookGroup, candidate: Candidate, state: BookState, c
             createdAt: candidate.createdAt ?? context.now,
             status,
             shelfIds: context.resolveShelfIds(candidate.shelfNames),
-            importKeys: [...group.identityKeys, ...Object.values(getContentKeys(group.candidates))],
+            importKeys: [
+                ...group.identityKeys,
+                ...Object.values(getContentKeys(group.candidates)),
+                ...listSuppliedKeys(candidate),
+                ...fieldKeys,
+            ],
         },
         changedBook: null,
         readCover: candidate.readCover,
         newReads,
         changedReads: [],
         newSessions,
+        changedSessions: [],
         ...planQuotes(candidate.quotes, state, context),
         ...planNotes(candidate.notes, state, context),
     };
 }
 
 function fillBook(book: Book, candidate: Candidate, context: PlanContext): Partial<Book> {
-    const shelfIds = [...new Set([...book.shelfIds, ...context.resolveShelfIds(candidate.shelfNames)])];
-    return { ...pickMissingFields(book, candidate.fields), shelfIds };
+    const shelfNames = candidate.shelfNames.filter((name) => !book.importKeys.includes(getShelfKey(name)));
+    const shelfIds = [...new Set([...book.shelfIds, ...context.resolveShelfIds(shelfNames)])];
+    return { ...pickFillableFields(BOOK_SCOPE, book, candidate.fields, book.importKeys), shelfIds };
 }
 
 /**
@@ -49,18 +69,24 @@ export function planBook(group: BookGroup, state: BookState, context: PlanContex
         return planNewBook(group, candidate, state, context);
     }
 
-    const { fieldsKey, readsKey, annotationsKey } = getContentKeys(group.candidates);
+    const { readsKey, annotationsKey } = getContentKeys(group.candidates);
     const isNew = (key: string): boolean => !book.importKeys.includes(key);
-    const newKeys = [...group.identityKeys, fieldsKey, readsKey, annotationsKey].filter(isNew);
-    const filledFields = isNew(fieldsKey) ? fillBook(book, candidate, context) : {};
     const reads = isNew(readsKey) ? candidate.reads : [];
-    const { status, ...readChanges } = planReads({ status: candidate.status, reads }, book.status, state, context);
-    const changedBook = { ...filledFields, id: book.id, status, importKeys: [...book.importKeys, ...newKeys] };
+    const { status, fieldKeys, ...readChanges } = planReads(
+        { status: candidate.status, reads },
+        book.status,
+        state,
+        context,
+    );
+    const keys = [...group.identityKeys, readsKey, annotationsKey, ...listSuppliedKeys(candidate), ...fieldKeys];
+    const newKeys = [...new Set(keys)].filter(isNew);
+    const importKeys = [...book.importKeys, ...newKeys];
 
     return {
         newBook: null,
-        changedBook: newKeys.length > 0 ? changedBook : null,
-        readCover: isNew(fieldsKey) && book.coverHash === null ? candidate.readCover : null,
+        changedBook:
+            newKeys.length > 0 ? { ...fillBook(book, candidate, context), id: book.id, status, importKeys } : null,
+        readCover: isNew(COVER_KEY) && book.coverHash === null ? candidate.readCover : null,
         ...readChanges,
         ...planQuotes(isNew(annotationsKey) ? candidate.quotes : [], state, context),
         ...planNotes(isNew(annotationsKey) ? candidate.notes : [], state, context),

@@ -1,3 +1,4 @@
+import type { Book } from "@/models/book";
 import type { BookChildType, RecordByType, RecordInput } from "@/models/records";
 import { listRecords } from "@/storage/record-queries";
 import { RECORD_TABLES } from "@/storage/record-tables";
@@ -5,15 +6,16 @@ import { isInList } from "@/storage/sql-helpers";
 import type { Connection, Transaction } from "@/storage/transaction";
 import { groupByKey } from "@/utils/collections";
 
-import type { ImportOptions, ImportSource, ParsedFile, SkippedRow } from "../import-file";
+import type { ImportOptions, ImportSource, SkippedRow } from "../import-file";
 import { type ImportTask, processItems } from "../import-task";
 import type { BookChanges, BookState } from "./book-changes";
 import { matchCandidates, type MergedRow } from "./match-candidates";
 import { planBook } from "./plan-book";
 import { createShelfResolver } from "./shelf-resolver";
+import type { ValidatedFile } from "./validate-candidates";
 
 /** A file's valid candidates under the reader's options. */
-export type ImportRequest = ParsedFile & { source: ImportSource; options: ImportOptions };
+export type ImportRequest = ValidatedFile & { source: ImportSource; options: ImportOptions };
 
 export interface ImportPlan {
     newShelves: RecordInput<"shelf">[];
@@ -35,13 +37,17 @@ async function loadChildren<Type extends BookChildType>(
     return groupByKey(records, (record) => record.bookId);
 }
 
-async function loadBookStates(connection: Connection, bookIds: string[]): Promise<(bookId: string) => BookState> {
+async function loadBookStates(
+    connection: Connection,
+    bookIds: string[],
+): Promise<(book: Pick<Book, "id" | "importKeys">) => BookState> {
     const readsByBookId = await loadChildren(connection, "read", bookIds);
     const sessionsByBookId = await loadChildren(connection, "session", bookIds);
     const quotesByBookId = await loadChildren(connection, "quote", bookIds);
     const notesByBookId = await loadChildren(connection, "note", bookIds);
-    return (bookId) => ({
+    return ({ id: bookId, importKeys }) => ({
         bookId,
+        importKeys,
         reads: (readsByBookId.get(bookId) ?? []).sort((first, second) => first.readIndex - second.readIndex),
         sessions: sessionsByBookId.get(bookId) ?? [],
         quotes: quotesByBookId.get(bookId) ?? [],
@@ -64,7 +70,7 @@ export async function planImport(
 
     const bookChanges: BookChanges[] = [];
     await processItems(task, "merging", groups, (group) => {
-        bookChanges.push(planBook(group, getBookState(group.book?.id ?? createId()), context));
+        bookChanges.push(planBook(group, getBookState(group.book ?? { id: createId(), importKeys: [] }), context));
     });
 
     const fallbackGroups = groups.filter(({ book, candidates }) => !book && candidates.every(({ status }) => !status));

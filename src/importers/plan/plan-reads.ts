@@ -2,45 +2,39 @@ import type { BookStatus } from "@/models/book";
 import { deriveStatus } from "@/models/book-status";
 import type { Read, ReadOutcome } from "@/models/read";
 import { findOpenRead, orderReads } from "@/models/read-order";
-import type { RecordInput } from "@/models/records";
 import { isDateBefore, toCalendarDate } from "@/utils/dates";
 
 import type { Candidate, ReadFields } from "../candidate";
 import type { BookChanges, BookState, PlanContext } from "./book-changes";
-import { pickMissingFields } from "./empty-fields";
-import { isExportCurrent, type KeyedRead, listKeyedReads, matchLibraryReads } from "./match-reads";
+import { getReadScope, listFieldKeys, pickFillableFields } from "./import-keys";
+import { isExportCurrent, isPlaceholderRead, type KeyedRead, listKeyedReads, matchLibraryReads } from "./match-reads";
+import { planSessions, type SessionChanges } from "./plan-sessions";
 
 type PlannedRead = ReadFields & Pick<Read, "id" | "bookId" | "importKey">;
 
-type ReadChanges = Pick<BookChanges, "newReads" | "changedReads" | "newSessions"> & {
+type ReadChanges = Pick<BookChanges, "newReads" | "changedReads" | "newSessions" | "changedSessions"> & {
     /** The book's status after the import. */
     status: BookStatus;
+    /** The keys of the Read fields that the file supplies, for `Book.importKeys`. */
+    fieldKeys: string[];
 };
 
+function getOptionalFields(read: ReadFields): Omit<ReadFields, "outcome" | "format" | "startPos"> {
+    const { startedAt, finishedAt, rating, narrationRating, review } = read;
+    return { startedAt, finishedAt, rating, narrationRating, review };
+}
+
 function fillRead(read: Read, incoming: KeyedRead, state: BookState, { source }: PlanContext): Read {
-    const { startedAt, finishedAt, rating, narrationRating, review } = incoming;
     const isOpen = read.outcome === "in_progress";
     const hasProgress = read.startPos > 0 || state.sessions.some((session) => session.readId === read.id);
     const hasOtherSourceKey = read.importKey !== null && !read.importKey.startsWith(`${source}:`);
     return {
         ...read,
-        ...pickMissingFields(read, { startedAt, finishedAt, rating, narrationRating, review }),
+        ...pickFillableFields(getReadScope(read.id), read, getOptionalFields(incoming), state.importKeys),
         outcome: isOpen ? incoming.outcome : read.outcome,
         startPos: isOpen && !hasProgress ? incoming.startPos : read.startPos,
-        importKey: hasOtherSourceKey ? read.importKey : incoming.importKey,
+        importKey: hasOtherSourceKey && !isPlaceholderRead(read) ? read.importKey : incoming.importKey,
     };
-}
-
-function listNewSessions(
-    incoming: KeyedRead,
-    readId: string,
-    state: BookState,
-    { source }: PlanContext,
-): RecordInput<"session">[] {
-    const importedKeys = new Set(state.sessions.map((session) => session.importKey));
-    return incoming.sessions
-        .map((session) => ({ ...session, bookId: state.bookId, readId, importKey: `${source}:${session.createdAt}` }))
-        .filter((session) => !importedKeys.has(session.importKey));
 }
 
 /** Returns the outcome with which the unmatched `incoming` is added, or null when it is left out. */
@@ -64,9 +58,15 @@ function chooseOutcome(
     return isReplaced ? "dnf" : "in_progress";
 }
 
-/** Returns true when `read` gives `storedRead` a finish date that is not before the day on which it was stored. */
-function isFinishedSinceStored(storedRead: Read, read: PlannedRead | undefined): boolean {
-    const finishedAt = storedRead.finishedAt === null ? (read?.finishedAt ?? null) : null;
+/**
+ * Returns true when `read` replaces the placeholder `storedRead`, or gives `storedRead` a finish date that is not
+ * before the day on which it was stored.
+ */
+function isFinishedSinceStored(storedRead: Read, read: PlannedRead): boolean {
+    if (isPlaceholderRead(storedRead)) {
+        return !isPlaceholderRead(read);
+    }
+    const finishedAt = storedRead.finishedAt === null ? read.finishedAt : null;
     return finishedAt !== null && finishedAt >= toCalendarDate(storedRead.createdAt);
 }
 
@@ -81,25 +81,31 @@ export function planReads(
     state: BookState,
     context: PlanContext,
 ): ReadChanges {
-    const incomingReads = listKeyedReads(context.source, candidate.reads);
+    const incomingReads = listKeyedReads(context.source, candidate);
     const matches = matchLibraryReads(context.source, state.reads, incomingReads, candidate.status);
     const liveReads = state.reads.filter((read) => !read.deleted);
     const readById = new Map<string, PlannedRead>(liveReads.map((read) => [read.id, read]));
     const canOpenRead = isExportCurrent(liveReads, incomingReads, new Set(matches.values()));
     const addedReads: PlannedRead[] = [];
-    const sessionLists: RecordInput<"session">[][] = [];
+    const sessionChanges: SessionChanges[] = [];
+    const fieldKeys: string[] = [];
+
+    function planReadContent(incoming: KeyedRead, readId: string): void {
+        sessionChanges.push(planSessions(incoming.sessions, readId, state, context.source));
+        fieldKeys.push(...listFieldKeys(getReadScope(readId), getOptionalFields(incoming)));
+    }
 
     for (const incoming of incomingReads) {
         const read = matches.get(incoming);
         const addedOutcome = read ? null : chooseOutcome(incoming, [...readById.values()], canOpenRead);
         if (read && !read.deleted) {
             readById.set(read.id, fillRead(read, incoming, state, context));
-            sessionLists.push(listNewSessions(incoming, read.id, state, context));
+            planReadContent(incoming, read.id);
         } else if (addedOutcome) {
             const { sessions: _sessions, ...fields } = incoming;
             const id = context.createId();
             addedReads.push({ ...fields, outcome: addedOutcome, id, bookId: state.bookId });
-            sessionLists.push(listNewSessions(incoming, id, state, context));
+            planReadContent(incoming, id);
         }
     }
 
@@ -112,13 +118,15 @@ export function planReads(
     const hasAdvanced =
         addedReads.length > 0 ||
         findOpenRead(liveReads)?.id !== findOpenRead(reads)?.id ||
-        liveReads.some((read) => isFinishedSinceStored(read, readById.get(read.id)));
+        liveReads.some((read) => isFinishedSinceStored(read, readById.get(read.id) ?? read));
     const takesImportedStatus = currentStatus === "want" || findOpenRead(addedReads) !== undefined;
     const preferredStatus = takesImportedStatus ? (candidate.status ?? currentStatus) : currentStatus;
     return {
         status: hasAdvanced ? deriveStatus(reads, preferredStatus) : currentStatus,
         newReads: reads.filter((read) => !readById.has(read.id)),
         changedReads: reads.filter((read) => liveReads.some((live) => live.id === read.id && hasChanged(live, read))),
-        newSessions: sessionLists.flat(),
+        newSessions: sessionChanges.flatMap((changes) => changes.newSessions),
+        changedSessions: sessionChanges.flatMap((changes) => changes.changedSessions),
+        fieldKeys,
     };
 }
