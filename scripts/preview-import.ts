@@ -38,6 +38,9 @@ async function printPreview(fileArgument: string | undefined): Promise<void> {
     for (const { rowNumber, reason } of result.skippedRows) {
         console.warn(`Skipped row ${rowNumber}: ${reason}`);
     }
+    for (const { rowNumber, field } of result.omittedFields) {
+        console.warn(`Omitted an invalid value in row ${rowNumber}: ${field}`);
+    }
     if (result.ambiguousDate !== null) {
         console.warn(`Ambiguous dates such as ${result.ambiguousDate} were read in the order of the system locale.`);
     }
