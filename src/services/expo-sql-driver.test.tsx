@@ -31,15 +31,23 @@ test("binds the parameters to a prepared statement", async () => {
     expect(statement.executeForRawResultAsync).toHaveBeenCalledWith(["book"]);
 });
 
-test("finalizes the statement after its rows are read", async () => {
-    const events = [];
-    const getAllAsync = () => new Promise((resolve) => setTimeout(resolve)).then(() => events.push("read"));
-    statement.executeForRawResultAsync.mockResolvedValue({ getAllAsync });
-    statement.finalizeAsync.mockImplementation(async () => events.push("finalize"));
+test("prepares a repeated statement once", async () => {
+    const driver = createExpoSqlDriver(database);
 
-    await executeQuery();
+    await driver.executeSql("select 1", []);
+    await driver.executeSql("select 1", []);
 
-    expect(events).toEqual(["read", "finalize"]);
+    expect(database.prepareAsync).toHaveBeenCalledTimes(1);
+});
+
+test("finalizes a statement once 100 newer ones are cached", async () => {
+    const driver = createExpoSqlDriver(database);
+
+    for (let index = 0; index <= 100; index += 1) {
+        await driver.executeSql(`select ${index}`, []);
+    }
+
+    expect(statement.finalizeAsync).toHaveBeenCalledTimes(1);
 });
 
 test("rejects with the SQL error when finalizing also fails", async () => {

@@ -1,22 +1,41 @@
-import { openDatabaseAsync, type SQLiteDatabase } from "expo-sqlite";
+import { openDatabaseAsync, type SQLiteDatabase, type SQLiteStatement } from "expo-sqlite";
 
 import type { SqlDriver, SqlValue } from "./sql-driver";
 
 const DATABASE_FILE_NAME = "deckle.db";
+const MAX_CACHED_STATEMENT_COUNT = 100;
 
 /** Adapts an open expo-sqlite `database`. It uses the async API, because the sync one truncates results on web. */
 export function createExpoSqlDriver(database: SQLiteDatabase): SqlDriver {
-    async function executeSql(source: string, parameters: SqlValue[]): Promise<SqlValue[][]> {
-        const statement = await database.prepareAsync(source);
-        try {
-            const result = await statement.executeForRawResultAsync<Record<string, SqlValue>>(parameters);
-            return await result.getAllAsync();
-        } finally {
-            // After a failed step, finalizeAsync rejects too, and its error would replace the SQL error.
-            await Promise.allSettled([statement.finalizeAsync()]);
+    // Preparing and finalizing are two of the five native calls of a query. The Map is ordered by last use.
+    const statementBySource = new Map<string, SQLiteStatement>();
+
+    async function cacheStatement(source: string, statement: SQLiteStatement): Promise<void> {
+        statementBySource.set(source, statement);
+        const [oldestEntry] = statementBySource;
+        if (oldestEntry && statementBySource.size > MAX_CACHED_STATEMENT_COUNT) {
+            const [oldestSource, oldestStatement] = oldestEntry;
+            statementBySource.delete(oldestSource);
+            await oldestStatement.finalizeAsync();
         }
     }
 
+    async function executeSql(source: string, parameters: SqlValue[]): Promise<SqlValue[][]> {
+        const statement = statementBySource.get(source) ?? (await database.prepareAsync(source));
+        statementBySource.delete(source);
+        try {
+            const result = await statement.executeForRawResultAsync<Record<string, SqlValue>>(parameters);
+            const rows = await result.getAllAsync();
+            await cacheStatement(source, statement);
+            return rows;
+        } catch (error) {
+            // After a failed step, finalizeAsync rejects too, and its error would replace the SQL error.
+            await Promise.allSettled([statement.finalizeAsync()]);
+            throw error;
+        }
+    }
+
+    // closeAsync finalizes the cached statements.
     return { executeSql, close: () => database.closeAsync() };
 }
 
