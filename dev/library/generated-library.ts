@@ -3,13 +3,12 @@ import type { RecordInput } from "@/models/records";
 import { STARTER_TAGS } from "@/models/starter-tags";
 import { insertRecords } from "@/storage/record-writes";
 import type { Transaction } from "@/storage/transaction";
-import { addCalendarDays, toCalendarDate } from "@/utils/dates";
+import { addCalendarDays, DAY_MS, toCalendarDate } from "@/utils/dates";
 
 import { createRandom, type Random } from "./random";
 
 const SESSIONS_PER_READ = 5;
 const HISTORY_DAY_COUNT = 3650;
-const DAY_MS = 24 * 60 * 60 * 1000;
 const ADJECTIVES = "Silent Winter Glass Hidden Last Burning Salt Paper Distant Crooked Golden Hollow".split(" ");
 const NOUNS = "Orchard Harbor Atlas Lantern River Garden Archive Mountain Letter Crown Meadow Signal".split(" ");
 

@@ -4,7 +4,7 @@ import type { RecordInput } from "@/models/records";
 import { STARTER_TAGS } from "@/models/starter-tags";
 import { insertRecords } from "@/storage/record-writes";
 import type { Transaction } from "@/storage/transaction";
-import { addCalendarDays, toCalendarDate } from "@/utils/dates";
+import { addCalendarDays, DAY_MS, toCalendarDate } from "@/utils/dates";
 
 import { createRandom, type Random } from "./random";
 import {
@@ -17,7 +17,6 @@ import {
 } from "./sample-books";
 import { insertSampleHistory } from "./sample-history";
 
-const DAY_MS = 24 * 60 * 60 * 1000;
 const MINUTES_PER_PAGE = 2.16;
 
 function toBookInput(

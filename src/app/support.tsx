@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 
-import { NoticeCard } from "@/components/add-book/NoticeCard";
+import { NoticeCard } from "@/components/ui/NoticeCard";
 import { PurchaseHistory } from "@/components/support/PurchaseHistory";
 import { Storefront } from "@/components/support/Storefront";
 import { SupporterPackCard } from "@/components/support/SupporterPackCard";

@@ -1,6 +1,4 @@
-import { addCalendarDays, type CalendarDate } from "@/utils/dates";
-
-const DAY_MS = 24 * 60 * 60 * 1000;
+import { addCalendarDays, type CalendarDate, DAY_MS } from "@/utils/dates";
 
 /** Counts the consecutive days in `sessionDates` that end on `today` or on the day before it. */
 export function countCurrentStreak(sessionDates: ReadonlySet<CalendarDate>, today: CalendarDate): number {

@@ -3,7 +3,7 @@ import { createTestDevice, TODAY } from "@tests/support/test-device";
 
 import { setBooksDeleted } from "./deleted-book-storage";
 import { deleteRecords } from "./record-writes";
-import { listSessionDates, saveProgress } from "./session-storage";
+import { listRecentSessionDates, listSessionDates, saveProgress } from "./session-storage";
 
 let database;
 
@@ -109,4 +109,17 @@ test("leaves a deleted book's sessions out of the reading days", async () => {
     await database.write((transaction) => setBooksDeleted(transaction, [deletedBook.id], true));
 
     expect(await listSessionDates(database.connection)).toEqual(["2026-06-15"]);
+});
+
+test("lists recent dates back to the first gap before this week", async () => {
+    const { ids } = await createReadingBook(database);
+    for (const day of ["08", "10", "11", "16"]) {
+        await createRecord(database, "session", { ...ids, date: `2026-06-${day}` });
+    }
+
+    expect(await listRecentSessionDates(database.connection, TODAY)).toEqual([
+        "2026-06-16",
+        "2026-06-11",
+        "2026-06-10",
+    ]);
 });

@@ -1,4 +1,4 @@
-import { desc, eq, sql } from "drizzle-orm";
+import { desc, eq, type SQL, sql, type SQLWrapper } from "drizzle-orm";
 
 import { getBookLength, getPositionUnit } from "@/models/position";
 import type { Read } from "@/models/read";
@@ -79,13 +79,27 @@ export async function saveProgress(transaction: Transaction, entry: ProgressEntr
     }
 }
 
+// Testing one date stops at its first live Session, where a join would visit all of them.
+function hasLiveSession(date: SQLWrapper): SQL {
+    return sql`exists (
+        select 1 from sessions join books on books.id = sessions.book_id
+        where ${eq(sessions.date, date)} and not sessions.deleted and not books.deleted)`;
+}
+
 /** Returns every date on which a book that is not deleted has a Session, newest first. */
 export async function listSessionDates(connection: Connection): Promise<CalendarDate[]> {
     const days = connection.selectDistinct({ date: sessions.date }).from(sessions).as("days");
-    // Testing each distinct date stops at its first live Session, where a join would visit all of them.
-    const hasLiveSession = sql`exists (
-        select 1 from sessions join books on books.id = sessions.book_id
-        where ${eq(sessions.date, days.date)} and not sessions.deleted and not books.deleted)`;
-    const rows = await connection.select().from(days).where(hasLiveSession).orderBy(desc(days.date));
+    const rows = await connection.select().from(days).where(hasLiveSession(days.date)).orderBy(desc(days.date));
     return rows.map((row) => row.date);
+}
+
+/** Like `listSessionDates`, but covers only the week that ends on `today` and the unbroken run before it. */
+export async function listRecentSessionDates(connection: Connection, today: CalendarDate): Promise<CalendarDate[]> {
+    const rows = await connection.values<[CalendarDate]>(sql`
+        with recursive days(day) as (
+            select ${today} union all
+            select date(day, '-1 day') from days where day > date(${today}, '-6 days') or ${hasLiveSession(sql`day`)}
+        )
+        select day from days where ${hasLiveSession(sql`day`)}`);
+    return rows.flat();
 }

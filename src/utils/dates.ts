@@ -1,4 +1,3 @@
-import { addDays } from "date-fns/addDays";
 import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
 import { formatISO } from "date-fns/formatISO";
 import { parseISO } from "date-fns/parseISO";
@@ -8,6 +7,8 @@ export type CalendarDate = string;
 
 /** `YYYY`, `YYYY-MM` or `YYYY-MM-DD`. */
 export type PartialDate = string;
+
+export const DAY_MS = 24 * 60 * 60 * 1000;
 
 /** Returns the local calendar date of `instant`, a Date or epoch milliseconds. */
 export function toCalendarDate(instant: Date | number): CalendarDate {
@@ -21,7 +22,8 @@ export function parseDate(date: PartialDate): Date {
 
 /** Returns the date `dayCount` days after `date`; a negative count moves backward. */
 export function addCalendarDays(date: CalendarDate, dayCount: number): CalendarDate {
-    return toCalendarDate(addDays(parseDate(date), dayCount));
+    // Date.parse reads `YYYY-MM-DD` as UTC, where every day has the same length.
+    return new Date(Date.parse(date) + dayCount * DAY_MS).toISOString().slice(0, "YYYY-MM-DD".length);
 }
 
 /** Returns the number of days from `startDate` to `endDate`, negative when `endDate` is earlier. */

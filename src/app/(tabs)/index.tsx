@@ -17,10 +17,12 @@ import { QueryView } from "@/components/ui/QueryView";
 import { ScrollBody } from "@/components/ui/ScrollBody";
 import { TabScreen } from "@/components/ui/TabScreen";
 import { useStatusCounts } from "@/hooks/home/use-home-books";
+import { useTabPrefetch } from "@/hooks/home/use-tab-prefetch";
 
 export default function HomeScreen(): ReactNode {
     const countsQuery = useStatusCounts();
     const refreshControl = useSyncRefreshControl();
+    useTabPrefetch();
 
     return (
         <TabScreen title="Deckle" width="wide" headerLeft={<DiscoverButton />}>

@@ -3,11 +3,11 @@ import { type ReactNode, useState } from "react";
 import { Button } from "@/components/controls/Button";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { ScrollBody } from "@/components/ui/ScrollBody";
-import { useCameraAccess } from "@/hooks/add-book/use-camera-access";
+import { useCameraAccess } from "@/hooks/camera/use-camera-access";
 
 import { IsbnEntry } from "./IsbnEntry";
-import { NoticeCard } from "./NoticeCard";
-import { OpenSettingsButton } from "./OpenSettingsButton";
+import { NoticeCard } from "@/components/ui/NoticeCard";
+import { OpenSettingsButton } from "@/components/controls/OpenSettingsButton";
 import { Viewfinder } from "./Viewfinder";
 
 export interface BarcodeScannerProps {

@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 
 import type { BarcodeScannerProps } from "./BarcodeScanner";
 import { IsbnEntry } from "./IsbnEntry";
-import { NoticeCard } from "./NoticeCard";
+import { NoticeCard } from "@/components/ui/NoticeCard";
 
 /** Takes a typed ISBN, because expo-camera's browser scanner downloads its decoder from a third party. */
 export function BarcodeScanner({ onIsbn }: BarcodeScannerProps): ReactNode {

@@ -8,7 +8,7 @@ import { useIsbnLookup } from "@/hooks/add-book/use-catalog";
 import type { Book } from "@/models/book";
 import { type CatalogResult, OFFLINE_TITLE } from "@/models/catalog-search";
 
-import { NoticeCard } from "./NoticeCard";
+import { NoticeCard } from "@/components/ui/NoticeCard";
 
 interface ManualEntryProps {
     initialFields: Partial<Book>;

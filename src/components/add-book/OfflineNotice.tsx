@@ -6,7 +6,7 @@ import { OFFLINE_TITLE } from "@/models/catalog-search";
 import { SPACING } from "@/styles/layout";
 
 import { navigateToManualEntry } from "./add-book-navigation";
-import { NoticeCard } from "./NoticeCard";
+import { NoticeCard } from "@/components/ui/NoticeCard";
 
 interface OfflineNoticeProps {
     /** The search text that the manual form keeps. */

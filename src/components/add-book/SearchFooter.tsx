@@ -9,7 +9,7 @@ import { type CatalogResult, isMistypedIsbn } from "@/models/catalog-search";
 import { SCREEN_MARGIN, SPACING } from "@/styles/layout";
 
 import { navigateToManualEntry } from "./add-book-navigation";
-import { NoticeCard } from "./NoticeCard";
+import { NoticeCard } from "@/components/ui/NoticeCard";
 
 const styles = StyleSheet.create({
     // The skeleton has its own screen margin.

@@ -11,7 +11,7 @@ import { useOpenSheet } from "@/context/sheet-context";
 import { useTheme } from "@/context/theme-context";
 import { useCatalogSearch } from "@/hooks/add-book/use-catalog";
 import { useLibraryMatches } from "@/hooks/add-book/use-library-matches";
-import { useSearchListProps } from "@/hooks/shelf/use-search-list-props";
+import { useSearchListProps } from "@/hooks/list/use-search-list-props";
 import type { CatalogBook } from "@/models/catalog-book";
 import { describeEdition } from "@/models/catalog-search";
 import { SCREEN_MARGIN, SPACING } from "@/styles/layout";

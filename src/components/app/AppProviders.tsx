@@ -6,6 +6,7 @@ import { SyncProvider } from "@/context/sync-context";
 import { ThemeProvider } from "@/context/theme-context";
 import { TodayProvider } from "@/context/today-context";
 import { usePersistentStorage } from "@/hooks/library/use-persistent-storage";
+import { useReloadOnNavigation } from "@/hooks/library/use-reload-on-navigation";
 import { useStartupCleanup } from "@/hooks/library/use-startup-cleanup";
 import { useSettings } from "@/hooks/settings/use-settings";
 
@@ -13,6 +14,7 @@ import { useSettings } from "@/hooks/settings/use-settings";
 export function AppProviders({ children }: { children: ReactNode }): ReactNode {
     const { palette, theme } = useSettings();
     useStartupCleanup();
+    useReloadOnNavigation();
     usePersistentStorage();
 
     return (

@@ -2,8 +2,8 @@ import type { ReactNode } from "react";
 import { type Control, useController, useWatch } from "react-hook-form";
 import { ActivityIndicator, Platform, StyleSheet, View } from "react-native";
 
-import { NoticeCard } from "@/components/add-book/NoticeCard";
-import { OpenSettingsButton } from "@/components/add-book/OpenSettingsButton";
+import { NoticeCard } from "@/components/ui/NoticeCard";
+import { OpenSettingsButton } from "@/components/controls/OpenSettingsButton";
 import { TextButton } from "@/components/controls/TextButton";
 import { BookCover } from "@/components/cover/BookCover";
 import { Icon } from "@/components/ui/Icon";

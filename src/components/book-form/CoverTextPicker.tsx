@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from "react";
 import { type Control, useController } from "react-hook-form";
 
-import { NoticeCard } from "@/components/add-book/NoticeCard";
+import { NoticeCard } from "@/components/ui/NoticeCard";
 import { Chip } from "@/components/controls/Chip";
 import { ChipRow } from "@/components/controls/ChipRow";
 import { IconButton } from "@/components/controls/IconButton";

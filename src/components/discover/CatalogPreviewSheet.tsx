@@ -1,7 +1,7 @@
 import { router } from "expo-router";
 import { type ReactNode, useState } from "react";
 
-import { NoticeCard } from "@/components/add-book/NoticeCard";
+import { NoticeCard } from "@/components/ui/NoticeCard";
 import { Button } from "@/components/controls/Button";
 import { SegmentedControl } from "@/components/controls/SegmentedControl";
 import { Sheet } from "@/components/sheet/Sheet";

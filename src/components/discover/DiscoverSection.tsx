@@ -1,7 +1,7 @@
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 
-import { NoticeCard } from "@/components/add-book/NoticeCard";
+import { NoticeCard } from "@/components/ui/NoticeCard";
 import { TextButton } from "@/components/controls/TextButton";
 import { CoverStrip } from "@/components/cover/CoverStrip";
 import { AppText } from "@/components/ui/AppText";

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { OpenSettingsButton } from "@/components/add-book/OpenSettingsButton";
+import { OpenSettingsButton } from "@/components/controls/OpenSettingsButton";
 import { ToggleRow } from "@/components/controls/ToggleRow";
 import { ListRow } from "@/components/ui/ListRow";
 import { RowGroup } from "@/components/ui/RowGroup";

@@ -6,7 +6,7 @@ import { Touchable } from "@/components/controls/Touchable";
 import { AppText } from "@/components/ui/AppText";
 import { Icon } from "@/components/ui/Icon";
 import { useToday } from "@/context/today-context";
-import { useSessionDates } from "@/hooks/progress/use-sessions";
+import { useRecentSessionDates } from "@/hooks/progress/use-sessions";
 import { createStylesHook } from "@/hooks/theme/create-styles-hook";
 import { listWeekDates } from "@/models/calendar";
 import { countCurrentStreak } from "@/models/streak";
@@ -44,7 +44,7 @@ const useStyles = createStylesHook((colors) => ({
 export function StreakStrip(): ReactNode {
     const styles = useStyles();
     const today = useToday();
-    const { data } = useSessionDates();
+    const { data } = useRecentSessionDates(today);
     if (!data) {
         return <View style={styles.strip} />;
     }

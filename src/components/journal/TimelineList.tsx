@@ -1,9 +1,10 @@
-import { FlashList, type FlashListRef } from "@shopify/flash-list";
-import { type ReactElement, type ReactNode, useEffect, useRef } from "react";
-import { Platform, StyleSheet, View } from "react-native";
+import { FlashList } from "@shopify/flash-list";
+import type { ReactElement, ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/ui/AppText";
 import { useToday } from "@/context/today-context";
+import { useSearchListProps } from "@/hooks/list/use-search-list-props";
 import type { EntryDraft } from "@/models/entry-draft";
 import type { JournalEntry } from "@/models/journal-entry";
 import { formatTimelineHeading } from "@/models/journal-labels";
@@ -51,13 +52,11 @@ export function TimelineList({ timeline, drafts, showsBook, emptyState, onEndRea
     const { kind, bookId, searchText } = timeline.filter;
     const today = useToday();
     const openEntryMenu = useEntryMenu();
-    const listRef = useRef<FlashListRef<JournalEntry>>(null);
-
-    useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [kind, bookId, searchText]);
+    const searchListProps = useSearchListProps<JournalEntry>(JSON.stringify([kind, bookId, searchText]));
 
     return (
         <FlashList
-            ref={listRef}
+            {...searchListProps}
             testID="timeline"
             data={entries}
             keyExtractor={(entry) => entry.id}
@@ -79,13 +78,8 @@ export function TimelineList({ timeline, drafts, showsBook, emptyState, onEndRea
                 ) : null
             }
             ListEmptyComponent={emptyState}
-            drawDistance={DRAW_DISTANCE}
             onEndReached={onEndReached}
             onEndReachedThreshold={1}
-            // On the web, "on-drag" would also blur the search field when a new result scrolls to the top.
-            keyboardDismissMode={Platform.OS === "web" ? "none" : "on-drag"}
-            keyboardShouldPersistTaps="handled"
-            maintainVisibleContentPosition={{ disabled: true }}
             contentContainerStyle={styles.content}
         />
     );

@@ -33,10 +33,10 @@ export function useSubmitProgress(
 ): (entry: ProgressEntry) => void {
     const openSheet = useOpenSheet();
     const closeSheet = useCloseSheet();
-    const saveProgress = useSaveProgress();
+    const { run: saveProgress } = useSaveProgress();
 
     function saveEntry(entry: ProgressEntry): void {
-        saveProgress.run(entry, () => {
+        saveProgress(entry, () => {
             playHaptic();
             closeSheet();
             if (isReadOpen && entry.position === length) {

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 
-import { OpenSettingsButton } from "@/components/add-book/OpenSettingsButton";
+import { OpenSettingsButton } from "@/components/controls/OpenSettingsButton";
 import { Button } from "@/components/controls/Button";
 import { EmptyState } from "@/components/ui/EmptyState";
 import type { IconName } from "@/components/ui/Icon";

@@ -3,7 +3,7 @@ import { type ReactNode, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { IconButton } from "@/components/controls/IconButton";
-import { useCameraAccess } from "@/hooks/add-book/use-camera-access";
+import { useCameraAccess } from "@/hooks/camera/use-camera-access";
 import { useAction } from "@/hooks/library/use-action";
 import { type Photo, pickPhoto } from "@/services/photo-picker";
 import { SPACING } from "@/styles/layout";

@@ -19,14 +19,14 @@ interface RateReadSheetProps {
 /** Changes one rating of `read`. */
 export function RateReadSheet({ book, read, field }: RateReadSheetProps): ReactNode {
     const closeSheet = useCloseSheet();
-    const rateRead = useRateRead();
+    const { run: rateRead } = useRateRead();
     const [rating, setRating] = useState(read[field]);
 
     return (
         <Sheet
             title="Rate this read"
             header={<BookHeading book={book} subtitle={formatReadName(read.readIndex)} />}
-            footer={<Button label="Save" onPress={() => rateRead.run({ id: read.id, [field]: rating }, closeSheet)} />}
+            footer={<Button label="Save" onPress={() => rateRead({ id: read.id, [field]: rating }, closeSheet)} />}
         >
             <RatingInput label={field === "rating" ? "Rating" : "Narration"} value={rating} onChange={setRating} />
         </Sheet>

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 
-import { NoticeCard } from "@/components/add-book/NoticeCard";
+import { NoticeCard } from "@/components/ui/NoticeCard";
 import { Button } from "@/components/controls/Button";
 import { ActionFooter } from "@/components/ui/ActionFooter";
 import { RowGroup } from "@/components/ui/RowGroup";

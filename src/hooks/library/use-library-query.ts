@@ -1,4 +1,4 @@
-import { useIsFocused } from "@react-navigation/native";
+import { useNavigation } from "@react-navigation/native";
 import { keepPreviousData, type QueryKey, useQuery, type UseQueryResult } from "@tanstack/react-query";
 
 import { useLibrary } from "@/context/library-context";
@@ -13,6 +13,15 @@ interface LibraryQueryOptions<Data> {
     keepsPreviousData?: boolean;
 }
 
+/**
+ * Returns the `enabled` option that lets a covered screen load its data once, but not reload it. It is a function,
+ * so that losing the focus renders nothing; useReloadOnNavigation handles regaining it.
+ */
+export function useIsQueryEnabled(): (query: { state: { data: unknown } }) => boolean {
+    const navigation = useNavigation();
+    return (query) => navigation.isFocused() || query.state.data === undefined;
+}
+
 /** Reads from the database. A screen that is not focused keeps its result, and reloads when it is focused again. */
 export function useLibraryQuery<Data>(options: LibraryQueryOptions<Data>): UseQueryResult<Data> {
     const { database } = useLibrary();
@@ -20,7 +29,7 @@ export function useLibraryQuery<Data>(options: LibraryQueryOptions<Data>): UseQu
         queryKey: options.queryKey,
         queryFn: () => options.loadData(database.connection),
         meta: { scopes: options.scopes },
-        enabled: useIsFocused(),
+        enabled: useIsQueryEnabled(),
         placeholderData: options.keepsPreviousData ? keepPreviousData : undefined,
     });
 }

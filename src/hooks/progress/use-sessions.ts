@@ -3,12 +3,21 @@ import type { UseQueryResult } from "@tanstack/react-query";
 import type { Action } from "@/hooks/library/use-action";
 import { useLibraryMutation } from "@/hooks/library/use-library-mutation";
 import { useLibraryQuery } from "@/hooks/library/use-library-query";
-import { listSessionDates, type ProgressEntry, saveProgress } from "@/storage/session-storage";
+import { listRecentSessionDates, listSessionDates, type ProgressEntry, saveProgress } from "@/storage/session-storage";
 import type { CalendarDate } from "@/utils/dates";
 
 /** Loads every date that has a Session, newest first. */
 export function useSessionDates(): UseQueryResult<CalendarDate[]> {
     return useLibraryQuery({ queryKey: ["sessionDates"], scopes: ["book", "session"], loadData: listSessionDates });
+}
+
+/** Loads the Session dates that the current streak and the week of `today` depend on. */
+export function useRecentSessionDates(today: CalendarDate): UseQueryResult<CalendarDate[]> {
+    return useLibraryQuery({
+        queryKey: ["recentSessionDates", today],
+        scopes: ["book", "session"],
+        loadData: (connection) => listRecentSessionDates(connection, today),
+    });
 }
 
 /** Returns the action that creates or edits a Session. */

@@ -1,15 +1,16 @@
-import { useIsFocused } from "@react-navigation/native";
 import {
     type InfiniteData,
     keepPreviousData,
+    type QueryKey,
     useInfiniteQuery,
+    type UseInfiniteQueryOptions,
     type UseInfiniteQueryResult,
     type UseQueryResult,
 } from "@tanstack/react-query";
 
 import { useLibrary } from "@/context/library-context";
 import { type Action, useAction } from "@/hooks/library/use-action";
-import { useLibraryQuery } from "@/hooks/library/use-library-query";
+import { useIsQueryEnabled, useLibraryQuery } from "@/hooks/library/use-library-query";
 import { type FilterOption, orderFilterOptions } from "@/models/shelf-filters";
 import type { FilterKind, ShelfBook, ShelfCriteria, ShelfQuery, ShelfSection } from "@/models/shelf-query";
 import { listFilterOptions, listShelfBookIds, listShelfBooks, listShelfSections } from "@/storage/shelf-book-storage";
@@ -44,19 +45,25 @@ function mergePages({ pages }: InfiniteData<LoadedShelf>): LoadedShelf {
     };
 }
 
-/** Loads the results of `query` a page at a time. The previous query's results stay until the first page arrives. */
-export function useShelfBooks(query: ShelfQuery): UseInfiniteQueryResult<LoadedShelf> {
-    const { connection } = useLibrary().database;
-    return useInfiniteQuery({
+type ShelfQueryOptions = UseInfiniteQueryOptions<LoadedShelf, Error, LoadedShelf, QueryKey, number>;
+
+/** Returns the React Query options that load the results of `query` a page at a time. */
+export function getShelfQueryOptions(connection: Connection, query: ShelfQuery): ShelfQueryOptions {
+    return {
         queryKey: ["shelfBooks", query],
         queryFn: ({ pageParam }) => loadPage(connection, query, pageParam),
         initialPageParam: 0,
         getNextPageParam: (page, _pages, offset) => (page.isComplete ? null : offset + page.books.length),
         select: mergePages,
         meta: { scopes: ["book", "read"] },
-        enabled: useIsFocused(),
-        placeholderData: keepPreviousData,
-    });
+    };
+}
+
+/** Loads the results of `query`. The previous query's results stay until the first page arrives. */
+export function useShelfBooks(query: ShelfQuery): UseInfiniteQueryResult<LoadedShelf> {
+    const { connection } = useLibrary().database;
+    const enabled = useIsQueryEnabled();
+    return useInfiniteQuery({ ...getShelfQueryOptions(connection, query), enabled, placeholderData: keepPreviousData });
 }
 
 /** Loads the options of the filter `kind` for the shelf, search and other filters in `criteria`. */

@@ -12,11 +12,6 @@ interface ShelfViewState {
     changeView: (changes: Partial<ShelfView>) => void;
 }
 
-/** Loads the remembered views ahead of time, so that a shelf can query its books as soon as it opens. */
-export function usePreloadShelfViews(): void {
-    useLocalValue(SHELF_VIEWS);
-}
-
 /** Returns the remembered layout and sort of `source`. A change shows at once, without waiting for the write. */
 export function useShelfView(source: ShelfSource): ShelfViewState {
     const viewKey = getViewKey(source);

@@ -17,7 +17,7 @@ import { useOpenSheet } from "@/context/sheet-context";
 import { useShowToast } from "@/context/toast-context";
 import { useBottomInset } from "@/hooks/shelf/use-bottom-inset";
 import { useShelfPreviews } from "@/hooks/shelf/use-shelf-previews";
-import { usePreloadShelfViews } from "@/hooks/shelf/use-shelf-view";
+import { useShelfPrefetch } from "@/hooks/shelf/use-shelf-prefetch";
 import { ADD_BUTTON_CLEARANCE, SCREEN_MARGIN, SPACING } from "@/styles/layout";
 import { formatCount } from "@/utils/number-format";
 
@@ -40,7 +40,7 @@ export function ShelfOverview(): ReactNode {
     const paddingBottom = useBottomInset() + ADD_BUTTON_CLEARANCE;
     const shelvesQuery = useShelfPreviews();
     const shelves = shelvesQuery.data ?? [];
-    usePreloadShelfViews();
+    useShelfPrefetch();
 
     function openNewShelfSheet(): void {
         openSheet(<ShelfNameSheet onSaved={() => showToast({ message: "Shelf created" })} />);

@@ -6,7 +6,7 @@ import { LAYOUT_DEFINITIONS } from "@/components/shelf/layouts/shelf-layouts";
 import { Section } from "@/components/ui/Section";
 import type { BookSelection } from "@/hooks/shelf/use-book-selection";
 import { useBottomInset } from "@/hooks/shelf/use-bottom-inset";
-import { useSearchListProps } from "@/hooks/shelf/use-search-list-props";
+import { useSearchListProps } from "@/hooks/list/use-search-list-props";
 import type { LoadedShelf } from "@/hooks/shelf/use-shelf-books";
 import { buildShelfItems, type ShelfItem } from "@/models/shelf-items";
 import type { ShelfLayout, ShelfQuery } from "@/models/shelf-query";
@@ -29,9 +29,6 @@ interface ShelfListProps extends ShelfListOptions {
     emptyState: ReactElement;
     onEndReached: (() => void) | null;
 }
-
-// FlashList's default on phones. Its web default is twice that, which doubles the rows that a filter redraws.
-const DRAW_DISTANCE = 250;
 
 const styles = StyleSheet.create({ block: { paddingTop: SPACING.sm } });
 
@@ -61,7 +58,6 @@ export function ShelfList(props: ShelfListProps): ReactNode {
             data={items}
             renderItem={renderItem}
             getItemType={(item) => item.type}
-            drawDistance={DRAW_DISTANCE}
             contentContainerStyle={{ paddingHorizontal: SCREEN_MARGIN, paddingBottom }}
             onEndReached={props.onEndReached}
             onEndReachedThreshold={2}
