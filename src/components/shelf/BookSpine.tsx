@@ -55,11 +55,12 @@ export function getSpineSize(book: BookSummary, scale = 1): { width: number; hei
 
 /** Returns the font size and line count at which `title` fits in `length`, both at a scale of 1. */
 function fitTitle(title: string, length: number): { fontSize: number; lineCount: number } {
+    // Sizes are whole numbers, because the text engine caches shaping and glyphs per size.
     const singleLineSize = length / Math.max(1, estimateTextWidth(title));
     if (singleLineSize >= FONT_SIZES.singleLineMin) {
-        return { fontSize: Math.min(FONT_SIZES.max, singleLineSize), lineCount: 1 };
+        return { fontSize: Math.min(FONT_SIZES.max, Math.floor(singleLineSize)), lineCount: 1 };
     }
-    const twoLineSize = Math.min(FONT_SIZES.singleLineMin - 0.5, singleLineSize * 1.7);
+    const twoLineSize = Math.min(FONT_SIZES.singleLineMin - 1, Math.floor(singleLineSize * 1.7));
     return { fontSize: Math.max(FONT_SIZES.min, twoLineSize), lineCount: 2 };
 }
 

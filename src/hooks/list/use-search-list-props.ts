@@ -4,7 +4,12 @@ import { Platform } from "react-native";
 
 type SearchListProps<Item> = { ref: Ref<FlashListRef<Item>> } & Pick<
     FlashListProps<Item>,
-    "drawDistance" | "onScroll" | "maintainVisibleContentPosition" | "keyboardShouldPersistTaps" | "keyboardDismissMode"
+    | "overrideProps"
+    | "drawDistance"
+    | "onScroll"
+    | "maintainVisibleContentPosition"
+    | "keyboardShouldPersistTaps"
+    | "keyboardDismissMode"
 >;
 
 // FlashList's default on phones. Its web default is twice that.
@@ -17,6 +22,8 @@ export function useSearchListProps<Item>(queryHash: string): SearchListProps<Ite
     useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [queryHash]);
     return {
         ref: listRef,
+        // FlashList measures after each batch of its first render, and the default of 2 takes several batches.
+        overrideProps: { initialDrawBatchSize: 5 },
         // Until the reader scrolls, only the visible rows are drawn, so that new results appear sooner.
         drawDistance: scrolledQueryHash === queryHash ? DRAW_DISTANCE : 0,
         onScroll: ({ nativeEvent }) => nativeEvent.contentOffset.y > 0 && setScrolledQueryHash(queryHash),
