@@ -1,4 +1,4 @@
-import { normalizeText } from "@/utils/text";
+import { normalizeText, parseSearchWords, WORD_SEPARATOR } from "@/utils/text";
 
 const EXCERPT_LENGTH = 320;
 const EXCERPT_LINE_COUNT = 8;
@@ -8,9 +8,6 @@ const MIN_HIDDEN_LENGTH = 80;
 
 /** How much of the text before a search match an excerpt shows. */
 const MATCH_CONTEXT_LENGTH = 60;
-
-/** Whitespace and punctuation between words. The capture group makes `split` return the separators too. */
-const WORD_SEPARATOR = /([\s.,;:!?"“”()—…、。]+)/;
 
 export interface TextSegment {
     text: string;
@@ -30,13 +27,6 @@ export function createExcerpt(text: string): string {
     }
     // Removes a partial last word, or half of a surrogate pair.
     return `${opening.replace(/\s+\S{0,30}$|[\ud800-\udbff]$/, "")}…`;
-}
-
-/** Returns the normalized words of `searchText`. Punctuation is dropped, unless `searchText` has nothing else. */
-export function parseSearchWords(searchText: string): string[] {
-    const tokens = normalizeText(searchText).split(WORD_SEPARATOR).filter(Boolean);
-    const words = tokens.filter((token) => !WORD_SEPARATOR.test(token));
-    return words.length > 0 ? words : tokens;
 }
 
 /** Splits `text` into segments, marking each word that contains a word of `searchText`. */

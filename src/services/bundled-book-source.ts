@@ -1,6 +1,7 @@
 import { toBookSearchText } from "@/models/book-search";
 import type { CatalogBook } from "@/models/catalog-book";
-import { normalizeText } from "@/utils/text";
+import { filterCatalogBooks } from "@/models/discover";
+import { normalizeText, parseSearchWords } from "@/utils/text";
 
 import catalogEntries from "../../server/src/deckle/catalog/small-press-books.json";
 import type { BookSource } from "./book-source";
@@ -8,7 +9,7 @@ import type { BookSource } from "./book-source";
 const ISBN_PREFIX_PATTERN = /^97[89]\d+$/;
 
 function filterByQuery(books: CatalogBook[], query: string): CatalogBook[] {
-    const words = normalizeText(toBookSearchText(query)).split(" ");
+    const words = parseSearchWords(toBookSearchText(query));
     const compactQuery = words.join("");
     if (compactQuery === "") {
         return [];
@@ -29,7 +30,6 @@ export function createBundledBookSource(): BookSource {
     return {
         searchBooks: async (query) => filterByQuery(books, query),
         findBookByIsbn: async (isbn13) => books.find((book) => book.isbn13 === isbn13) ?? null,
-        discoverBooks: async (genre) =>
-            books.filter((book) => genre === null || book.genres.map(normalizeText).includes(normalizeText(genre))),
+        discoverBooks: async (genre) => filterCatalogBooks(books, { genre, publisher: null }),
     };
 }

@@ -1,6 +1,7 @@
 import { and, desc, eq } from "drizzle-orm";
 
 import type { BookSummary } from "@/models/book";
+import { toBookSearchText } from "@/models/book-search";
 
 import { books, bookSummaryColumns } from "./schema/books";
 import { matchSearchText } from "./sql-helpers";
@@ -13,7 +14,7 @@ export function listBookChoices(connection: Connection, query: string): Promise<
     return connection
         .select(bookSummaryColumns)
         .from(books)
-        .where(and(eq(books.deleted, false), matchSearchText(books.searchText, query)))
+        .where(and(eq(books.deleted, false), matchSearchText(books.searchText, toBookSearchText(query))))
         .orderBy(desc(eq(books.status, "reading")), desc(books.updatedAt), books.sortTitle)
         .limit(MAX_CHOICE_COUNT);
 }

@@ -2,7 +2,7 @@ import { and, getTableColumns, type SQL, sql, type SQLWrapper } from "drizzle-or
 import type { SQLiteTable } from "drizzle-orm/sqlite-core";
 
 import { splitIntoBatches } from "@/utils/collections";
-import { normalizeText } from "@/utils/text";
+import { parseSearchWords } from "@/utils/text";
 
 import type { Connection } from "./transaction";
 
@@ -15,8 +15,7 @@ export function isInList(column: SQLWrapper, values: readonly string[]): SQL {
 
 /** Matches rows whose normalized `column` contains every word of `query`. Undefined when `query` is blank. */
 export function matchSearchText(column: SQLWrapper, query: string): SQL | undefined {
-    const words = normalizeText(query).split(" ").filter(Boolean);
-    return and(...words.map((word) => sql`instr(${column}, ${word}) > 0`));
+    return and(...parseSearchWords(query).map((word) => sql`instr(${column}, ${word}) > 0`));
 }
 
 /**

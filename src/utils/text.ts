@@ -1,5 +1,8 @@
 const UNDECOMPOSED_LETTERS: Record<string, string> = { ø: "o", ł: "l", đ: "d", ı: "i", ß: "ss", æ: "ae", œ: "oe" };
 
+/** Whitespace and punctuation between words. The capture group makes `split` return the separators too. */
+export const WORD_SEPARATOR = /([\s.,;:!?"“”()—…、。]+)/;
+
 /** Returns the form of `text` that search and tag matching compare: no case, accents, hyphens or curly apostrophes. */
 export function normalizeText(text: string): string {
     // Most text is printable ASCII, for which Unicode normalization is slow and changes nothing.
@@ -17,6 +20,13 @@ export function normalizeText(text: string): string {
         .replace(/[‘’]/g, "'")
         .replace(/[\s\u2010-\u2015-]+/g, " ")
         .trim();
+}
+
+/** Returns the normalized words of `searchText`. Punctuation is dropped, unless `searchText` has nothing else. */
+export function parseSearchWords(searchText: string): string[] {
+    const tokens = normalizeText(searchText).split(WORD_SEPARATOR).filter(Boolean);
+    const words = tokens.filter((token) => !WORD_SEPARATOR.test(token));
+    return words.length > 0 ? words : tokens;
 }
 
 /** Removes U+0000 and lone surrogates from `text`, because PostgreSQL's jsonb refuses them. */

@@ -10,7 +10,6 @@ import {
     toQuoteEntry,
     toReviewEntry,
 } from "@/models/journal-entry";
-import { parseSearchWords } from "@/models/journal-text";
 import { noteSchema } from "@/models/note";
 import { quoteSchema } from "@/models/quote";
 import { books } from "@/storage/schema/books";
@@ -37,12 +36,11 @@ const entryBookColumns = {
 };
 
 function matchFilter(table: typeof quotes | typeof notes | typeof reads, filter: JournalFilter): SQL | undefined {
-    const searchWords = parseSearchWords(filter.searchText ?? "");
     return and(
         not(table.deleted),
         not(books.deleted),
         filter.bookId ? eq(table.bookId, filter.bookId) : undefined,
-        matchSearchText(sql`${table.searchText} || ' ' || ${books.searchText}`, searchWords.join(" ")),
+        matchSearchText(sql`${table.searchText} || ' ' || ${books.searchText}`, filter.searchText ?? ""),
     );
 }
 
