@@ -1,4 +1,5 @@
 import type { ServerTransport } from "@/services/server-transport";
+import { concatenateBytes } from "@/utils/collections";
 
 import { type ApiSchemas, createApiClient, unwrapResult } from "./api-client";
 
@@ -25,11 +26,7 @@ function encodeMultipartFile(jpegBytes: Uint8Array, boundary: string): Uint8Arra
     const headers = 'Content-Disposition: form-data; name="file"; filename="cover.jpg"\r\nContent-Type: image/jpeg';
     const prefix = encoder.encode(`--${boundary}\r\n${headers}\r\n\r\n`);
     const suffix = encoder.encode(`\r\n--${boundary}--\r\n`);
-    const body = new Uint8Array(prefix.length + jpegBytes.length + suffix.length);
-    body.set(prefix);
-    body.set(jpegBytes, prefix.length);
-    body.set(suffix, prefix.length + jpegBytes.length);
-    return body;
+    return concatenateBytes([prefix, jpegBytes, suffix]);
 }
 
 /** Returns the sync routes of the server behind `transport`, authorized by `token`. */

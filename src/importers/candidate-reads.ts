@@ -1,7 +1,7 @@
 import type { BookFormat, BookStatus } from "@/models/book";
-import type { ReadOutcome } from "@/models/read";
+import type { ReadFields, ReadOutcome } from "@/models/read";
 
-import type { CandidateRead, ReadFields } from "./candidate";
+import type { CandidateRead } from "./candidate";
 
 export type ReadDates = Pick<ReadFields, "startedAt" | "finishedAt">;
 

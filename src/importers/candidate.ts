@@ -1,6 +1,6 @@
 import type { Book, BookStatus } from "@/models/book";
 import type { Quote } from "@/models/quote";
-import type { Read } from "@/models/read";
+import type { ReadFields } from "@/models/read";
 import type { Session } from "@/models/session";
 
 /** The Book fields that a source can supply. */
@@ -26,11 +26,6 @@ export type CandidateFields = Pick<
 >;
 
 export type CandidateSession = Pick<Session, "date" | "toPos" | "minutes" | "createdAt">;
-
-export type ReadFields = Pick<
-    Read,
-    "outcome" | "format" | "startedAt" | "finishedAt" | "startPos" | "rating" | "narrationRating" | "review"
->;
 
 export type CandidateRead = ReadFields & { sessions: CandidateSession[] };
 

@@ -5,7 +5,7 @@ import { formatCount } from "@/utils/number-format";
 import { type BookDetail, getReadProgress } from "./book-detail";
 import { getMonthPeriod } from "./period";
 import { formatAmount } from "./position";
-import type { Read } from "./read";
+import { countReadDays, type Read } from "./read";
 import type { BookCardContent } from "./share-card";
 
 const MAX_RECENT_DAY_COUNT = 14;
@@ -24,10 +24,8 @@ function formatHeading({ finishedAt }: Read, today: CalendarDate): string {
 function formatSummary(detail: BookDetail, read: Read): string | null {
     const { length, unit } = getReadProgress(detail, read);
     const amount = length === null ? null : formatAmount(length, unit);
-    if (!isCalendarDate(read.startedAt) || !isCalendarDate(read.finishedAt) || read.finishedAt < read.startedAt) {
-        return amount;
-    }
-    return `${amount ?? "Read"} in ${formatCount(countDaysBetween(read.startedAt, read.finishedAt) + 1, "day")}`;
+    const dayCount = countReadDays(read);
+    return dayCount === null ? amount : `${amount ?? "Read"} in ${formatCount(dayCount, "day")}`;
 }
 
 /** Returns the card of the latest finished Read in `detail`, or null when there is none. */

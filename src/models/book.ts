@@ -24,7 +24,6 @@ export type BookFormat = (typeof BOOK_FORMATS)[number];
 export type BookStatus = (typeof BOOK_STATUSES)[number];
 export type HeatLevel = (typeof HEAT_LEVELS)[number];
 export type BookPace = (typeof BOOK_PACES)[number];
-export type PublisherType = (typeof PUBLISHER_TYPES)[number];
 export type TagKind = (typeof TAG_KINDS)[number];
 
 export const MAX_TITLE_LENGTH = 1000;

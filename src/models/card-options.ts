@@ -11,7 +11,7 @@ export interface Size {
     height: number;
 }
 
-export const FREE_CARD_STYLE: PaletteName = "parchment";
+const FREE_CARD_STYLE: PaletteName = "parchment";
 
 export const CARD_FORMAT_LABELS: Record<CardFormat, string> = { post: "Post", story: "Story" };
 

@@ -3,9 +3,11 @@ import { z } from "zod";
 import { formatNumber } from "@/utils/number-format";
 import { removeInvalidCharacters } from "@/utils/text";
 
+import { MAX_RATING, RATING_STEP } from "./rating";
+
 export const MAX_LABEL_LENGTH = 200;
 export const MAX_LONG_TEXT_LENGTH = 50_000;
-const MAX_LABEL_COUNT = 200;
+export const MAX_LABEL_COUNT = 200;
 
 /** Returns a schema for trimmed text of at most `maxLength` characters. */
 export function createTextSchema(maxLength: number): z.ZodString {
@@ -36,7 +38,7 @@ export const calendarDateSchema = z.iso.date("Choose a date.");
 
 export const partialDateSchema = z.union([calendarDateSchema, z.string().regex(/^\d{4}(-(0[1-9]|1[0-2]))?$/)]);
 
-export const ratingSchema = z.number().min(0).max(5).multipleOf(0.25);
+export const ratingSchema = z.number().min(0).max(MAX_RATING).multipleOf(RATING_STEP);
 
 export const labelSchema = createTextSchema(MAX_LABEL_LENGTH).min(1);
 

@@ -7,7 +7,7 @@ import { DAYS_PER_WEEK, listWeekDates } from "./calendar";
 export const HEAT_STRIP_WEEK_COUNT = 18;
 
 /** A day that was read has an intensity from 1 to this value; any other day has 0. */
-export const MAX_INTENSITY = 3;
+const MAX_INTENSITY = 3;
 
 export interface DayAmount {
     date: CalendarDate;

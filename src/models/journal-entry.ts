@@ -1,4 +1,4 @@
-import { countDaysBetween, getDatePrecision, type PartialDate, toCalendarDate } from "@/utils/dates";
+import { type PartialDate, toCalendarDate } from "@/utils/dates";
 import { compareStrings } from "@/utils/collections";
 import { formatCount } from "@/utils/number-format";
 
@@ -6,7 +6,7 @@ import type { Book, BookCoverFields } from "./book";
 import type { Note } from "./note";
 import { formatPosition } from "./position";
 import type { Quote } from "./quote";
-import type { Read } from "./read";
+import { countReadDays, type Read } from "./read";
 
 export const ENTRY_KINDS = ["quote", "note", "review"] as const;
 
@@ -37,15 +37,12 @@ export interface JournalFilter {
     searchText?: string;
 }
 
-function describeReadOutcome({ outcome, startedAt, finishedAt }: Read): string[] {
-    if (outcome !== "finished") {
-        return [outcome === "dnf" ? "did not finish" : "still reading"];
+function describeReadOutcome(read: Read): string[] {
+    if (read.outcome !== "finished") {
+        return [read.outcome === "dnf" ? "did not finish" : "still reading"];
     }
-    if (!startedAt || !finishedAt || [startedAt, finishedAt].some((date) => getDatePrecision(date) !== "day")) {
-        return [];
-    }
-    const dayCount = countDaysBetween(startedAt, finishedAt) + 1;
-    return dayCount > 0 ? [`finished in ${formatCount(dayCount, "day")}`] : [];
+    const dayCount = countReadDays(read);
+    return dayCount === null ? [] : [`finished in ${formatCount(dayCount, "day")}`];
 }
 
 /** Returns the entry for `quote`, dated by the local day on which it was saved. */

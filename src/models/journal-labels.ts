@@ -1,5 +1,5 @@
 import { formatDate, formatRelativeDate } from "@/utils/date-format";
-import { addCalendarDays, type CalendarDate, getDatePrecision, type PartialDate } from "@/utils/dates";
+import { addCalendarDays, type CalendarDate, isDayInCurrentYear, type PartialDate } from "@/utils/dates";
 
 import type { EntryKind } from "./journal-entry";
 
@@ -19,6 +19,5 @@ export function formatTimelineHeading(date: PartialDate | null, today: CalendarD
     if (date === today || date === addCalendarDays(today, -1)) {
         return formatRelativeDate(date, today);
     }
-    const isDayInCurrentYear = getDatePrecision(date) === "day" && date.startsWith(today.slice(0, 4));
-    return isDayInCurrentYear ? formatDate(date, "weekdayAndDay") : formatDate(date);
+    return isDayInCurrentYear(date, today) ? formatDate(date, "weekdayAndDay") : formatDate(date);
 }

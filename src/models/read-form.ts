@@ -7,7 +7,7 @@ import { type BookDetail, getReadProgress, type ReadProgress } from "./book-deta
 import { partialDateSchema, ratingSchema } from "./fields";
 import { getBookLength, getPositionUnit } from "./position";
 import { type ParsedPosition, parsePositionText, positionTextSchema, toPositionText } from "./position-text";
-import { type Read, READ_OUTCOMES, type ReadOutcome, reviewTextSchema } from "./read";
+import { type Read, READ_OUTCOMES, type ReadFields, type ReadOutcome, reviewTextSchema } from "./read";
 import type { Session } from "./session";
 
 const readFormFieldsSchema = z.object({
@@ -23,11 +23,6 @@ const readFormFieldsSchema = z.object({
 });
 
 export type ReadFormValues = z.infer<typeof readFormFieldsSchema>;
-
-export type ReadFields = Pick<
-    Read,
-    "outcome" | "format" | "startedAt" | "finishedAt" | "startPos" | "rating" | "narrationRating" | "review"
->;
 
 function parseStartPosition({ format, startPosition }: ReadFormValues, { book, reads }: BookDetail): ParsedPosition {
     const unit = getPositionUnit(format);

@@ -1,5 +1,7 @@
 import { z } from "zod";
 
+import { countDaysBetween, getDatePrecision } from "@/utils/dates";
+
 import { BOOK_FORMATS } from "./book";
 import {
     allowNull,
@@ -39,3 +41,17 @@ export const readSchema = recordMetadataSchema.extend({
 });
 
 export type Read = z.infer<typeof readSchema>;
+
+/** The fields of a Read that a form or an import supplies. */
+export type ReadFields = Pick<
+    Read,
+    "outcome" | "format" | "startedAt" | "finishedAt" | "startPos" | "rating" | "narrationRating" | "review"
+>;
+
+/** Counts the days from `startedAt` to `finishedAt`, inclusive. Returns null unless both are days, in that order. */
+export function countReadDays({ startedAt, finishedAt }: Read): number | null {
+    if (!startedAt || !finishedAt || [startedAt, finishedAt].some((date) => getDatePrecision(date) !== "day")) {
+        return null;
+    }
+    return finishedAt < startedAt ? null : countDaysBetween(startedAt, finishedAt) + 1;
+}

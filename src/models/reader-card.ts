@@ -5,7 +5,7 @@ import { createTextSchema, idSchema, labelSchema, recordMetadataSchema } from ".
 /** The fixed id of the Reader Card, so that every device edits the same record. */
 export const READER_CARD_ID = "reader-card";
 
-export const MAX_HANDLE_LENGTH = 30;
+const MAX_HANDLE_LENGTH = 30;
 export const MAX_CARD_TAG_COUNT = 5;
 
 const cardTagsSchema = z.array(labelSchema).max(MAX_CARD_TAG_COUNT, `Choose up to ${MAX_CARD_TAG_COUNT}.`).default([]);
@@ -18,5 +18,3 @@ export const readerCardSchema = recordMetadataSchema.extend({
     coverBookIds: z.array(idSchema.nullable()).length(3).default([null, null, null]),
     style: labelSchema.default("parchment"),
 });
-
-export type ReaderCard = z.infer<typeof readerCardSchema>;

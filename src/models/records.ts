@@ -35,6 +35,8 @@ export type BookChildType = (typeof BOOK_CHILD_TYPES)[number];
 
 export type RecordByType = { [Type in RecordType]: z.output<(typeof RECORD_SCHEMAS)[Type]> };
 
+export type AnyRecord = RecordByType[RecordType];
+
 /** A new record. Fields with a default may be absent, and the write path supplies the metadata. */
 export type RecordInput<Type extends RecordType> = Omit<z.input<(typeof RECORD_SCHEMAS)[Type]>, keyof RecordMetadata> &
     Partial<Pick<RecordMetadata, "id" | "createdAt">>;

@@ -1,5 +1,7 @@
 import { z } from "zod";
 
+import { formatTime } from "@/utils/date-format";
+
 export const reminderTimeSchema = z.object({ hour: z.int().min(0).max(23), minute: z.int().min(0).max(59) });
 
 /** A local time of day. */
@@ -20,7 +22,7 @@ export function toReminderTime(date: Date): ReminderTime {
     return { hour: date.getHours(), minute: date.getMinutes() };
 }
 
-/** Formats `time` in the device's locale, such as "8:00 PM" or "20:00". */
+/** Formats `time` in the device's locale. */
 export function formatReminderTime(time: ReminderTime): string {
-    return toReminderDate(time).toLocaleTimeString(undefined, { hour: "numeric", minute: "2-digit" });
+    return formatTime(toReminderDate(time));
 }

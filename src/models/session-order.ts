@@ -1,17 +1,14 @@
 import { compareStrings } from "@/utils/collections";
 import type { CalendarDate } from "@/utils/dates";
 
+import { compareByCreation } from "./creation-order";
 import type { Session } from "./session";
 
 type SessionKey = Pick<Session, "date" | "createdAt" | "id">;
 
 /** Orders Sessions by `(date, createdAt, id)`, the order in which `fromPos` is derived. */
 export function compareSessions(first: SessionKey, second: SessionKey): number {
-    return (
-        compareStrings(first.date, second.date) ||
-        first.createdAt - second.createdAt ||
-        compareStrings(first.id, second.id)
-    );
+    return compareStrings(first.date, second.date) || compareByCreation(first, second);
 }
 
 /** Splits a Read's ordered `sessions` around an entry on `date`: a new one, or `editedSession` moved to that date. */

@@ -1,4 +1,4 @@
-import { formatRelativeDate } from "@/utils/date-format";
+import { formatRelativeDate, formatTime } from "@/utils/date-format";
 import { type CalendarDate, toCalendarDate } from "@/utils/dates";
 import { formatCount, formatNumber } from "@/utils/number-format";
 
@@ -52,6 +52,5 @@ export function formatLastSync(lastSyncAt: number | null, today: CalendarDate): 
     if (lastSyncAt === null) {
         return "Not yet";
     }
-    const time = new Date(lastSyncAt).toLocaleTimeString(undefined, { hour: "numeric", minute: "2-digit" });
-    return `${formatRelativeDate(toCalendarDate(lastSyncAt), today)}, ${time}`;
+    return `${formatRelativeDate(toCalendarDate(lastSyncAt), today)}, ${formatTime(new Date(lastSyncAt))}`;
 }

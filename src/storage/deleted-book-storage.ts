@@ -2,6 +2,7 @@ import { and, desc, eq, lte, type SQL } from "drizzle-orm";
 
 import type { BookSummary } from "@/models/book";
 import { BOOK_CHILD_TYPES } from "@/models/records";
+import { DAY_MS } from "@/utils/dates";
 
 import { deleteBookLocalValues } from "./book-local-value-storage";
 import { listBookChildren } from "./record-queries";
@@ -10,7 +11,7 @@ import { books, bookSummaryColumns } from "./schema/books";
 import type { Connection, Transaction } from "./transaction";
 import { IS_DIRTY } from "./unsynced-storage";
 
-const RETENTION_MS = 30 * 24 * 60 * 60 * 1000;
+const RETENTION_MS = 30 * DAY_MS;
 
 /** `expiresAt` is when the book will be erased, in epoch milliseconds. */
 export type DeletedBook = BookSummary & { expiresAt: number };
@@ -33,6 +34,15 @@ export async function listDeletedBooks(connection: Connection): Promise<DeletedB
     return rows.map(({ deletedAt, ...book }) => ({ ...book, expiresAt: deletedAt + RETENTION_MS }));
 }
 
+/** Replaces every child record of `bookIds` by an empty tombstone. */
+export async function deleteBookChildren(transaction: Transaction, bookIds: readonly string[]): Promise<void> {
+    for (const type of BOOK_CHILD_TYPES) {
+        const children = await listBookChildren(transaction.connection, type, bookIds);
+        const childIds = children.map((child) => child.id);
+        await deleteRecords(transaction, type, childIds);
+    }
+}
+
 /**
  * Replaces books and all their children by empty tombstones, and deletes their timers and drafts.
  * Returns the cover paths that they referred to.
@@ -41,11 +51,7 @@ export async function eraseBooks(transaction: Transaction, bookIds: readonly str
     if (bookIds.length === 0) {
         return [];
     }
-    for (const type of BOOK_CHILD_TYPES) {
-        const children = await listBookChildren(transaction.connection, type, bookIds);
-        const childIds = children.map((child) => child.id);
-        await deleteRecords(transaction, type, childIds);
-    }
+    await deleteBookChildren(transaction, bookIds);
     await deleteBookLocalValues(transaction, bookIds);
     const erasedBooks = await deleteRecords(transaction, "book", bookIds);
     return erasedBooks.flatMap((book) => book.coverLocalPath ?? []);

@@ -1,18 +1,15 @@
-import { and, count, desc, eq, type SQL, sql } from "drizzle-orm";
+import { count, desc, eq, sql } from "drizzle-orm";
 
 import type { BookStatus, BookSummary } from "@/models/book";
 import type { BookDetail } from "@/models/book-detail";
 
 import { listBookDetails } from "./book-detail-storage";
 import { books, bookSummaryColumns } from "./schema/books";
+import { matchSource } from "./shelf-sql";
 import type { Connection } from "./transaction";
 
-export const MAX_CURRENT_READ_COUNT = 6;
+const MAX_CURRENT_READ_COUNT = 6;
 const MAX_WANT_PREVIEW_COUNT = 10;
-
-function matchStatus(status: BookStatus): SQL | undefined {
-    return and(eq(books.deleted, false), eq(books.status, status));
-}
 
 /** Counts the books in each status, leaving out deleted ones. */
 export async function countBooksByStatus(connection: Connection): Promise<Record<BookStatus, number>> {
@@ -33,7 +30,7 @@ export async function listCurrentReads(connection: Connection): Promise<BookDeta
     const rows = await connection
         .select({ id: books.id })
         .from(books)
-        .where(matchStatus("reading"))
+        .where(matchSource({ kind: "status", status: "reading" }))
         .orderBy(desc(lastActivityDate), desc(books.createdAt))
         .limit(MAX_CURRENT_READ_COUNT);
     const bookIds = rows.map((row) => row.id);
@@ -45,7 +42,7 @@ export function listWantToReadPreview(connection: Connection): Promise<BookSumma
     return connection
         .select(bookSummaryColumns)
         .from(books)
-        .where(matchStatus("want"))
+        .where(matchSource({ kind: "status", status: "want" }))
         .orderBy(desc(books.createdAt))
         .limit(MAX_WANT_PREVIEW_COUNT);
 }

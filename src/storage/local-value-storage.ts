@@ -1,4 +1,4 @@
-import { eq } from "drizzle-orm";
+import { eq, type SQL } from "drizzle-orm";
 import type { z } from "zod";
 
 import { localValues } from "./schema/local-values";
@@ -34,4 +34,10 @@ export async function setLocalValue<Value>(
         .insert(localValues)
         .values({ key, value })
         .onConflictDoUpdate({ target: localValues.key, set: { value } });
+}
+
+/** Removes the values that match `condition`, or all of them. */
+export async function deleteLocalValues({ connection, changedScopes }: Transaction, condition?: SQL): Promise<void> {
+    const deletedRows = await connection.delete(localValues).where(condition).returning({ key: localValues.key });
+    deletedRows.forEach(({ key }) => changedScopes.add(`localValue:${key}`));
 }

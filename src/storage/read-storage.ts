@@ -1,6 +1,5 @@
 import type { BookStatus } from "@/models/book";
-import type { Read } from "@/models/read";
-import type { ReadFields } from "@/models/read-form";
+import type { Read, ReadFields } from "@/models/read";
 import { findOpenRead } from "@/models/read-order";
 import type { Session } from "@/models/session";
 import { UserFacingError } from "@/models/user-facing-error";

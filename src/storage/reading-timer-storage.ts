@@ -1,6 +1,6 @@
 import { type ReadingTimer, readingTimerSchema } from "@/models/reading-timer";
 
-import type { LocalValue } from "./local-value-storage";
+import { deleteLocalValues, type LocalValue } from "./local-value-storage";
 import { localValues } from "./schema/local-values";
 import { isInList } from "./sql-helpers";
 import type { Transaction } from "./transaction";
@@ -13,9 +13,5 @@ export function getTimerValue(bookId: string): LocalValue<ReadingTimer> {
 /** Deletes the timers of the books with `bookIds` in one statement. */
 export async function deleteTimers(transaction: Transaction, bookIds: readonly string[]): Promise<void> {
     const keys = bookIds.map((bookId) => getTimerValue(bookId).key);
-    const deletedRows = await transaction.connection
-        .delete(localValues)
-        .where(isInList(localValues.key, keys))
-        .returning({ key: localValues.key });
-    deletedRows.forEach(({ key }) => transaction.changedScopes.add(`localValue:${key}`));
+    await deleteLocalValues(transaction, isInList(localValues.key, keys));
 }

@@ -5,10 +5,9 @@ import { BOOK_CHILD_TYPES } from "@/models/records";
 import type { CoverStore } from "@/services/cover-store";
 import { clearLibrary } from "@/storage/clear-library";
 import { deleteUnusedCovers } from "@/storage/cover-storage";
-import { getLocalValue, setLocalValue } from "@/storage/local-value-storage";
+import { deleteLocalValues, getLocalValue, setLocalValue } from "@/storage/local-value-storage";
 import { RECORD_TABLES } from "@/storage/record-tables";
 import { books } from "@/storage/schema/books";
-import { localValues } from "@/storage/schema/local-values";
 import { markLibraryUnsynced, SYNC_STATE } from "@/storage/sync-state-storage";
 import type { Connection, Transaction } from "@/storage/transaction";
 import { hasAnyRecord } from "@/storage/unsynced-storage";
@@ -59,8 +58,7 @@ export async function assignLibrary(transaction: Transaction, account: Account):
 /** Removes every record, draft and timer, and the sync state. It writes no tombstones. */
 export async function removeLocalLibrary(transaction: Transaction): Promise<void> {
     await clearLibrary(transaction);
-    const deletedValues = await transaction.connection.delete(localValues).returning({ key: localValues.key });
-    deletedValues.forEach(({ key }) => transaction.changedScopes.add(`localValue:${key}`));
+    await deleteLocalValues(transaction);
 }
 
 /** Erases what `removeLocalLibrary` leaves on disk: cover files, and text in SQLite's free pages and write-ahead log. */

@@ -1,10 +1,8 @@
-import type { RecordByType, RecordType } from "@/models/records";
+import type { AnyRecord } from "@/models/records";
 import { listRecordsById } from "@/storage/record-queries";
 import { insertRecords } from "@/storage/record-writes";
 import type { Transaction } from "@/storage/transaction";
 import { toCalendarDate } from "@/utils/dates";
-
-type AnyRecord = RecordByType[RecordType];
 
 export interface Conflict {
     loser: AnyRecord;

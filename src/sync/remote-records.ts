@@ -1,7 +1,7 @@
 import { and, eq } from "drizzle-orm";
 
 import type { SyncRecord } from "@/api/sync-api";
-import { isNewerVersion, RECORD_TYPES, type RecordByType, type RecordType } from "@/models/records";
+import { type AnyRecord, isNewerVersion, RECORD_TYPES, type RecordType } from "@/models/records";
 import { deleteBookLocalValues } from "@/storage/book-local-value-storage";
 import { listRecordsById } from "@/storage/record-queries";
 import { RECORD_TABLES } from "@/storage/record-tables";
@@ -17,8 +17,6 @@ import { markVersionsSynced } from "./dirty-records";
 import { filterConcurrentConflicts } from "./known-versions";
 import { type Conflict, keepOverwrittenText } from "./overwritten-text";
 import { decodeRecord } from "./record-codec";
-
-type AnyRecord = RecordByType[RecordType];
 
 function keepLocalCover(remoteRecord: AnyRecord, localRecord: AnyRecord): AnyRecord {
     const hasSameCover =

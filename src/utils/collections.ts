@@ -20,6 +20,17 @@ export function splitIntoBatches<Item>(items: readonly Item[], batchSize: number
     );
 }
 
+/** Copies `chunks`, in order, into one array. */
+export function concatenateBytes(chunks: readonly Uint8Array[]): Uint8Array {
+    const bytes = new Uint8Array(chunks.reduce((byteCount, chunk) => byteCount + chunk.length, 0));
+    let offset = 0;
+    for (const chunk of chunks) {
+        bytes.set(chunk, offset);
+        offset += chunk.length;
+    }
+    return bytes;
+}
+
 /** Compares two strings by code unit, as SQLite's default collation does for ASCII. */
 export function compareStrings(first: string, second: string): number {
     if (first === second) {

@@ -1,4 +1,11 @@
-import { type CalendarDate, countDaysBetween, getDatePrecision, parseDate, type PartialDate } from "./dates";
+import {
+    type CalendarDate,
+    countDaysBetween,
+    getDatePrecision,
+    isDayInCurrentYear,
+    parseDate,
+    type PartialDate,
+} from "./dates";
 
 const DATE_STYLES = {
     day: { day: "numeric", month: "short", year: "numeric" },
@@ -31,8 +38,12 @@ export function formatDate(date: PartialDate, style: DateStyle = getDatePrecisio
 
 /** Formats `date`, leaving out the year of a day that is in the year of `today`. */
 export function formatShortDate(date: PartialDate, today: CalendarDate): string {
-    const isDayInCurrentYear = getDatePrecision(date) === "day" && date.slice(0, 4) === today.slice(0, 4);
-    return isDayInCurrentYear ? formatDate(date, "dayAndMonth") : formatDate(date);
+    return isDayInCurrentYear(date, today) ? formatDate(date, "dayAndMonth") : formatDate(date);
+}
+
+/** Formats the local time of `date` in the device's locale, such as "8:00 PM" or "20:00". */
+export function formatTime(date: Date): string {
+    return date.toLocaleTimeString(undefined, { hour: "numeric", minute: "2-digit" });
 }
 
 /** Returns "Today", "Yesterday" or the short date. */

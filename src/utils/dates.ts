@@ -46,3 +46,8 @@ export function getDatePrecision(date: PartialDate): DatePrecision {
     }
     return date.length === "YYYY-MM".length ? "month" : "day";
 }
+
+/** Returns true when `date` specifies a day in the year of `today`. */
+export function isDayInCurrentYear(date: PartialDate, today: CalendarDate): boolean {
+    return getDatePrecision(date) === "day" && date.startsWith(today.slice(0, "YYYY".length));
+}

@@ -1,6 +1,5 @@
+import type { ReadFields } from "@/models/read";
 import { isDateBefore } from "@/utils/dates";
-
-import type { ReadFields } from "../candidate";
 
 export type PairingRule<Existing, Incoming> = (existing: Existing, incoming: Incoming) => boolean;
 

@@ -1,10 +1,10 @@
 import type { BookStatus } from "@/models/book";
 import { deriveStatus } from "@/models/book-status";
-import type { Read, ReadOutcome } from "@/models/read";
+import type { Read, ReadFields, ReadOutcome } from "@/models/read";
 import { findOpenRead, orderReads } from "@/models/read-order";
 import { isDateBefore, toCalendarDate } from "@/utils/dates";
 
-import type { Candidate, ReadFields } from "../candidate";
+import type { Candidate } from "../candidate";
 import type { BookChanges, BookState, PlanContext } from "./book-changes";
 import { getReadScope, listFieldKeys, pickFillableFields } from "./import-keys";
 import { isExportCurrent, isPlaceholderRead, type KeyedRead, listKeyedReads, matchLibraryReads } from "./match-reads";

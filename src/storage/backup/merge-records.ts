@@ -5,11 +5,12 @@ import type { Book } from "@/models/book";
 import { deriveStatus } from "@/models/book-status";
 import type { Read } from "@/models/read";
 import type { RecordLists } from "@/models/record-lists";
-import { BOOK_CHILD_TYPES, RECORD_TYPES } from "@/models/records";
+import { RECORD_TYPES } from "@/models/records";
 import { listReadsByBookId } from "@/storage/book-detail-storage";
 import { reorderReads } from "@/storage/book-status-storage";
+import { deleteBookChildren } from "@/storage/deleted-book-storage";
 import { mergeOpenReads } from "@/storage/open-read-merge";
-import { listBookChildren, listRecordsById } from "@/storage/record-queries";
+import { listRecordsById } from "@/storage/record-queries";
 import { deleteRecords, putRecords, updateRecords } from "@/storage/record-writes";
 import type { Transaction } from "@/storage/transaction";
 
@@ -42,14 +43,7 @@ async function restoreStatuses(transaction: Transaction, undeletedReads: Read[],
 async function deleteOrphans(transaction: Transaction, bookIds: readonly string[]): Promise<void> {
     const books = await listRecordsById(transaction.connection, "book", bookIds);
     const erasedIds = books.filter((book) => book.isErased).map((book) => book.id);
-    for (const type of BOOK_CHILD_TYPES) {
-        const children = await listBookChildren(transaction.connection, type, erasedIds);
-        await deleteRecords(
-            transaction,
-            type,
-            children.map((child) => child.id),
-        );
-    }
+    await deleteBookChildren(transaction, erasedIds);
     const sessionRows = await transaction.connection.values<[string]>(sql`
         select sessions.id from reads cross join sessions
         where reads.deleted and read_id = reads.id and not sessions.deleted`);

@@ -1,5 +1,11 @@
 import { planMerge } from "@/models/backup-merge";
-import { type LibrarySummary, type MergeSummary, summarizeMerge, summarizeRecords } from "@/models/backup-summary";
+import {
+    countLiveRecords,
+    type LibrarySummary,
+    type MergeSummary,
+    summarizeMerge,
+    summarizeRecords,
+} from "@/models/backup-summary";
 import type { Connection } from "@/storage/transaction";
 
 import type { Backup } from "./read-backup";
@@ -22,6 +28,6 @@ export async function previewRestore(connection: Connection, backup: Backup): Pr
         backup,
         backupSummary: summarizeRecords(backup.records),
         mergeSummary: hasRecords ? summarizeMerge(planMerge(backup.records, storedVersions)) : null,
-        deviceBookCount: [...storedVersions.book.values()].filter((version) => !version.deleted).length,
+        deviceBookCount: countLiveRecords([...storedVersions.book.values()]),
     };
 }

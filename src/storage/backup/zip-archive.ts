@@ -1,6 +1,7 @@
 import JSZip from "jszip";
 
 import { UserFacingError } from "@/models/user-facing-error";
+import { concatenateBytes } from "@/utils/collections";
 import { formatNumber } from "@/utils/number-format";
 
 declare module "jszip" {
@@ -29,16 +30,6 @@ export interface ZipArchive {
     readEntry: (name: string) => Promise<Uint8Array>;
 }
 
-function concatenateChunks(chunks: Uint8Array[], byteCount: number): Uint8Array {
-    const bytes = new Uint8Array(byteCount);
-    let offset = 0;
-    for (const chunk of chunks) {
-        bytes.set(chunk, offset);
-        offset += chunk.length;
-    }
-    return bytes;
-}
-
 // The size in an entry's header can be false, so the bytes are counted while they are unpacked.
 function unpackEntry(entry: JSZip.JSZipObject, maxMegabytes: number): Promise<Uint8Array> {
     return new Promise((resolve, reject) => {
@@ -55,7 +46,7 @@ function unpackEntry(entry: JSZip.JSZipObject, maxMegabytes: number): Promise<Ui
             chunks.push(chunk);
         });
         stream.on("error", () => reject(new UserFacingError(DAMAGED_ARCHIVE_MESSAGE)));
-        stream.on("end", () => resolve(concatenateChunks(chunks, byteCount)));
+        stream.on("end", () => resolve(concatenateBytes(chunks)));
         stream.resume();
     });
 }

@@ -3,7 +3,7 @@ import { Mutex } from "async-mutex";
 import { type Settings, settingsSchema } from "@/models/settings";
 import type { KeyValueStore } from "@/services/key-value-store";
 
-export const SETTINGS_KEY = "deckle.settings";
+const SETTINGS_KEY = "deckle.settings";
 
 export interface SettingsStore {
     getSettings: () => Settings;

@@ -18,7 +18,7 @@ export const isUnloggedRead = sql`not exists (
 export const sessionAmount = sql`max(${sessions.toPos} - ${sessions.fromPos}, 0)`;
 
 /** Matches the full and partial dates in `column` that fall in `period`. Undefined for ALL_TIME. */
-export function matchPeriod(column: SQLiteColumn, period: Period): SQL | undefined {
+function matchPeriod(column: SQLiteColumn, period: Period): SQL | undefined {
     // "~" sorts after every character of a date, so this is a prefix match that can use an index.
     return period === ALL_TIME ? undefined : and(gte(column, period), lt(column, `${period}~`));
 }

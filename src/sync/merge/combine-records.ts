@@ -1,12 +1,11 @@
 import { pickMissingFields } from "@/importers/plan/empty-fields";
 import type { Book } from "@/models/book";
+import { MAX_LABEL_COUNT } from "@/models/fields";
 import type { Read } from "@/models/read";
 import { deduplicateLabels } from "@/utils/text";
 
-const MAX_COMBINED_LABEL_COUNT = 200;
-
 function combineLabels(keptLabels: readonly string[], duplicateLabels: readonly string[]): string[] {
-    return deduplicateLabels([...keptLabels, ...duplicateLabels]).slice(0, MAX_COMBINED_LABEL_COUNT);
+    return deduplicateLabels([...keptLabels, ...duplicateLabels]).slice(0, MAX_LABEL_COUNT);
 }
 
 /** Returns `keptBook` with its empty fields filled from `duplicateBook`, and with the tags and shelves of both. */
