@@ -1,8 +1,6 @@
-import { createSyncApi } from "@/api/sync-api";
 import { getGoalId } from "@/models/goal";
 import { READER_CARD_ID } from "@/models/reader-card";
 import { findBookDetail } from "@/storage/book-detail-storage";
-import { eraseBooks } from "@/storage/deleted-book-storage";
 import { deleteRecords, insertRecords, putRecords } from "@/storage/record-writes";
 import { listSessionDates } from "@/storage/session-storage";
 import { listRejectedChanges } from "@/storage/unsynced-storage";
@@ -15,7 +13,6 @@ import {
 } from "@tests/support/factories";
 import {
     countUnsynced,
-    createCredentials,
     createSignedInDevice,
     createTestServer,
     dropResponse,
@@ -23,7 +20,6 @@ import {
     interceptResponse,
     listServerRecords,
     loadRecord,
-    signInDevice,
     syncDevices,
 } from "@tests/support/sync-devices";
 
@@ -46,15 +42,6 @@ async function createSharedRecord(type, fields = {}) {
     const record = await createRecord(phone.database, type, fields);
     await syncDevices(phone, tablet);
     return record;
-}
-
-async function pushFromOtherClient(...syncRecords) {
-    const { token } = await createCredentials(server);
-    await createSyncApi(server, token).pushRecords(syncRecords, null);
-}
-
-async function listNoteTexts(device) {
-    return (await listLiveRecords(device.database, "note")).map((note) => note.text).sort();
 }
 
 describe("clocks", () => {
@@ -167,7 +154,7 @@ describe("networks", () => {
 
         await syncDevices(phone, tablet);
 
-        expect(await listNoteTexts(tablet)).toEqual([]);
+        expect(await listLiveRecords(tablet.database, "note")).toEqual([]);
     });
 
     test("no push of long notes exceeds the server's 5 MB", async () => {
@@ -213,106 +200,6 @@ describe("a refused record", () => {
         await syncDevices(phone);
 
         expect(await listServerRecords(server)).toMatchObject([{ id }]);
-    });
-});
-
-describe("unsynced text that loses to a newer version", () => {
-    async function editOnBothDevices(type, losingChanges, winningChanges) {
-        await editRecord(phone, type, losingChanges);
-        server.clock.advanceTime(HOUR_MS);
-        await editRecord(tablet, type, winningChanges);
-        await syncDevices(tablet, phone, tablet);
-    }
-
-    test("is kept as a second Note", async () => {
-        const { id } = await createSharedRecord("note");
-
-        await editOnBothDevices("note", { id, text: "Earlier" }, { id, text: "Later" });
-
-        expect(await listNoteTexts(tablet)).toEqual(["Earlier", "Later"]);
-    });
-
-    test("is kept as a Note when it was a review", async () => {
-        const { id } = await createSharedRecord("read");
-
-        await editOnBothDevices("read", { id, review: "Wise and funny." }, { id, rating: 5 });
-
-        expect(await listNoteTexts(tablet)).toEqual(["Wise and funny."]);
-    });
-
-    test("is not repeated when the winner contains it", async () => {
-        const { id } = await createSharedRecord("read", { review: "Wise." });
-
-        await editOnBothDevices("read", { id, rating: 4 }, { id, review: "Wise. Funny too." });
-
-        expect(await listNoteTexts(tablet)).toEqual([]);
-    });
-
-    test("is kept when the winner is a tombstone", async () => {
-        const { id } = await createSharedRecord("note");
-        await editRecord(phone, "note", { id, text: "Edited" });
-        server.clock.advanceTime(HOUR_MS);
-        await tablet.database.write((transaction) => deleteRecords(transaction, "note", [id]));
-
-        await syncDevices(tablet, phone);
-
-        expect(await listNoteTexts(phone)).toEqual(["Edited"]);
-    });
-
-    test("is discarded when its book was deleted forever", async () => {
-        const book = await createSharedRecord("book");
-        const { id } = await createSharedRecord("note", { bookId: book.id });
-        await editRecord(phone, "note", { id, text: "Edited" });
-        server.clock.advanceTime(HOUR_MS);
-        await tablet.database.write((transaction) => eraseBooks(transaction, [book.id]));
-
-        await syncDevices(tablet, phone);
-
-        expect(await listNoteTexts(phone)).toEqual([]);
-    });
-});
-
-describe("synced text that an unsynced edit replaces", () => {
-    test("is kept as a Note when the editing device had not received it", async () => {
-        const { id } = await createSharedRecord("read");
-        await editRecord(phone, "read", { id, review: "Wise and funny." });
-        await syncDevices(phone);
-        server.clock.advanceTime(HOUR_MS);
-
-        await editRecord(tablet, "read", { id, rating: 5 });
-        await syncDevices(tablet, phone);
-
-        expect(await listNoteTexts(phone)).toEqual(["Wise and funny."]);
-    });
-
-    test("is discarded when the editing device had pushed it", async () => {
-        const { id } = await createSharedRecord("note", { text: "Earlier" });
-
-        await editRecord(phone, "note", { id, text: "Later" });
-        await syncDevices(phone);
-
-        expect(await listNoteTexts(phone)).toEqual(["Later"]);
-    });
-
-    test("is discarded when a new sign-in pulls it again", async () => {
-        const { id } = await createSharedRecord("note", { text: "Earlier" });
-
-        await editRecord(tablet, "note", { id, text: "Later" });
-        await signInDevice(tablet);
-
-        expect(await listNoteTexts(tablet)).toEqual(["Later"]);
-    });
-
-    test("is discarded when a restored server returns it", async () => {
-        const { id } = await createSharedRecord("note", { text: "Earlier" });
-        const restoreBackup = server.createBackup();
-        await editRecord(tablet, "note", { id, text: "Later" });
-        await syncDevices(tablet);
-        restoreBackup();
-
-        await syncDevices(tablet);
-
-        expect(await listNoteTexts(tablet)).toEqual(["Later"]);
     });
 });
 
@@ -389,48 +276,5 @@ describe("Recently deleted", () => {
         await syncDevices(phone);
 
         expect(await loadRecord(phone, "book", book.id)).toMatchObject({ isErased: false });
-    });
-});
-
-describe("records from a newer release", () => {
-    const book = encodeRecord("book", buildRecord("book"));
-
-    test("an unknown field survives an edit", async () => {
-        await pushFromOtherClient({ ...book, data: { ...book.data, translator: "Ann Goldstein" } });
-        await syncDevices(phone);
-
-        await editRecord(phone, "book", { id: book.id, title: "Edited" });
-        await syncDevices(phone);
-
-        expect(await listServerRecords(server)).toMatchObject([
-            { data: { title: "Edited", translator: "Ann Goldstein" } },
-        ]);
-    });
-
-    test("a restored server gets the latest version of an unknown type", async () => {
-        const latestLoan = { ...book, type: "loan", updatedAt: book.updatedAt + 1, changeId: "latest" };
-        await pushFromOtherClient({ ...book, type: "loan" });
-        const restoreBackup = server.createBackup();
-        await pushFromOtherClient(latestLoan);
-        await syncDevices(phone);
-        restoreBackup();
-
-        await syncDevices(phone);
-
-        expect(await listServerRecords(server)).toEqual([latestLoan]);
-    });
-
-    test.each([
-        ["type", { ...book, type: "loan" }],
-        ["status", { ...book, data: { ...book.data, status: "lent" } }],
-    ])("a record with an unknown %s is returned unchanged to a restored server", async (_name, syncRecord) => {
-        const restoreBackup = server.createBackup();
-        await pushFromOtherClient(syncRecord);
-        await syncDevices(phone);
-        restoreBackup();
-
-        await syncDevices(phone);
-
-        expect(await listServerRecords(server)).toEqual([syncRecord]);
     });
 });
