@@ -2,6 +2,7 @@ import {
     AndroidImportance,
     cancelScheduledNotificationAsync,
     getAllScheduledNotificationsAsync,
+    getNotificationChannelAsync,
     getPermissionsAsync,
     requestPermissionsAsync,
     SchedulableTriggerInputTypes,
@@ -15,7 +16,7 @@ import type { ReminderStatus, ReminderTime } from "@/models/reminder";
 export interface ReminderScheduler {
     /** Reads the system's schedule. It never prompts for permission. */
     getStatus: () => Promise<ReminderStatus>;
-    /** Prompts for permission if the system still allows a prompt. Returns true when it is granted. */
+    /** Prompts for permission if the system still allows a prompt. Returns true when a reminder can be shown. */
     requestPermission: () => Promise<boolean>;
     /** Schedules the local daily notification at `time`, replacing the previous one. */
     scheduleReminder: (time: ReminderTime) => Promise<void>;
@@ -25,12 +26,19 @@ export interface ReminderScheduler {
 /** Identifies both the notification and its Android channel. */
 const REMINDER_ID = "reading-reminder";
 
+/** On Android, the reader can turn off one channel while the app's permission stays granted. */
+async function isChannelEnabled(): Promise<boolean> {
+    const channel = Platform.OS === "android" ? await getNotificationChannelAsync(REMINDER_ID) : null;
+    return channel?.importance !== AndroidImportance.NONE;
+}
+
 async function getStatus(): Promise<ReminderStatus> {
     const requests = await getAllScheduledNotificationsAsync();
     if (!requests.some((request) => request.identifier === REMINDER_ID)) {
         return "off";
     }
-    return (await getPermissionsAsync()).granted ? "on" : "blocked";
+    const { granted } = await getPermissionsAsync();
+    return granted && (await isChannelEnabled()) ? "on" : "blocked";
 }
 
 async function requestPermission(): Promise<boolean> {
@@ -41,7 +49,8 @@ async function requestPermission(): Promise<boolean> {
             importance: AndroidImportance.DEFAULT,
         });
     }
-    return (await requestPermissionsAsync({ ios: { allowAlert: true, allowSound: true } })).granted;
+    const { granted } = await requestPermissionsAsync({ ios: { allowAlert: true, allowSound: true } });
+    return granted && isChannelEnabled();
 }
 
 async function scheduleReminder(time: ReminderTime): Promise<void> {

@@ -24,6 +24,7 @@ beforeEach(async () => {
     );
     notifications.cancelScheduledNotificationAsync.mockImplementation(async (id) => requestById.delete(id));
     setPermission(true);
+    setChannelImportance(Notifications.AndroidImportance.DEFAULT);
 });
 
 function listRequests() {
@@ -33,6 +34,10 @@ function listRequests() {
 function setPermission(granted) {
     notifications.getPermissionsAsync.mockResolvedValue({ granted });
     notifications.requestPermissionsAsync.mockResolvedValue({ granted });
+}
+
+function setChannelImportance(importance) {
+    notifications.getNotificationChannelAsync.mockResolvedValue({ importance });
 }
 
 function findReminderSwitch() {
@@ -171,4 +176,15 @@ describe("the reminder", () => {
 
         expect(await screen.findByText("Notifications are off for Deckle")).toBeOnTheScreen();
     });
+
+    if (Platform.OS === "android") {
+        test("offers Settings when its channel is turned off", async () => {
+            await setReminderEnabled(true);
+            setChannelImportance(Notifications.AndroidImportance.NONE);
+
+            await restartApp(device, HABITS_URL);
+
+            expect(await screen.findByRole("button", { name: "Open Settings" })).toBeOnTheScreen();
+        });
+    }
 });

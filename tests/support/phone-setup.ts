@@ -23,13 +23,14 @@ jest.mock("expo-localization", () => ({
 
 // The real module cannot be imported under the Android preset, which lacks one of its native modules.
 jest.mock("expo-notifications", () => ({
-    AndroidImportance: { DEFAULT: 5 },
+    AndroidImportance: { NONE: 2, DEFAULT: 5 },
     SchedulableTriggerInputTypes: { DAILY: "daily" },
     getAllScheduledNotificationsAsync: jest.fn(async () => []),
     scheduleNotificationAsync: jest.fn(),
     cancelScheduledNotificationAsync: jest.fn(),
     getPermissionsAsync: jest.fn(),
     requestPermissionsAsync: jest.fn(),
+    getNotificationChannelAsync: jest.fn(async () => null),
     setNotificationChannelAsync: jest.fn(),
 }));
 

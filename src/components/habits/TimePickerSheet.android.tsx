@@ -20,6 +20,11 @@ export function TimePickerSheet({ initialTime, onSelect }: TimePickerSheetProps)
                     onSelect(toReminderTime(date));
                 }
             },
+            // An open sheet blocks touches, even though this one draws nothing.
+            onError: (error) => {
+                console.warn("DateTimePickerAndroid.open failed", error);
+                closeSheet();
+            },
         });
     }, [initialTime, onSelect, closeSheet]);
 
