@@ -96,6 +96,20 @@ describe("export", () => {
         expect(screen.getByText("Never")).toBeOnTheScreen();
     });
 
+    if (Platform.OS === "ios") {
+        test("exports again after a share sheet that reported no result", async () => {
+            Share.share.mockClear().mockReturnValueOnce(new Promise(() => {}));
+            await renderApp(device, "/backup");
+            await pressButton(EXPORT_LABEL);
+            await waitFor(() => expect(Share.share).toHaveBeenCalled());
+            await waitFor(() => expect(screen.getByRole("button", { name: EXPORT_LABEL })).not.toBeBusy());
+
+            await pressButton(EXPORT_LABEL);
+
+            expect(await screen.findByText("Backup exported")).toBeOnTheScreen();
+        });
+    }
+
     if (Platform.OS === "android") {
         test("also sends the file to another app", async () => {
             await renderApp(device, "/backup");
