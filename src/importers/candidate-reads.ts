@@ -1,4 +1,5 @@
 import type { BookFormat, BookStatus } from "@/models/book";
+import { isInProgress } from "@/models/book-status";
 import type { ReadFields, ReadOutcome } from "@/models/read";
 
 import type { CandidateRead } from "./candidate";
@@ -33,11 +34,6 @@ function createRead(outcome: ReadOutcome, format: BookFormat, fields: Partial<Re
     };
 }
 
-/** Returns true when a book with `status` has an open Read. */
-export function isOpenStatus(status: BookStatus): boolean {
-    return status === "reading" || status === "paused";
-}
-
 /** Returns the Reads that `history` implies. Ratings and the review go on the latest closed one, else the open one. */
 export function buildReads(history: ReadHistory): CandidateRead[] {
     const { status, format, closedReadCount = 0, datedReads = [], startPos = 0 } = history;
@@ -47,7 +43,7 @@ export function buildReads(history: ReadHistory): CandidateRead[] {
         ...Array.from({ length: Math.min(undatedCount, MAX_UNDATED_READ_COUNT) }, () => createRead("finished", format)),
         ...datedReads.map((dates) => createRead("finished", format, dates)),
     ];
-    const openReads = isOpenStatus(status) ? [createRead("in_progress", format, { startPos })] : [];
+    const openReads = isInProgress(status) ? [createRead("in_progress", format, { startPos })] : [];
 
     const ratedRead = closedReads.at(-1) ?? openReads[0];
     if (ratedRead) {

@@ -2,7 +2,8 @@ import { z } from "zod";
 
 import { bookSchema } from "./book";
 import { type BookDetail, findShortLengthError, getReadProgress } from "./book-detail";
-import { type BookFormValues, bookFormValuesSchema, isInProgress, toBookFields } from "./book-form";
+import { type BookFormValues, bookFormValuesSchema, toBookFields } from "./book-form";
+import { isInProgress } from "./book-status";
 import { getPositionUnit } from "./position";
 import { parsePositionText } from "./position-text";
 import { findOpenRead } from "./read-order";

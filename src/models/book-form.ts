@@ -5,6 +5,7 @@ import { parseIsbn } from "@/utils/isbn";
 import { deduplicateLabels } from "@/utils/text";
 
 import { type Book, BOOK_FORMATS, BOOK_PACES, BOOK_STATUSES, bookSchema, HEAT_LEVELS, PUBLISHER_TYPES } from "./book";
+import { isInProgress } from "./book-status";
 import { partialDateSchema, ratingSchema } from "./fields";
 import { getPositionUnit, LENGTH_FIELDS } from "./position";
 import { EMPTY_POSITION_TEXT, parsePositionText, positionTextSchema, toPositionText } from "./position-text";
@@ -124,11 +125,6 @@ export function toBookFields(values: BookFormValues): BookFields {
         publisher: values.publisher.trim() || null,
         publicationYear: parseDecimal(values.publicationYear),
     };
-}
-
-/** Returns true when a book with `status` has an open Read. */
-export function isInProgress(status: Book["status"]): status is "reading" | "paused" {
-    return status === "reading" || status === "paused";
 }
 
 function toFirstRead(values: BookFormValues): NewBook["firstRead"] {

@@ -13,6 +13,11 @@ export interface ReadChange {
     deletedReadId?: string;
 }
 
+/** Returns true when a book with `status` has an open Read. */
+export function isInProgress(status: BookStatus): status is "reading" | "paused" {
+    return status === "reading" || status === "paused";
+}
+
 function isReadEmpty(read: Read, detail: BookDetail): boolean {
     const hasSessions = detail.sessions.some((session) => session.readId === read.id);
     return !hasSessions && read.startPos === 0 && (read.rating ?? read.narrationRating ?? read.review) === null;
@@ -27,7 +32,7 @@ export function planStatusChange(detail: BookDetail, status: BookStatus, today: 
     if (status === "want") {
         return openRead && isReadEmpty(openRead, detail) ? { deletedReadId: openRead.id } : {};
     }
-    if (status === "reading" || status === "paused") {
+    if (isInProgress(status)) {
         return openRead ? {} : { newRead: { ...newReadFields, outcome: "in_progress", startedAt: today } };
     }
     if (openRead) {

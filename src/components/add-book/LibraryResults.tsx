@@ -6,14 +6,13 @@ import { Icon } from "@/components/ui/Icon";
 import { RowGroup } from "@/components/ui/RowGroup";
 import { Section } from "@/components/ui/Section";
 import { useBookChoices } from "@/hooks/book/use-book-choices";
-import { toBookSearchText } from "@/models/book-search";
 import { describeLibraryBook } from "@/models/library-match";
 
 const MAX_RESULT_COUNT = 2;
 
 /** The library's books that match `query`, shown once it is specific enough to name only one or two. */
 export function LibraryResults({ query }: { query: string }): ReactNode {
-    const { data: books = [] } = useBookChoices(toBookSearchText(query));
+    const { data: books = [] } = useBookChoices(query);
     if (books.length === 0 || books.length > MAX_RESULT_COUNT) {
         return null;
     }

@@ -4,8 +4,9 @@ import { type Control, useController, useWatch } from "react-hook-form";
 import { PartialDateField } from "@/components/date/PartialDateField";
 import { PositionField } from "@/components/form/PositionField";
 import { RatingInput } from "@/components/rating/RatingInput";
-import { type BookFormValues, isInProgress } from "@/models/book-form";
+import type { BookFormValues } from "@/models/book-form";
 import { STATUS_LABELS } from "@/models/book-labels";
+import { isInProgress } from "@/models/book-status";
 import { getPositionUnit } from "@/models/position";
 
 import { ChoiceChipsField } from "./ChoiceChipsField";

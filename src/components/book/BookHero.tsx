@@ -19,7 +19,7 @@ import { fitFontSize } from "@/utils/text-fit";
 import { BookRatingRow } from "./BookRatingRow";
 import { navigateToTag } from "./navigate-to-tag";
 
-export const FORMAT_ICONS: Record<BookFormat, IconName> = {
+const FORMAT_ICONS: Record<BookFormat, IconName> = {
     print: "book-outline",
     ebook: "tablet-portrait-outline",
     audio: "headset-outline",

@@ -46,7 +46,7 @@ function getStyles(scale: number): SpineStyles {
 }
 
 /** Returns the size of the spine of `book` at `scale`. The width follows its length, and the height its title's hash. */
-export function getSpineSize(book: BookSummary, scale = 1): { width: number; height: number } {
+function getSpineSize(book: BookSummary, scale = 1): { width: number; height: number } {
     return {
         width: getSpineWidth(book) * scale,
         height: (MAX_SPINE_HEIGHT - (hashText(book.title) % HEIGHT_VARIATION)) * scale,

@@ -1,7 +1,8 @@
 import type { BookFormat, BookStatus } from "@/models/book";
+import { isInProgress } from "@/models/book-status";
 
 import { type Candidate, type CandidateFields, createCandidate, createNotes } from "../candidate";
-import { buildReads, isOpenStatus } from "../candidate-reads";
+import { buildReads } from "../candidate-reads";
 import type { ImportOptions, ParseContext, ParsedFile } from "../import-file";
 import { parseTable, type Table, type TableRow } from "../table/table";
 import type { DateParser } from "../values/date-values";
@@ -46,7 +47,7 @@ function countClosedReads(status: BookStatus, startedCount: number, hasDateOrRat
     if (status === "want") {
         return hasDateOrRating ? Math.max(startedCount, 1) : 0;
     }
-    return isOpenStatus(status) ? startedCount - 1 : startedCount;
+    return isInProgress(status) ? startedCount - 1 : startedCount;
 }
 
 function parseRow(row: TableRow, dateParser: DateParser, options: ImportOptions): Candidate {
