@@ -1,4 +1,3 @@
-import { router } from "expo-router";
 import type { ReactNode } from "react";
 
 import { BookPickerSheet } from "@/components/book/BookPickerSheet";

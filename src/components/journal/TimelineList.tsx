@@ -25,7 +25,6 @@ interface TimelineListProps {
 }
 
 /** About one card is mounted beyond each edge of the screen. */
-const DRAW_DISTANCE = 160;
 
 const styles = StyleSheet.create({
     content: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: ADD_BUTTON_CLEARANCE },
