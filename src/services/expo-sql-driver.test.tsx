@@ -40,6 +40,14 @@ test("prepares a repeated statement once", async () => {
     expect(database.prepareAsync).toHaveBeenCalledTimes(1);
 });
 
+test("finalizes one of two statements that ran the same SQL concurrently", async () => {
+    const driver = createExpoSqlDriver(database);
+
+    await Promise.all([driver.executeSql("select 1", []), driver.executeSql("select 1", [])]);
+
+    expect(statement.finalizeAsync).toHaveBeenCalledTimes(1);
+});
+
 test("finalizes a statement once 100 newer ones are cached", async () => {
     const driver = createExpoSqlDriver(database);
 

@@ -5,12 +5,34 @@ import type { SqlDriver, SqlValue } from "./sql-driver";
 const DATABASE_FILE_NAME = "deckle.db";
 const MAX_CACHED_STATEMENT_COUNT = 100;
 
+/** Steps `statement` to its end, so that it holds no lock while it is cached. Finalizes it on failure. */
+async function executeStatement(statement: SQLiteStatement, parameters: SqlValue[]): Promise<SqlValue[][]> {
+    try {
+        const result = await statement.executeForRawResultAsync<Record<string, SqlValue>>(parameters);
+        return await result.getAllAsync();
+    } catch (error) {
+        // After a failed step, finalizeAsync rejects too, and its error would replace the SQL error.
+        await Promise.allSettled([statement.finalizeAsync()]);
+        throw error;
+    }
+}
+
 /** Adapts an open expo-sqlite `database`. It uses the async API, because the sync one truncates results on web. */
 export function createExpoSqlDriver(database: SQLiteDatabase): SqlDriver {
     // Preparing and finalizing are two of the five native calls of a query. The Map is ordered by last use.
     const statementBySource = new Map<string, SQLiteStatement>();
 
-    async function cacheStatement(source: string, statement: SQLiteStatement): Promise<void> {
+    async function acquireStatement(source: string): Promise<SQLiteStatement> {
+        const cachedStatement = statementBySource.get(source);
+        statementBySource.delete(source);
+        return cachedStatement ?? database.prepareAsync(source);
+    }
+
+    async function releaseStatement(source: string, statement: SQLiteStatement): Promise<void> {
+        // Concurrent calls with the same `source` each have their own statement, and only one is kept.
+        if (statementBySource.has(source)) {
+            return statement.finalizeAsync();
+        }
         statementBySource.set(source, statement);
         const [oldestEntry] = statementBySource;
         if (oldestEntry && statementBySource.size > MAX_CACHED_STATEMENT_COUNT) {
@@ -21,18 +43,10 @@ export function createExpoSqlDriver(database: SQLiteDatabase): SqlDriver {
     }
 
     async function executeSql(source: string, parameters: SqlValue[]): Promise<SqlValue[][]> {
-        const statement = statementBySource.get(source) ?? (await database.prepareAsync(source));
-        statementBySource.delete(source);
-        try {
-            const result = await statement.executeForRawResultAsync<Record<string, SqlValue>>(parameters);
-            const rows = await result.getAllAsync();
-            await cacheStatement(source, statement);
-            return rows;
-        } catch (error) {
-            // After a failed step, finalizeAsync rejects too, and its error would replace the SQL error.
-            await Promise.allSettled([statement.finalizeAsync()]);
-            throw error;
-        }
+        const statement = await acquireStatement(source);
+        const rows = await executeStatement(statement, parameters);
+        await releaseStatement(source, statement);
+        return rows;
     }
 
     // closeAsync finalizes the cached statements.
