@@ -1,4 +1,5 @@
 import type { UseQueryResult } from "@tanstack/react-query";
+import { Platform } from "react-native";
 
 import { useShowToast } from "@/context/toast-context";
 import { type Action, useAction } from "@/hooks/library/use-action";
@@ -8,10 +9,12 @@ import { saveFile } from "@/services/file-saving";
 import { shareFile } from "@/services/file-sharing";
 import { playHaptic } from "@/services/haptics";
 import { computeSha256 } from "@/services/sha256";
-import { exportBackup } from "@/storage/backup/export-backup";
+import { type BackupFile, exportBackup } from "@/storage/backup/export-backup";
 import { summarizeLibrary } from "@/storage/backup/library-status";
 
 import { useLibraryStores } from "./use-library-stores";
+
+const FAILURE_MESSAGE = "Couldn’t export. Check your free space, then try again.";
 
 /** Counts what an export would hold. */
 export function useLibrarySummary(): UseQueryResult<LibrarySummary> {
@@ -27,8 +30,7 @@ export function useExportBackup(dialog: "save" | "share"): Action<void> {
     const stores = useLibraryStores();
     const showToast = useShowToast();
 
-    return useAction(async () => {
-        const file = await exportBackup(stores, computeSha256);
+    async function deliverFile(file: BackupFile): Promise<void> {
         if (dialog === "share") {
             await shareFile(file);
         } else if (await saveFile(file)) {
@@ -38,5 +40,17 @@ export function useExportBackup(dialog: "save" | "share"): Action<void> {
             return;
         }
         await stores.settingsStore.updateSettings({ lastBackupAt: file.exportedAt });
-    }, "Couldn’t export. Check your free space, then try again.");
+    }
+
+    return useAction(async () => {
+        const file = await exportBackup(stores, computeSha256);
+        const delivery = deliverFile(file).catch((error: unknown) => {
+            console.warn(`Backup delivery failed: dialog=${dialog}`, error);
+            showToast({ message: FAILURE_MESSAGE });
+        });
+        // On iOS, `saveFile` may never settle, and a pending action ignores every later tap.
+        if (Platform.OS !== "ios") {
+            await delivery;
+        }
+    }, FAILURE_MESSAGE);
 }
