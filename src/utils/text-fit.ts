@@ -4,17 +4,29 @@ const WORD_PATTERN = /([\u2e80-\ud7ff\uff00-\uffef]|[^\s\u2e80-\ud7ff\uff00-\uff
 
 const SHRINK_FACTOR = 0.95;
 
+/** Upper bounds on character widths in the serif face, in em. The first matching pattern applies. */
+const CHARACTER_WIDTHS = [
+    { pattern: /[ ilj.,:;'’!]/, width: 0.36 },
+    { pattern: /[tf]/, width: 0.42 },
+    { pattern: /[WЖШЩЮ]/, width: 1.2 },
+    { pattern: /[mwMМЫжшщю—]/, width: 1 },
+    { pattern: FULL_WIDTH_CHARACTER, width: 1 },
+    { pattern: /[HNИНПФЦмфыω]/, width: 0.87 },
+    { pattern: /[bdhknpquа-яα-ω]/, width: 0.7 },
+];
+
+function classifyCharacterWidth(character: string): number {
+    const defaultWidth = character === character.toLowerCase() ? 0.61 : 0.79;
+    return CHARACTER_WIDTHS.find(({ pattern }) => pattern.test(character))?.width ?? defaultWidth;
+}
+
+// Scrolling a shelf measures every title that comes into view.
+const widthByCharacter = new Map<string, number>();
+
 function estimateCharacterWidth(character: string): number {
-    if (/[ iljtf.,:;'’!]/.test(character)) {
-        return 0.36;
-    }
-    if (/[mwMWЖШЩЮжшщю—]/.test(character) || FULL_WIDTH_CHARACTER.test(character)) {
-        return 1;
-    }
-    if (/[а-я]/.test(character)) {
-        return 0.68;
-    }
-    return character === character.toLowerCase() ? 0.61 : 0.76;
+    const width = widthByCharacter.get(character) ?? classifyCharacterWidth(character);
+    widthByCharacter.set(character, width);
+    return width;
 }
 
 /** Estimates the width of `text` in the serif face, in em. */
