@@ -207,7 +207,7 @@ describe("triggers", () => {
         AppState.addEventListener.mock.calls.forEach(([event, listener]) => event === "change" && listener("active"));
 
     test.each([
-        ["pull-to-refresh", () => screen.UNSAFE_getByType(RefreshControl).props.onRefresh()],
+        ["pull-to-refresh", () => screen.UNSAFE_getAllByType(RefreshControl)[0].props.onRefresh()],
         ["a reconnection", () => addNetworkStateListener.mock.lastCall[0]({ isConnected: true })],
         ["a return to the foreground", returnToForeground],
     ])("%s syncs", async (_name, fireTrigger) => {
