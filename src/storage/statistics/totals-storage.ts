@@ -18,16 +18,26 @@ import {
 
 /** Returns the totals of `period`. A Session belongs to its date, and a Read to its finish date. */
 export async function getPeriodTotals(connection: Connection, period: Period): Promise<PeriodTotals> {
-    const [sessionTotals] = await connection
+    // Summing per Read first joins each Read and book once, and not once per Session.
+    const loggedReads = connection
         .select({
-            sessionCount: count(),
-            pageCount: sumWhere(sessionAmount, not(isAudioRead)),
-            listenedMinutes: sumWhere(sessionAmount, isAudioRead),
+            readId: sessions.readId,
+            sessionCount: count().as("session_count"),
+            amount: sql`total(${sessionAmount})`.as("amount"),
         })
         .from(sessions)
-        .innerJoin(reads, eq(reads.id, sessions.readId))
-        .innerJoin(books, isLiveReadOfBook)
-        .where(matchSessions(period));
+        .where(matchSessions(period))
+        .groupBy(sessions.readId)
+        .as("logged_reads");
+    const [sessionTotals] = await connection
+        .select({
+            sessionCount: sql<number>`total(${loggedReads.sessionCount})`,
+            pageCount: sumWhere(sql`${loggedReads.amount}`, not(isAudioRead)),
+            listenedMinutes: sumWhere(sql`${loggedReads.amount}`, isAudioRead),
+        })
+        .from(loggedReads)
+        .innerJoin(reads, eq(reads.id, loggedReads.readId))
+        .innerJoin(books, isLiveReadOfBook);
     const [readTotals] = await connection
         .select({
             finishedCount: count(),
