@@ -1,3 +1,5 @@
+const { availableParallelism } = require("node:os");
+
 const moduleNameMapper = {
     "^@/(.*)$": "<rootDir>/src/$1",
     "^@dev/(.*)$": "<rootDir>/dev/$1",
@@ -32,6 +34,7 @@ function createPhoneProject(platform) {
 module.exports = {
     // With an empty transform cache, the first screen test of each preset also compiles the app.
     testTimeout: 300_000,
+    maxWorkers: Math.min(availableParallelism(), 4),
     workerIdleMemoryLimit: "1500MB",
     projects: [
         {
