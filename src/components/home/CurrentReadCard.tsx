@@ -58,7 +58,7 @@ export function CurrentReadCard({ detail }: { detail: BookDetail }): ReactNode {
                         label={[book.title, subtitle, progressText].filter(Boolean).join(", ")}
                         onPress={openBook}
                     >
-                        <AppText variant="title" numberOfLines={2}>
+                        <AppText variant="title" numberOfLines={2} maxFontSizeMultiplier={1.6}>
                             {book.title}
                         </AppText>
                         <AppText variant="secondary" color="textMuted" numberOfLines={2}>

@@ -28,7 +28,7 @@ const styles = StyleSheet.create({
     row: { flexDirection: "row", flexWrap: "wrap", alignItems: "center" },
     // "box-only" makes this view the touch target, so that locationX is measured from its left edge.
     slider: { minHeight: MIN_TOUCH_SIZE, justifyContent: "center", pointerEvents: "box-only", cursor: "pointer" },
-    value: { flexGrow: 1, textAlign: "right" },
+    value: { flexGrow: 1, flexDirection: "row", alignItems: "center", justifyContent: "flex-end" },
 });
 
 /** Rates from a quarter star to five. A tap sets halves, and a drag sets quarters. */
@@ -108,17 +108,15 @@ export function RatingInput({ label, value, onChange }: RatingInputProps): React
                     </View>
                 </View>
                 {rating !== null && (
-                    <>
-                        <AppText variant="title" style={styles.value}>
-                            {formatNumber(rating)}
-                        </AppText>
+                    <View style={styles.value}>
+                        <AppText variant="title">{formatNumber(rating)}</AppText>
                         <IconButton
                             icon="close-circle"
                             color="textMuted"
                             label={`Clear ${label.toLowerCase()}`}
                             onPress={() => onChange(null)}
                         />
-                    </>
+                    </View>
                 )}
             </View>
         </Field>
