@@ -1,23 +1,12 @@
-import { readdirSync } from "node:fs";
-import path from "node:path";
-
 import { expect } from "@playwright/test";
 
 import { addBookWithCover, countStoredCovers } from "./support/account-actions";
 import { completeOnboarding } from "./support/app-actions";
-import { REPOSITORY_ROOT } from "./support/base-config";
 import { test } from "./support/fixtures";
+import { listRoutePaths } from "./support/routes";
 
 // Without these parameters, a route redirects to its tab.
 const REQUIRED_QUERIES = { "/reads": "?period=2026&kind=finished", "/tag": "?kind=genre&label=Fantasy" };
-
-/** Returns the path of every route file outside onboarding, with `parameters` filled in. */
-function listRoutePaths(parameters) {
-    return readdirSync(path.join(REPOSITORY_ROOT, "src/app"), { recursive: true })
-        .filter((file) => file.endsWith(".tsx") && !/_layout|\+|onboarding/.test(file))
-        .map((file) => `/${file.replace(/\(\w+\)\/|\/?(index)?\.tsx$/g, "")}`)
-        .map((routePath) => routePath.replace(/\[(\w+)\]/g, (_match, name) => parameters[name]));
-}
 
 test("every route loads from its own URL", async ({ page }) => {
     test.setTimeout(400_000);
