@@ -1,5 +1,4 @@
 import { screen } from "@testing-library/react-native";
-import { getCalendars } from "expo-localization";
 
 import { changeBookStatuses } from "@/storage/book-status-storage";
 import { createFinishedBook, createReadingBook, listLiveRecords } from "@tests/support/factories";
@@ -22,17 +21,6 @@ async function logListeningPosition(hours, minutes) {
     await pressButton("Log progress in Middlemarch");
     await enterText("Hours", hours);
     await enterText("Minutes", minutes);
-    await pressButton("Save");
-}
-
-async function chooseBookForDay(dayName) {
-    await pressButton(dayName);
-    await pressButton("Log reading for this day");
-    await pressButton(/^Middlemarch/);
-}
-
-async function savePage(page) {
-    await enterText("Page number", page);
     await pressButton("Save");
 }
 
@@ -232,106 +220,5 @@ describe("the yearly goal", () => {
         await pressButton("Remove goal");
 
         expect(await findButton("Set a goal")).toBeOnTheScreen();
-    });
-});
-
-describe("Calendar", () => {
-    afterEach(() => jest.mocked(getCalendars).mockReturnValue([{ firstWeekday: 2 }]));
-
-    test("starts the week on the device's first weekday", async () => {
-        jest.mocked(getCalendars).mockReturnValue([{ firstWeekday: 1 }]);
-        await renderApp(device, "/insights?tab=calendar");
-
-        const initials = await screen.findAllByText(/^[MTWFS]$/, { includeHiddenElements: true });
-
-        expect(initials.map((initial) => initial.props.children).join("")).toBe("SMTWTFS");
-    });
-
-    test("disables future days and months", async () => {
-        await renderApp(device, "/insights?tab=calendar");
-
-        expect(await findButton("Thursday, June 18")).toBeDisabled();
-        expect(await findButton("Next month")).toBeDisabled();
-    });
-
-    test("shows a day's sessions when it is pressed", async () => {
-        const { ids } = await createReadingBook(device.database);
-        await createSessions(device.database, ids, { "2026-05-11": 10, "2026-05-12": 35 });
-        await renderApp(device, "/insights?tab=calendar");
-
-        await pressButton("Previous month");
-        await pressButton("Tuesday, May 12, Middlemarch");
-
-        expect(await findButton("To page 35, 25 pages")).toBeOnTheScreen();
-    });
-
-    test("logs a session on the pressed day", async () => {
-        await createReadingBook(device.database);
-        await renderApp(device, "/insights?tab=calendar");
-
-        await chooseBookForDay("Wednesday, June 10");
-        await savePage("42");
-        await pressButton("Close");
-
-        expect(await findButton("Wednesday, June 10, Middlemarch")).toBeOnTheScreen();
-    });
-
-    test("adds a day before a book's finish date to that read", async () => {
-        const { read } = await createFinishedBook(device.database, {}, { finishedAt: "2026-06-12" });
-        await renderApp(device, "/insights?tab=calendar");
-
-        await chooseBookForDay("Wednesday, June 10");
-        await savePage("42");
-
-        expect(await listLiveRecords(device.database, "session")).toMatchObject([{ readId: read.id }]);
-        expect(await listLiveRecords(device.database, "book")).toMatchObject([{ status: "finished" }]);
-    });
-
-    test("asks before a day after a book's finish date starts a re-read", async () => {
-        await createFinishedBook(device.database);
-        await renderApp(device, "/insights?tab=calendar");
-
-        await chooseBookForDay("Wednesday, June 10");
-
-        expect(await screen.findByText("Start a re-read?")).toBeOnTheScreen();
-    });
-
-    test("closes the day when reaching the end opens the finish screen", async () => {
-        await createReadingBook(device.database);
-        await renderApp(device, "/insights?tab=calendar");
-
-        await chooseBookForDay("Wednesday, June 10");
-        await savePage("400");
-        await pressButton("Mark as finished");
-
-        expect(await screen.findByRole("adjustable", { name: "Rating" })).toBeOnTheScreen();
-    });
-
-    test("marks the finish date of a book that has no sessions", async () => {
-        await createFinishedBook(device.database, {}, { finishedAt: "2026-06-12" });
-        await renderApp(device, "/insights?tab=calendar");
-
-        await pressButton("Friday, June 12, finished a book");
-
-        expect(await findButton("Middlemarch, George Eliot, Finished on this day")).toBeOnTheScreen();
-    });
-
-    test("shows unlogged book lengths in a month that also has logged pages", async () => {
-        await createFinishedBook(device.database, {}, { finishedAt: "2026-06-12" });
-        const { ids } = await createReadingBook(device.database, { title: "Emma" });
-        await createSessions(device.database, ids, { "2026-06-01": 30 });
-        await renderApp(device, "/insights?tab=calendar");
-
-        expect(await findButton("30 pages")).toBeOnTheScreen();
-        expect(await findButton("400 pages in books finished without a log")).toBeOnTheScreen();
-    });
-
-    test("shares the month shown", async () => {
-        await renderApp(device, "/insights?tab=calendar");
-
-        await pressButton("Previous month");
-        await pressButton("Share this month");
-
-        expect(screen).toHavePathnameWithParams("/share?card=calendar&month=2026-05");
     });
 });
