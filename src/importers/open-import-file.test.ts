@@ -4,6 +4,7 @@ import JSZip from "jszip";
 
 import { readBackupFixture } from "@tests/support/backups";
 import {
+    createAudibleFile,
     createBookmoryFile,
     createFile,
     createGoodreadsFile,
@@ -111,6 +112,50 @@ describe("damaged rows", () => {
 
         expect(books).toMatchObject([{ reads: [{ rating: 4, review: null }] }]);
         expect(result.omittedFields).toMatchObject([{ field: "review" }]);
+    });
+
+    test.each([
+        ["Number of Pages", 100_000, "pageCount"],
+        ["Year Published", 32767, "publicationYear"],
+        ["Original Publication Year", -700, "publicationYear"],
+    ])("reports and omits a %s of %i", async (column, value, field) => {
+        const { result, books } = await importIntoEmptyLibrary(createGoodreadsFile({ [column]: value }));
+
+        expect(books).toMatchObject([{ [field]: null }]);
+        expect(result.omittedFields).toMatchObject([{ field }]);
+    });
+
+    test("does not report an out-of-range year when the other year column is valid", async () => {
+        const file = createGoodreadsFile({ "Year Published": 32767, "Original Publication Year": 1871 });
+
+        const { result, books } = await importIntoEmptyLibrary(file);
+
+        expect(books).toMatchObject([{ publicationYear: 1871 }]);
+        expect(result.omittedFields).toEqual([]);
+    });
+
+    test("does not report a page count or year of 0, which means unknown", async () => {
+        const { result } = await importIntoEmptyLibrary(
+            createGoodreadsFile({ "Number of Pages": 0, "Year Published": 0 }),
+        );
+
+        expect(result.omittedFields).toEqual([]);
+    });
+
+    test("derives no position from an out-of-range runtime", async () => {
+        const file = createAudibleFile({ runtime_length_min: 900_000, percent_complete: 50 });
+
+        const { result, books } = await importIntoEmptyLibrary(file);
+
+        expect(books).toMatchObject([{ runtimeMinutes: null, reads: [{ startPos: 0 }] }]);
+        expect(result.omittedFields).toMatchObject([{ field: "runtimeMinutes" }]);
+    });
+
+    test("reports and omits a rating above 5", async () => {
+        const { result, books } = await importIntoEmptyLibrary(createGoodreadsFile({ "My Rating": 8 }));
+
+        expect(books).toMatchObject([{ reads: [{ rating: null }] }]);
+        expect(result.omittedFields).toMatchObject([{ field: "rating" }]);
     });
 
     test("omits only the invalid name from a list of authors", async () => {

@@ -17,10 +17,15 @@ const FIELD_LABELS: Record<OptionalField, string> = {
     narrators: "Narrator",
     genres: "Genre",
     moods: "Mood",
+    pageCount: "Page count",
+    runtimeMinutes: "Runtime",
+    publicationYear: "Publication year",
     asin: "ASIN",
     coverUrl: "Cover link",
     seriesName: "Series",
     publisher: "Publisher",
+    rating: "Rating",
+    narrationRating: "Narration rating",
     review: "Review",
     comment: "Note on a highlight",
     location: "Highlight location",
@@ -38,7 +43,7 @@ export function OmittedFieldsSection({ summary }: { summary: ImportSummary }): R
         openSheet(
             <RowListSheet
                 title={`${FIELD_LABELS[field]} left out`}
-                explanation="This detail is too long or unreadable, so these books come without it. You can add it yourself afterwards."
+                explanation="This detail is too long, out of range or unreadable, so these books come without it. You can add it yourself afterwards."
                 rows={rows.map(({ title, rowNumber }) => ({
                     title,
                     value: rowNoun === "row" ? `Row ${formatNumber(rowNumber)}` : undefined,

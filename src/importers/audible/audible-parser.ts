@@ -3,7 +3,7 @@ import { buildReads } from "../candidate-reads";
 import type { ParseContext, ParsedFile } from "../import-file";
 import { parseTable, type Table, type TableRow } from "../table/table";
 import type { DateParser } from "../values/date-values";
-import { parseBoolean, parseDecimal, toPublicationYear, toRating } from "../values/number-values";
+import { parseBoolean, parseDecimal, toBookLength, toRating } from "../values/number-values";
 import { cleanLabels, collapseWhitespace, splitNames } from "../values/text-values";
 import { findAudibleExporter, type GetAudibleValue, getAudibleValue } from "./audible-columns";
 import { parseProgress, parseRuntime } from "./audible-progress";
@@ -62,7 +62,7 @@ function parseCoverUrl(getValue: GetAudibleValue): string | null {
 function parseRow(row: TableRow, dateParser: DateParser, genreSeparator: string): Candidate {
     const getValue: GetAudibleValue = (field) => getAudibleValue(row, field);
     const runtimeMinutes = parseRuntime(getValue);
-    const { status, startPos } = parseProgress(getValue, runtimeMinutes);
+    const { status, startPos } = parseProgress(getValue, toBookLength(runtimeMinutes));
     const rating = toRating(parseDecimal(getValue("rating")));
     const narrationRating = toRating(parseDecimal(getValue("narrationRating")));
     // A rating needs a Read to hold it.
@@ -82,7 +82,7 @@ function parseRow(row: TableRow, dateParser: DateParser, genreSeparator: string)
             coverUrl: parseCoverUrl(getValue),
             genres: cleanLabels(getValue("genres").split(genreSeparator)),
             publisher: collapseWhitespace(getValue("publisher")) || null,
-            publicationYear: releaseDate === null ? null : toPublicationYear(Number(releaseDate.slice(0, 4))),
+            publicationYear: releaseDate === null ? null : Number(releaseDate.slice(0, 4)),
             isOwned: !parseBoolean(getValue("isBorrowed")) && getValue("ownership").toLowerCase() !== "revoked",
         },
         status,

@@ -1,6 +1,6 @@
 import type { BookStatus } from "@/models/book";
 
-import { parseBoolean, parseDecimal, parseInteger, toBookLength } from "../values/number-values";
+import { parseBoolean, parseDecimal, parseInteger } from "../values/number-values";
 import type { GetAudibleValue } from "./audible-columns";
 
 const FINISHED_PERCENT = 95;
@@ -31,11 +31,11 @@ function parseDuration(text: string): number {
 /** Returns the length in minutes, or null when the row has none. */
 export function parseRuntime(getValue: GetAudibleValue): number | null {
     const runtimeText = getValue("runtimeText");
-    return (
-        toBookLength(parseInteger(getValue("runtimeMinutes"))) ??
-        toBookLength(TIME_LEFT_PATTERN.test(runtimeText) ? null : parseDuration(runtimeText)) ??
-        toBookLength((parseInteger(getValue("runtimeSeconds")) ?? 0) / 60)
-    );
+    const minutes =
+        parseInteger(getValue("runtimeMinutes")) ||
+        (TIME_LEFT_PATTERN.test(runtimeText) ? 0 : parseDuration(runtimeText)) ||
+        (parseInteger(getValue("runtimeSeconds")) ?? 0) / 60;
+    return Math.round(minutes) || null;
 }
 
 // No exporter says when a book was last played, so a partly heard one is Paused rather than Reading.

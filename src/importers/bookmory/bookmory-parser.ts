@@ -5,7 +5,7 @@ import type { ParsedFile, SkippedRow, SkipReason } from "../import-file";
 import { type ImportTask, processItems } from "../import-task";
 import { parseIdentifiers } from "../values/identifier-values";
 import { parseJson } from "../values/json-values";
-import { parseInteger, toBookLength, toPublicationYear } from "../values/number-values";
+import { parsePublicationYear, toBookLength } from "../values/number-values";
 import { cleanLabels, collapseWhitespace } from "../values/text-values";
 import { convertToPage, parseBookType, parseReads } from "./bookmory-reads";
 import {
@@ -47,11 +47,15 @@ function parseTags(tags: string): string[] {
 
 function parseBook(book: BookmoryBook, rowNumber: number, references: BookReferences): Candidate {
     const format = parseBookType(book.book_type);
-    const pageCount = toBookLength(book.real_total_page || (book.page_type === "PAGE" ? book.total_page : null));
+    const pageCount = Math.round(book.real_total_page || (book.page_type === "PAGE" ? book.total_page : 0)) || null;
     const seriesName = references.seriesNames.get(book.series_key) || null;
 
     return createCandidate({
-        ...parseReads(book.reads ?? [], { format, pageCount, utcOffset: references.utcOffset }),
+        ...parseReads(book.reads ?? [], {
+            format,
+            pageCount: toBookLength(pageCount),
+            utcOffset: references.utcOffset,
+        }),
         rowNumber,
         fields: {
             ...parseIdentifiers([book.isbn]),
@@ -65,7 +69,7 @@ function parseBook(book: BookmoryBook, rowNumber: number, references: BookRefere
             seriesName,
             seriesPosition: seriesName === null ? null : book.series_number_decimal || book.series_number || null,
             publisher: collapseWhitespace(book.publisher) || null,
-            publicationYear: toPublicationYear(parseInteger(book.publication_date.slice(0, 4))),
+            publicationYear: parsePublicationYear(book.publication_date.slice(0, 4)),
             isOwned: book.owned ?? book.purchases.length > 0,
         },
         createdAt: book.created_at || null,
@@ -90,7 +94,7 @@ function attachNote(value: unknown, candidateByKey: ReadonlyMap<string, Candidat
         return "empty";
     }
 
-    const page = convertToPage(note, candidate.fields.format, candidate.fields.pageCount) || null;
+    const page = convertToPage(note, candidate.fields.format, toBookLength(candidate.fields.pageCount)) || null;
     const annotations = note.type === "BOOK_CONTENT" ? candidate.quotes : candidate.notes;
     annotations.push({ text, comment: null, page, location: null, createdAt: note.created_at || null });
     return null;

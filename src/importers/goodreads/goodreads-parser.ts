@@ -7,7 +7,7 @@ import type { ImportOptions, ParseContext, ParsedFile } from "../import-file";
 import { parseTable, type Table, type TableRow } from "../table/table";
 import type { DateParser } from "../values/date-values";
 import { parseIdentifiers } from "../values/identifier-values";
-import { parseDecimal, parseInteger, toBookLength, toPublicationYear, toRating } from "../values/number-values";
+import { parseDecimal, parseInteger, parsePublicationYear, toRating } from "../values/number-values";
 import { isBuiltInShelf, parseStatusShelf } from "../values/status-values";
 import {
     cleanLabels,
@@ -33,11 +33,9 @@ function parseFields({ getCell }: TableRow, format: BookFormat): Partial<Candida
         authors: cleanLabels([getCell("author"), ...splitNames(getCell("additionalauthors"))]),
         format,
         // For an audiobook this column holds hours, discs or the print edition's pages.
-        pageCount: format === "audio" ? null : toBookLength(parseInteger(getCell("numberofpages"))),
+        pageCount: format === "audio" ? null : parseInteger(getCell("numberofpages")) || null,
         publisher: collapseWhitespace(getCell("publisher")) || null,
-        publicationYear:
-            toPublicationYear(parseInteger(getCell("yearpublished"))) ??
-            toPublicationYear(parseInteger(getCell("originalpublicationyear"))),
+        publicationYear: parsePublicationYear(getCell("yearpublished"), getCell("originalpublicationyear")),
         isOwned: (parseInteger(getCell("ownedcopies")) ?? 0) > 0,
     };
 }

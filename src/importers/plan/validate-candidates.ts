@@ -7,21 +7,26 @@ import type { Candidate } from "../candidate";
 import type { ParsedFile } from "../import-file";
 import { type ImportTask, processItems } from "../import-task";
 
-// Parsers keep numbers and dates in range, and long quotes and notes are split, so only this text can be invalid.
-const OPTIONAL_TEXT_SCHEMAS = {
+// Parsers keep dates and positions in range, and long quotes and notes are split, so only these values can be invalid.
+const OPTIONAL_VALUE_SCHEMAS = {
+    pageCount: bookSchema.shape.pageCount,
+    runtimeMinutes: bookSchema.shape.runtimeMinutes,
+    publicationYear: bookSchema.shape.publicationYear,
     asin: bookSchema.shape.asin,
     coverUrl: bookSchema.shape.coverUrl,
     seriesName: bookSchema.shape.seriesName,
     publisher: bookSchema.shape.publisher,
+    rating: readSchema.shape.rating,
+    narrationRating: readSchema.shape.narrationRating,
     review: readSchema.shape.review,
     comment: quoteSchema.shape.comment,
     location: quoteSchema.shape.location,
 };
 
-type TextField = keyof typeof OPTIONAL_TEXT_SCHEMAS;
+type ValueField = keyof typeof OPTIONAL_VALUE_SCHEMAS;
 type LabelListField = "authors" | "narrators" | "genres" | "moods";
 
-export type OptionalField = TextField | LabelListField;
+export type OptionalField = ValueField | LabelListField;
 
 /** A field whose value could not be stored, in a row that is otherwise imported. */
 export interface OmittedField {
@@ -35,9 +40,9 @@ export type ValidatedFile = ParsedFile & { omittedFields: OmittedField[] };
 
 /** Returns `candidate` without its invalid optional values, calling `onOmit` for each field that loses one. */
 function omitInvalidValues(candidate: Candidate, onOmit: (field: OptionalField) => void): Candidate {
-    function validateText(field: TextField, text: string | null): string | null {
-        if (text === null || OPTIONAL_TEXT_SCHEMAS[field].safeParse(text).success) {
-            return text;
+    function validateValue<Value>(field: ValueField, value: Value | null): Value | null {
+        if (value === null || OPTIONAL_VALUE_SCHEMAS[field].safeParse(value).success) {
+            return value;
         }
         onOmit(field);
         return null;
@@ -60,16 +65,24 @@ function omitInvalidValues(candidate: Candidate, onOmit: (field: OptionalField) 
             narrators: validateLabels("narrators", fields.narrators),
             genres: validateLabels("genres", fields.genres),
             moods: validateLabels("moods", fields.moods),
-            asin: validateText("asin", fields.asin),
-            coverUrl: validateText("coverUrl", fields.coverUrl),
-            seriesName: validateText("seriesName", fields.seriesName),
-            publisher: validateText("publisher", fields.publisher),
+            pageCount: validateValue("pageCount", fields.pageCount),
+            runtimeMinutes: validateValue("runtimeMinutes", fields.runtimeMinutes),
+            publicationYear: validateValue("publicationYear", fields.publicationYear),
+            asin: validateValue("asin", fields.asin),
+            coverUrl: validateValue("coverUrl", fields.coverUrl),
+            seriesName: validateValue("seriesName", fields.seriesName),
+            publisher: validateValue("publisher", fields.publisher),
         },
-        reads: reads.map((read) => ({ ...read, review: validateText("review", read.review) })),
+        reads: reads.map((read) => ({
+            ...read,
+            rating: validateValue("rating", read.rating),
+            narrationRating: validateValue("narrationRating", read.narrationRating),
+            review: validateValue("review", read.review),
+        })),
         quotes: quotes.map((quote) => ({
             ...quote,
-            comment: validateText("comment", quote.comment),
-            location: validateText("location", quote.location),
+            comment: validateValue("comment", quote.comment),
+            location: validateValue("location", quote.location),
         })),
     };
 }

@@ -1,5 +1,5 @@
 import { bookLengthSchema, bookSchema } from "@/models/book";
-import { MAX_RATING, RATING_STEP } from "@/models/rating";
+import { RATING_STEP } from "@/models/rating";
 
 const DECIMAL_PATTERN = /^(\d{1,15}|\d{0,15}[.,]\d+)(e[+-]?\d{1,2})?$/i;
 const FULLWIDTH_PATTERN = /[０-９．，]+/g;
@@ -30,13 +30,17 @@ export function toBookLength(value: number | null): number | null {
     return value ? (bookLengthSchema.safeParse(Math.round(value)).data ?? null) : null;
 }
 
-/** Returns `value` when it is a valid publication year, otherwise null. */
-export function toPublicationYear(value: number | null): number | null {
-    return bookSchema.shape.publicationYear.safeParse(value).data ?? null;
+function parseYear(text: string): number {
+    return text.startsWith("-") ? -(parseInteger(text.slice(1)) ?? 0) : (parseInteger(text) ?? 0);
 }
 
-/** Rounds `starCount` to the nearest quarter. Returns null for 0, which every source uses for unrated, or above 5. */
+/** Returns the first valid year in `texts`, else the first out-of-range one for validation to report, else null. */
+export function parsePublicationYear(...texts: string[]): number | null {
+    const years = texts.map(parseYear).filter((year) => year !== 0);
+    return years.find((year) => bookSchema.shape.publicationYear.safeParse(year).success) ?? years[0] ?? null;
+}
+
+/** Rounds `starCount` to the nearest quarter. Returns null for 0, which every source uses for unrated. */
 export function toRating(starCount: number | null): number | null {
-    const rating = Math.round((starCount ?? 0) / RATING_STEP) * RATING_STEP;
-    return rating > 0 && rating <= MAX_RATING ? rating : null;
+    return Math.round((starCount ?? 0) / RATING_STEP) * RATING_STEP || null;
 }
