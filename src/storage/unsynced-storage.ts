@@ -78,9 +78,19 @@ export async function listRejectedChanges(connection: Connection): Promise<Rejec
     }));
 }
 
-/** Returns true when the library holds any record, deleted ones included. */
-export async function hasAnyRecord(connection: Connection): Promise<boolean> {
-    const selects = [...Object.values(RECORD_TABLES), unknownRecords].map((table) => sql`select 1 from ${table}`);
+async function hasAnyRow(connection: Connection, selects: SQL[]): Promise<boolean> {
     const rows = await connection.values(sql`${sql.join(selects, sql` union all `)} limit 1`);
     return rows.length > 0;
+}
+
+/** Returns true when the library holds any record, deleted ones included. */
+export function hasAnyRecord(connection: Connection): Promise<boolean> {
+    const selects = [...Object.values(RECORD_TABLES), unknownRecords].map((table) => sql`select 1 from ${table}`);
+    return hasAnyRow(connection, selects);
+}
+
+/** Returns true when the server has held a version of any record in the library. */
+export function hasSyncedRecord(connection: Connection): Promise<boolean> {
+    const selects = Object.values(RECORD_TABLES).map((table) => sql`select 1 from ${table} where has_synced`);
+    return hasAnyRow(connection, selects);
 }

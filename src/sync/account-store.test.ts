@@ -11,6 +11,7 @@ import {
     createSyncDevice,
     createTestServer,
     editRecord,
+    freezeSyncTimers,
     getPhase,
     interceptResponse,
     listServerRecords,
@@ -25,7 +26,7 @@ const OTHER_EMAIL = "other@example.com";
 let server, phone, book;
 
 beforeEach(async () => {
-    jest.useFakeTimers();
+    freezeSyncTimers();
     server = createTestServer();
     phone = await createSyncDevice(server);
     book = await createRecord(phone.database, "book", await phone.services.coverStore.saveCover(createJpegBytes()));

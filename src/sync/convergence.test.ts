@@ -9,6 +9,7 @@ import {
     createSignedInDevice,
     createTestServer,
     dropResponse,
+    freezeSyncTimers,
     interceptResponse,
     listServerRecords,
     loadRecord,
@@ -100,7 +101,7 @@ async function listDeviceRecords({ database }) {
 }
 
 test("three devices converge on each record's latest version", async () => {
-    jest.useFakeTimers();
+    freezeSyncTimers();
     const property = fc.asyncProperty(fc.array(stepArbitrary, { maxLength: 80, size: "max" }), async (steps) => {
         const { server, devices, writtenVersions } = await runSimulation(steps);
 

@@ -13,10 +13,12 @@ import {
 } from "@tests/support/factories";
 import {
     countUnsynced,
+    createSharedRecord,
     createSignedInDevice,
     createTestServer,
     dropResponse,
     editRecord,
+    freezeSyncTimers,
     interceptResponse,
     listServerRecords,
     loadRecord,
@@ -31,22 +33,15 @@ const DAY_MS = 24 * HOUR_MS;
 let server, phone, tablet;
 
 beforeEach(async () => {
-    // With timers frozen, a device syncs only when a test says so.
-    jest.useFakeTimers();
+    freezeSyncTimers();
     server = createTestServer();
     phone = await createSignedInDevice(server);
     tablet = await createSignedInDevice(server);
 });
 
-async function createSharedRecord(type, fields = {}) {
-    const record = await createRecord(phone.database, type, fields);
-    await syncDevices(phone, tablet);
-    return record;
-}
-
 describe("clocks", () => {
     test("an edit on a slow clock wins over the version that it replaced", async () => {
-        const { id } = await createSharedRecord("book");
+        const { id } = await createSharedRecord([phone, tablet], "book");
         tablet.setClockSkew(-DAY_MS);
 
         await editRecord(tablet, "book", { id, title: "Edited" });
@@ -58,14 +53,14 @@ describe("clocks", () => {
     test("an edit on a clock over 5 minutes ahead is restamped to the server's time and delivered", async () => {
         phone.setClockSkew(DAY_MS);
 
-        const { id } = await createSharedRecord("book");
+        const { id } = await createSharedRecord([phone, tablet], "book");
 
         expect((await loadRecord(tablet, "book", id)).updatedAt).toBeLessThan(server.clock.getTime());
     });
 
     test("a measured clock offset lets the later of two edits win", async () => {
         tablet.setClockSkew(-DAY_MS);
-        const { id } = await createSharedRecord("book");
+        const { id } = await createSharedRecord([phone, tablet], "book");
 
         await editRecord(phone, "book", { id, title: "Earlier" });
         server.clock.advanceTime(HOUR_MS);
@@ -125,7 +120,7 @@ describe("networks", () => {
     });
 
     test("a stale push stores the winning version", async () => {
-        const { id } = await createSharedRecord("book");
+        const { id } = await createSharedRecord([phone, tablet], "book");
         await editRecord(phone, "book", { id, title: "Earlier" });
         server.clock.advanceTime(HOUR_MS);
         await editRecord(tablet, "book", { id, title: "Later" });
@@ -138,7 +133,7 @@ describe("networks", () => {
 
     test("a device uploads what a restored server lost", async () => {
         const restoreBackup = server.createBackup();
-        const book = await createSharedRecord("book");
+        const book = await createSharedRecord([phone, tablet], "book");
         restoreBackup();
 
         await syncDevices(tablet);
@@ -148,7 +143,7 @@ describe("networks", () => {
 
     test("a restored server does not bring back a note that another device deleted", async () => {
         const restoreBackup = server.createBackup();
-        const { id } = await createSharedRecord("note");
+        const { id } = await createSharedRecord([phone, tablet], "note");
         await phone.database.write((transaction) => deleteRecords(transaction, "note", [id]));
         restoreBackup();
 
@@ -177,7 +172,7 @@ describe("a refused record", () => {
     const OVERSIZED_FIELDS = { unknownFields: { padding: "x".repeat(300_000) } };
 
     test("stays local and is listed with its reason", async () => {
-        const { id } = await createSharedRecord("book", OVERSIZED_FIELDS);
+        const { id } = await createSharedRecord([phone, tablet], "book", OVERSIZED_FIELDS);
 
         expect(await countUnsynced(phone)).toEqual({ pendingCount: 0, rejectedCount: 1 });
         expect(await listRejectedChanges(phone.database.connection)).toEqual([
@@ -188,13 +183,13 @@ describe("a refused record", () => {
     test("blocks no other record", async () => {
         await createRecord(phone.database, "book", { id: "invalid id" });
 
-        const { id } = await createSharedRecord("book");
+        const { id } = await createSharedRecord([phone, tablet], "book");
 
         expect(await listLiveRecords(tablet.database, "book")).toMatchObject([{ id }]);
     });
 
     test("is sent again after an edit", async () => {
-        const { id } = await createSharedRecord("book", OVERSIZED_FIELDS);
+        const { id } = await createSharedRecord([phone, tablet], "book", OVERSIZED_FIELDS);
 
         await editRecord(phone, "book", { id, unknownFields: null });
         await syncDevices(phone);
@@ -205,8 +200,15 @@ describe("a refused record", () => {
 
 describe("order of arrival", () => {
     test("a new device overwrites neither the Reader Card nor the Goal", async () => {
-        const card = await createSharedRecord("readerCard", { id: READER_CARD_ID, handle: "nightreader" });
-        const goal = await createSharedRecord("goal", { id: getGoalId(2026), year: 2026, targetBookCount: 40 });
+        const card = await createSharedRecord([phone, tablet], "readerCard", {
+            id: READER_CARD_ID,
+            handle: "nightreader",
+        });
+        const goal = await createSharedRecord([phone, tablet], "goal", {
+            id: getGoalId(2026),
+            year: 2026,
+            targetBookCount: 40,
+        });
 
         await createSignedInDevice(server);
 
@@ -214,9 +216,9 @@ describe("order of arrival", () => {
     });
 
     test("a Read that arrives before its book gives the book its rating", async () => {
-        await createSharedRecord("read", { bookId: "late", outcome: "finished", rating: 4 });
+        await createSharedRecord([phone, tablet], "read", { bookId: "late", outcome: "finished", rating: 4 });
 
-        await createSharedRecord("book", { id: "late" });
+        await createSharedRecord([phone, tablet], "book", { id: "late" });
 
         expect(await findBookDetail(tablet.database.connection, "late")).toMatchObject({ rating: 4 });
     });
@@ -226,13 +228,13 @@ describe("order of arrival", () => {
         await syncDevices(phone, tablet);
         await editRecord(tablet, "book", { id: book.id, deleted: true });
 
-        await createSharedRecord("session", ids);
+        await createSharedRecord([phone, tablet], "session", ids);
 
         expect(await listSessionDates(tablet.database.connection)).toEqual([]);
     });
 
     test("an old version from a backup loses to the newer edit", async () => {
-        const oldBook = await createSharedRecord("book");
+        const oldBook = await createSharedRecord([phone, tablet], "book");
         await editRecord(tablet, "book", { id: oldBook.id, title: "Edited" });
         await syncDevices(tablet);
 

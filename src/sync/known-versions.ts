@@ -6,20 +6,16 @@ import type { Connection, Transaction } from "@/storage/transaction";
 
 import { type Conflict, getWrittenText } from "./overwritten-text";
 
-/**
- * The `changeId` of each version with written text that this device has held and a pull may still return.
- * Absent while a pull from the start is incomplete, because that can return any version the device has held.
- */
+/** The `changeId` of each version with written text that this device has held and a pull may still return. */
 const KNOWN_CHANGE_IDS: LocalValue<string[]> = { key: "knownChangeIds", schema: z.array(z.string()) };
 
-/** Treats every version as known until the next `resetKnownVersions`. Call it before a pull from the start. */
-export function markAllVersionsKnown(transaction: Transaction): Promise<void> {
-    return setLocalValue(transaction, KNOWN_CHANGE_IDS, null);
+async function getKnownChangeIds(connection: Connection): Promise<string[]> {
+    return (await getLocalValue(connection, KNOWN_CHANGE_IDS)) ?? [];
 }
 
-/** Empties the known versions. Call it when the cursor has passed all of them. */
-export function resetKnownVersions(transaction: Transaction): Promise<void> {
-    return setLocalValue(transaction, KNOWN_CHANGE_IDS, []);
+/** Empties the known versions. Call it when the cursor has passed all of them, or no longer applies. */
+export function clearKnownVersions(transaction: Transaction): Promise<void> {
+    return setLocalValue(transaction, KNOWN_CHANGE_IDS, null);
 }
 
 /** Adds the versions in `syncRecords`, which a push is about to send or has returned. */
@@ -28,17 +24,18 @@ export async function markVersionsKnown(transaction: Transaction, syncRecords: r
     if (changeIds.length === 0) {
         return;
     }
-    const knownChangeIds = await getLocalValue(transaction.connection, KNOWN_CHANGE_IDS);
-    if (knownChangeIds) {
-        await setLocalValue(transaction, KNOWN_CHANGE_IDS, [...new Set([...knownChangeIds, ...changeIds])]);
-    }
+    const knownChangeIds = await getKnownChangeIds(transaction.connection);
+    await setLocalValue(transaction, KNOWN_CHANGE_IDS, [...new Set([...knownChangeIds, ...changeIds])]);
 }
 
-/** Returns the `conflicts` whose loser this device never held, so that its own edit did not replace it on purpose. */
+/** Returns the `conflicts` whose loser is not a known version, so that the local edit may have been made without it. */
 export async function filterConcurrentConflicts(
     connection: Connection,
     conflicts: readonly Conflict[],
 ): Promise<Conflict[]> {
-    const knownChangeIds = conflicts.length > 0 ? await getLocalValue(connection, KNOWN_CHANGE_IDS) : null;
-    return knownChangeIds ? conflicts.filter(({ loser }) => !knownChangeIds.includes(loser.changeId)) : [];
+    if (conflicts.length === 0) {
+        return [];
+    }
+    const knownChangeIds = new Set(await getKnownChangeIds(connection));
+    return conflicts.filter(({ loser }) => !knownChangeIds.has(loser.changeId));
 }

@@ -10,9 +10,9 @@ import { RECORD_TABLES } from "@/storage/record-tables";
 import { books } from "@/storage/schema/books";
 import { markLibraryUnsynced, SYNC_STATE } from "@/storage/sync-state-storage";
 import type { Connection, Transaction } from "@/storage/transaction";
-import { hasAnyRecord } from "@/storage/unsynced-storage";
+import { hasAnyRecord, hasSyncedRecord } from "@/storage/unsynced-storage";
 
-import { markAllVersionsKnown } from "./known-versions";
+import { clearKnownVersions } from "./known-versions";
 
 /** Returns true when this device holds records and last synced with an account other than `account`. */
 export async function belongsToOtherAccount(connection: Connection, account: Account): Promise<boolean> {
@@ -34,21 +34,22 @@ async function backdateUnsyncedErasures({ connection }: Transaction): Promise<vo
     await connection.update(books).set({ updatedAt: 0 }).where(isUnsyncedErasure);
 }
 
-/**
- * Makes `account` the one that the library syncs with. The next sync pulls from the start, because a backup may have
- * replaced the library since the last one.
- */
+/** Makes `account` the one that the library syncs with. A return to the same account resumes from the stored cursor. */
 export async function assignLibrary(transaction: Transaction, account: Account): Promise<void> {
     const previousState = await getLocalValue(transaction.connection, SYNC_STATE);
     const isSameAccount = previousState?.account.id === account.id;
     if (!isSameAccount) {
         await markLibraryUnsynced(transaction);
     }
+    // Replacing the library with a backup leaves no synced record, and may remove records from before the cursor.
+    const canResume = isSameAccount && (await hasSyncedRecord(transaction.connection));
+    if (!canResume) {
+        await clearKnownVersions(transaction);
+    }
     await backdateUnsyncedErasures(transaction);
-    await markAllVersionsKnown(transaction);
     await setLocalValue(transaction, SYNC_STATE, {
         account,
-        cursor: 0,
+        cursor: canResume ? previousState.cursor : 0,
         checkpoint: isSameAccount ? previousState.checkpoint : null,
         isFirstSync: true,
         needsMerge: false,

@@ -1,9 +1,11 @@
-import { getSyncState, updateSyncState } from "@/storage/sync-state-storage";
+import { getSyncState, type SyncState, updateSyncState } from "@/storage/sync-state-storage";
 
-import { markAllVersionsKnown, resetKnownVersions } from "./known-versions";
+import { clearKnownVersions } from "./known-versions";
 import { applyRemoteRecords } from "./remote-records";
 import { saveServerTime } from "./server-clock";
 import type { SyncRun } from "./sync-run";
+
+type SyncPosition = Pick<SyncState, "cursor" | "checkpoint">;
 
 /** Pulls every record after the stored cursor. Each page and its cursor are stored in one transaction. */
 export async function pullChanges({ database, api, reportProgress }: SyncRun): Promise<void> {
@@ -16,7 +18,7 @@ export async function pullChanges({ database, api, reportProgress }: SyncRun): P
             await applyRemoteRecords(transaction, page.records);
             await updateSyncState(transaction, { cursor: page.cursor, checkpoint: page.checkpoint });
             if (!page.hasMore) {
-                await resetKnownVersions(transaction);
+                await clearKnownVersions(transaction);
             }
         });
         if (!page.hasMore) {
@@ -27,16 +29,15 @@ export async function pullChanges({ database, api, reportProgress }: SyncRun): P
     }
 }
 
-/** Pulls every record from the start, leaving the stored cursor and checkpoint unchanged. */
-export async function pullAllRecords({ database, api }: SyncRun): Promise<void> {
-    await database.write(markAllVersionsKnown);
-    let cursor = 0;
+/** Pulls every record from the start. Returns the last page's cursor and checkpoint without storing them. */
+export async function pullAllRecords({ database, api }: SyncRun): Promise<SyncPosition> {
+    let position: SyncPosition = { cursor: 0, checkpoint: null };
     while (true) {
-        const page = await api.pullRecords(cursor, null);
+        const page = await api.pullRecords(position.cursor, position.checkpoint);
         await database.write((transaction) => applyRemoteRecords(transaction, page.records));
+        position = { cursor: page.cursor, checkpoint: page.checkpoint };
         if (!page.hasMore) {
-            return;
+            return position;
         }
-        cursor = page.cursor;
     }
 }

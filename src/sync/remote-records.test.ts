@@ -5,6 +5,7 @@ import {
     createSignedInDevice,
     createTestServer,
     editRecord,
+    freezeSyncTimers,
     listServerRecords,
     syncDevices,
 } from "@tests/support/sync-devices";
@@ -14,8 +15,7 @@ import { encodeRecord } from "./record-codec";
 let server, phone;
 
 beforeEach(async () => {
-    // With timers frozen, a device syncs only when a test says so.
-    jest.useFakeTimers();
+    freezeSyncTimers();
     server = createTestServer();
     phone = await createSignedInDevice(server);
 });

@@ -9,7 +9,7 @@ import { isDeviceClockAhead } from "./server-clock";
 import type { SyncRun } from "./sync-run";
 import { transferCovers } from "./transfer-covers";
 
-async function syncRecords(run: SyncRun): Promise<void> {
+async function runSyncSteps(run: SyncRun): Promise<void> {
     await pullChanges(run);
     await run.database.write(async (transaction) => {
         await mergeDuplicates(transaction);
@@ -19,24 +19,28 @@ async function syncRecords(run: SyncRun): Promise<void> {
         }
     });
     await pushChanges(run);
+    await transferCovers(run);
+}
+
+/** Queues the whole library, because a server that was restored from a backup may lack anything that it once accepted. */
+async function queueFullUpload(run: SyncRun): Promise<void> {
+    // Outdated rows are replaced first: once dirty, they would count as unsynced edits and be kept as Notes.
+    const position = await pullAllRecords(run);
+    await run.database.write(async (transaction) => {
+        await markLibraryDirty(transaction);
+        await updateSyncState(transaction, position);
+    });
 }
 
 /** Runs one sync: pull, merge, push, then covers. It can be interrupted at any point and run again. */
 export async function syncLibrary(run: SyncRun): Promise<void> {
     try {
-        await syncRecords(run);
+        await runSyncSteps(run);
     } catch (error) {
         if (!hasErrorCode(error, "unknown_checkpoint")) {
             throw error;
         }
-        // The server was restored from a backup, so it may lack anything that it once accepted.
-        // Outdated rows are replaced first: once dirty, they would count as unsynced edits and be kept as Notes.
-        await pullAllRecords(run);
-        await run.database.write(async (transaction) => {
-            await markLibraryDirty(transaction);
-            await updateSyncState(transaction, { cursor: 0, checkpoint: null });
-        });
-        await syncRecords(run);
+        await queueFullUpload(run);
+        await runSyncSteps(run);
     }
-    await transferCovers(run);
 }

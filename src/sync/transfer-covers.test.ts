@@ -5,6 +5,7 @@ import {
     createSignedInDevice,
     createTestServer,
     editRecord,
+    freezeSyncTimers,
     getPhase,
     interceptResponse,
     listServerRecords,
@@ -15,7 +16,7 @@ import {
 let server, phone, tablet;
 
 beforeEach(async () => {
-    jest.useFakeTimers();
+    freezeSyncTimers();
     server = createTestServer();
     phone = await createSignedInDevice(server);
     tablet = await createSignedInDevice(server);

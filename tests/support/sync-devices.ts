@@ -9,7 +9,13 @@ import { createAccountStore } from "@/sync/account-store";
 import { TEST_LOGIN } from "@dev/stand-ins/memory-server/auth";
 import { createMemoryServer } from "@dev/stand-ins/memory-server/memory-server";
 
+import { createRecord } from "./factories";
 import { createTestClock, createTestDevice } from "./test-device";
+
+/** Freezes timers, so that a device syncs only when a test says so. JSZip needs the real `setImmediate`. */
+export function freezeSyncTimers() {
+    jest.useFakeTimers({ doNotFake: ["nextTick", "setImmediate"] });
+}
 
 /** Returns an in-memory server. Its `clock` is the true time for its devices. */
 export function createTestServer(options = {}) {
@@ -50,6 +56,13 @@ export async function syncDevices(...devices) {
     for (const device of devices) {
         await device.account.requestSync();
     }
+}
+
+/** Creates a record of `type` on the first of `devices`, syncs it to the others, and returns it. */
+export async function createSharedRecord(devices, type, fields = {}) {
+    const record = await createRecord(devices[0].database, type, fields);
+    await syncDevices(...devices);
+    return record;
 }
 
 export function editRecord(device, type, changes) {

@@ -9,6 +9,7 @@ import {
     createTestServer,
     dropResponse,
     editRecord,
+    freezeSyncTimers,
     loadRecord,
     signInDevice,
     syncDevices,
@@ -19,7 +20,7 @@ const TIMER = { resumedAt: 1000, accumulatedMs: 0 };
 let server, phone, tablet;
 
 beforeEach(async () => {
-    jest.useFakeTimers();
+    freezeSyncTimers();
     server = createTestServer();
     phone = await createSignedInDevice(server);
     tablet = await createSyncDevice(server);
