@@ -163,6 +163,15 @@ for (const [serverName, { transport, getCode }] of Object.entries(SERVERS)) {
         test("refuses an unknown checkpoint", async () => {
             await expectErrorCode(api.pullRecords(0, "unknown"), "unknown_checkpoint");
             await expectErrorCode(api.pushRecords([], "unknown"), "unknown_checkpoint");
+            await expectErrorCode(api.uploadCover(COVER_KEY, JPEG_BYTES, "unknown"), "unknown_checkpoint");
+        });
+
+        test("returns the checkpoint of a cover upload with the next pull", async () => {
+            await api.pushRecords([buildSyncRecord()], null);
+
+            const checkpoint = await api.uploadCover(COVER_KEY, JPEG_BYTES, null);
+
+            expect((await api.pullRecords(0, null)).checkpoint).toBe(checkpoint);
         });
 
         test("forbids caching a pull", async () => {
@@ -172,7 +181,7 @@ for (const [serverName, { transport, getCode }] of Object.entries(SERVERS)) {
         });
 
         test("returns an uploaded cover byte for byte", async () => {
-            await api.uploadCover(COVER_KEY, JPEG_BYTES);
+            await api.uploadCover(COVER_KEY, JPEG_BYTES, null);
 
             expect(await api.downloadCover(COVER_KEY)).toEqual(JPEG_BYTES);
         });
@@ -180,16 +189,19 @@ for (const [serverName, { transport, getCode }] of Object.entries(SERVERS)) {
         test("refuses a cover that does not match its hash", async () => {
             const key = { bookId: "book", coverHash: "0".repeat(64) };
 
-            await expectErrorCode(api.uploadCover(key, JPEG_BYTES), "cover_hash_mismatch");
+            await expectErrorCode(api.uploadCover(key, JPEG_BYTES, null), "cover_hash_mismatch");
         });
 
         test("refuses a cover that is not a JPEG", async () => {
-            await expectErrorCode(api.uploadCover(COVER_KEY, new Uint8Array([1, 2, 3])), "unsupported_cover_type");
+            await expectErrorCode(
+                api.uploadCover(COVER_KEY, new Uint8Array([1, 2, 3]), null),
+                "unsupported_cover_type",
+            );
         });
 
         test("shows another account no record or cover", async () => {
             await api.pushRecords([buildSyncRecord()], null);
-            await api.uploadCover(COVER_KEY, JPEG_BYTES);
+            await api.uploadCover(COVER_KEY, JPEG_BYTES, null);
 
             const { api: otherApi } = await signIn(createEmailAddress());
 

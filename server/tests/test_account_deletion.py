@@ -43,7 +43,7 @@ def test_leaves_no_file_of_a_concurrent_upload(device, second_device, database, 
         wait_until(lambda: count_blocked_queries(stack.database_name) == 2)
         database.execute("COMMIT")
 
-    assert upload.result().status_code == 204
+    assert upload.result().status_code == 200
     assert not (stack.media_directory / "covers" / device.account_id).exists()
 
 

@@ -66,7 +66,7 @@ def test_rejects_a_file_that_is_not_a_jpeg(device, content):
     assert get_error(device.request_cover_upload(content)) == (415, "unsupported_cover_type")
 
 
-@pytest.mark.parametrize(("excess_bytes", "expected_status"), [(0, 204), (1, 413), (100_000, 413)])
+@pytest.mark.parametrize(("excess_bytes", "expected_status"), [(0, 200), (1, 413), (100_000, 413)])
 def test_limits_a_cover_to_two_megabytes(device, excess_bytes, expected_status):
     content = create_jpeg(bytes(MAX_PAYLOAD_BYTES + excess_bytes))
 

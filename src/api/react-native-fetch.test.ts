@@ -33,9 +33,9 @@ test("a push keeps its body and bearer header", async () => {
 });
 
 test("a cover is uploaded as multipart bytes", async () => {
-    const request = mockXmlHttpRequest(204, "");
+    const request = mockXmlHttpRequest(200, "{}");
 
-    await api.uploadCover(COVER_KEY, JPEG_BYTES);
+    await api.uploadCover(COVER_KEY, JPEG_BYTES, null);
 
     expect(request.setRequestHeader).toHaveBeenCalledWith("content-type", "multipart/form-data; boundary=abc");
     expect(Buffer.from(request.send.mock.lastCall[0]).toString("latin1").split("\r\n")).toEqual([
@@ -47,6 +47,12 @@ test("a cover is uploaded as multipart bytes", async () => {
         "--abc--",
         "",
     ]);
+});
+
+test("a cover upload to a version 1.0.0 server keeps the previous checkpoint", async () => {
+    mockXmlHttpRequest(204, "");
+
+    expect(await api.uploadCover(COVER_KEY, JPEG_BYTES, "previous")).toBe("previous");
 });
 
 test("a cover is downloaded without a body stream", async () => {

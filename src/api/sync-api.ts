@@ -15,7 +15,8 @@ export interface CoverKey {
 export interface SyncApi {
     pushRecords: (records: SyncRecord[], checkpoint: string | null) => Promise<ApiSchemas["PushResponse"]>;
     pullRecords: (cursor: number, checkpoint: string | null) => Promise<ApiSchemas["PullResponse"]>;
-    uploadCover: (key: CoverKey, jpegBytes: Uint8Array) => Promise<void>;
+    /** Resolves to the checkpoint to send with the next request. */
+    uploadCover: (key: CoverKey, jpegBytes: Uint8Array, checkpoint: string | null) => Promise<string | null>;
     /** Resolves to null when no device has uploaded the cover yet. */
     downloadCover: (key: CoverKey) => Promise<Uint8Array | null>;
 }
@@ -37,15 +38,16 @@ export function createSyncApi(transport: ServerTransport, token: string): SyncAp
             unwrapResult(await client.POST("/sync/push", { body: { records, checkpoint } })),
         pullRecords: async (since, checkpoint) =>
             unwrapResult(await client.GET("/sync/pull", { params: { query: { since, checkpoint } } })),
-        uploadCover: async ({ bookId, coverHash }, jpegBytes) => {
+        uploadCover: async ({ bookId, coverHash }, jpegBytes, checkpoint) => {
             // A file cannot contain its own hash, which makes the hash a safe boundary.
             const result = await client.PUT("/covers/{bookId}", {
-                params: { path: { bookId }, query: { hash: coverHash } },
+                params: { path: { bookId }, query: { hash: coverHash, checkpoint } },
                 headers: { "Content-Type": `multipart/form-data; boundary=${coverHash}` },
                 body: { file: "cover.jpg" },
                 bodySerializer: () => encodeMultipartFile(jpegBytes, coverHash),
             });
-            unwrapResult(result);
+            // Version 1.0.0 of the server answers 204 and adds no checkpoint.
+            return result.response.status === 204 ? checkpoint : unwrapResult(result).checkpoint;
         },
         downloadCover: async ({ bookId, coverHash }) => {
             const result = await client.GET("/covers/{bookId}", {

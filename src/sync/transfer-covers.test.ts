@@ -89,6 +89,28 @@ test("a restored server gets its covers back", async () => {
     expect(await readCover(tablet, id)).toEqual(createJpegBytes());
 });
 
+test("a restored server that lost only a cover gets it back", async () => {
+    const { id } = await createBookWithCover();
+    let restoreBackup;
+    interceptResponse(phone, "/sync/push", () => (restoreBackup = server.createBackup()));
+    await syncDevices(phone);
+    restoreBackup();
+
+    await syncDevices(phone, tablet);
+
+    expect(await readCover(tablet, id)).toEqual(createJpegBytes());
+});
+
+test("a server that is restored between two uploads gets both covers", async () => {
+    await createBookWithCover(createJpegBytes(1));
+    await createBookWithCover(createJpegBytes(2));
+    interceptResponse(phone, "/sync/push", () => interceptResponse(phone, "/covers/", server.createBackup()));
+
+    await syncDevices(phone, tablet);
+
+    expect(await tablet.services.coverStore.listCoverPaths()).toHaveLength(2);
+});
+
 test("a file that does not match its hash is counted as refused and does not fail the sync", async () => {
     const { id } = await createBookWithCover();
     await editRecord(phone, "book", { id, coverHash: "0".repeat(64) });
@@ -109,9 +131,8 @@ test("a cover whose file is missing does not stay pending", async () => {
 });
 
 test("an edit is pushed before the remaining covers", async () => {
-    for (let variant = 0; variant < 6; variant += 1) {
-        await createBookWithCover(createJpegBytes(variant));
-    }
+    await createBookWithCover(createJpegBytes(1));
+    await createBookWithCover(createJpegBytes(2));
     let nextSync;
     interceptResponse(phone, "/covers/", async () => {
         await createRecord(phone.database, "note");

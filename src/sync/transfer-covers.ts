@@ -5,14 +5,16 @@ import type { CoverKey } from "@/api/sync-api";
 import { books } from "@/storage/schema/books";
 import { syncedCovers } from "@/storage/schema/sync-state";
 import { upsertRows } from "@/storage/sql-helpers";
-import { SYNC_STATE_SCOPE } from "@/storage/sync-state-storage";
+import { getSyncState, SYNC_STATE_SCOPE, updateSyncState } from "@/storage/sync-state-storage";
 import type { Transaction } from "@/storage/transaction";
 import { IS_CURRENT_COVER, NEEDS_COVER_UPLOAD } from "@/storage/unsynced-storage";
 import { splitIntoBatches } from "@/utils/collections";
 
 import type { SyncRun } from "./sync-run";
 
-const CONCURRENT_TRANSFER_COUNT = 5;
+const CONCURRENT_DOWNLOAD_COUNT = 5;
+/** Up to this many covers transfer too quickly to show progress. */
+const MAX_UNREPORTED_COVER_COUNT = 5;
 
 /** Repeating a request that failed with one of these cannot succeed. */
 const REJECTION_CODES: readonly ApiErrorCode[] = [
@@ -29,7 +31,8 @@ interface PendingCover extends CoverKey {
 
 type TransferResult = CoverKey &
     (
-        | { status: "uploaded" | "missingOnDevice" | "missingOnServer" }
+        | { status: "missingOnDevice" | "missingOnServer" }
+        | { status: "uploaded"; checkpoint: string | null }
         | { status: "downloaded"; coverLocalPath: string }
         | { status: "rejected"; syncError: string }
     );
@@ -44,13 +47,17 @@ async function listPendingCovers({ connection }: Transaction): Promise<PendingCo
         .where(and(isNotNull(books.coverHash), or(isNull(books.coverLocalPath), NEEDS_COVER_UPLOAD)));
 }
 
-async function uploadCover({ api, coverStore }: SyncRun, key: CoverKey, path: string): Promise<TransferResult> {
+async function uploadCover(
+    { api, coverStore, database }: SyncRun,
+    key: CoverKey,
+    path: string,
+): Promise<TransferResult> {
     const jpegBytes = await coverStore.readCover(path);
     if (!jpegBytes) {
         return { ...key, status: "missingOnDevice" };
     }
-    await api.uploadCover(key, jpegBytes);
-    return { ...key, status: "uploaded" };
+    const { checkpoint } = await getSyncState(database.connection);
+    return { ...key, status: "uploaded", checkpoint: await api.uploadCover(key, jpegBytes, checkpoint) };
 }
 
 async function downloadCover({ api, coverStore, database }: SyncRun, key: CoverKey): Promise<TransferResult> {
@@ -73,7 +80,8 @@ async function transferCover(run: SyncRun, { coverLocalPath, ...key }: PendingCo
     }
 }
 
-async function saveTransferResult({ connection, changedScopes }: Transaction, result: TransferResult): Promise<void> {
+async function saveTransferResult(transaction: Transaction, result: TransferResult): Promise<void> {
+    const { connection, changedScopes } = transaction;
     const { bookId, coverHash, status } = result;
     if (status === "downloaded" || status === "missingOnDevice") {
         await connection
@@ -87,14 +95,24 @@ async function saveTransferResult({ connection, changedScopes }: Transaction, re
         await upsertRows(connection, syncedCovers, [{ bookId, coverHash, syncError }]);
         changedScopes.add(SYNC_STATE_SCOPE);
     }
+    if (status === "uploaded") {
+        await updateSyncState(transaction, { checkpoint: result.checkpoint });
+    }
+}
+
+/** Each upload is its own batch, because the checkpoints of concurrent uploads would have no known order. */
+function splitIntoTransferBatches(covers: readonly PendingCover[]): PendingCover[][] {
+    const uploads = covers.filter((cover) => cover.coverLocalPath !== null);
+    const downloads = covers.filter((cover) => cover.coverLocalPath === null);
+    return [...splitIntoBatches(uploads, 1), ...splitIntoBatches(downloads, CONCURRENT_DOWNLOAD_COUNT)];
 }
 
 /** Uploads the covers that the server lacks and downloads those that this device lacks. A 404 stays pending. */
 export async function transferCovers(run: SyncRun): Promise<void> {
     const covers = await run.database.write(listPendingCovers);
     let completedCount = 0;
-    for (const batch of splitIntoBatches(covers, CONCURRENT_TRANSFER_COUNT)) {
-        if (covers.length > CONCURRENT_TRANSFER_COUNT) {
+    for (const batch of splitIntoTransferBatches(covers)) {
+        if (covers.length > MAX_UNREPORTED_COVER_COUNT) {
             run.reportProgress({ step: "covers", completedCount, totalCount: covers.length });
         }
         const results = await Promise.all(batch.map((cover) => transferCover(run, cover)));

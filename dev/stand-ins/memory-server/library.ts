@@ -28,7 +28,8 @@ export function createLibrary(source?: ServerLibrary): ServerLibrary {
     };
 }
 
-function verifyCheckpoint(library: ServerLibrary, checkpoint?: string | null): void {
+/** Throws unless `checkpoint` is absent or one that `library` has issued. */
+export function verifyCheckpoint(library: ServerLibrary, checkpoint?: string | null): void {
     if (checkpoint && !library.checkpoints.includes(checkpoint)) {
         throw new HttpError("unknown_checkpoint");
     }

@@ -4,7 +4,7 @@ import type { ServerTransport } from "@/services/server-transport";
 import { type AuthOptions, createAuth } from "./auth";
 import { readUploadedCover } from "./cover-upload";
 import { HttpError } from "./errors";
-import { createLibrary, pullRecords, pushRecords, type ServerLibrary } from "./library";
+import { createLibrary, pullRecords, pushRecords, type ServerLibrary, verifyCheckpoint } from "./library";
 import { createSocketHub } from "./sockets";
 
 export interface ServerSwitches {
@@ -90,9 +90,12 @@ export function createMemoryServer(options: MemoryServerOptions): MemoryServer {
                 if ((await computeSha256(bytes)) !== searchParams.get("hash")) {
                     throw new HttpError("cover_hash_mismatch");
                 }
+                verifyCheckpoint(library, searchParams.get("checkpoint"));
+                const checkpoint = createId();
+                library.checkpoints.push(checkpoint);
                 library.coverBytesByKey.set(coverKey, bytes);
                 sockets.announceChange(token);
-                break;
+                return createJsonResponse({ checkpoint });
             }
             case "DELETE /auth/session":
                 auth.revokeToken(token);

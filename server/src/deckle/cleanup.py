@@ -12,7 +12,7 @@ from deckle.auth.sessions import delete_expired_sessions
 from deckle.covers.service import delete_unreferenced_covers
 from deckle.covers.storage import CoverStorage
 from deckle.database import AdvisoryLockId, SessionPool
-from deckle.sync.service import delete_expired_checkpoints
+from deckle.sync.checkpoints import delete_expired_checkpoints
 
 
 async def delete_expired_data(pool: SessionPool, storage: CoverStorage) -> None:

@@ -57,12 +57,12 @@ class Device:
     def pull_records(self, **params):
         return self.pull_page(**params)["records"]
 
-    def request_cover_upload(self, content, book_id="book-1", content_hash=None):
-        params = {"hash": content_hash or compute_sha256(content)}
+    def request_cover_upload(self, content, book_id="book-1", content_hash=None, **params):
+        params["hash"] = content_hash or compute_sha256(content)
         return self.client.put(f"/covers/{book_id}", params=params, files={"file": ("cover.jpg", content)})
 
     def upload_cover(self, content):
-        self.request_cover_upload(content).raise_for_status()
+        return self.request_cover_upload(content).raise_for_status().json()
 
     def request_cover(self, book_id="book-1", **params):
         return self.client.get(f"/covers/{book_id}", params=params)

@@ -1,5 +1,5 @@
 from tests.support.device import get_error
-from tests.support.factories import create_record
+from tests.support.factories import create_jpeg, create_record
 from tests.support.postgres import restore_database_on_exit
 
 
@@ -20,6 +20,19 @@ def test_an_older_checkpoint_stays_valid(device, second_device):
 def test_a_push_with_an_unknown_checkpoint_stores_nothing(device):
     assert get_error(device.request_push(create_record(), checkpoint="unknown")) == (409, "unknown_checkpoint")
     assert device.pull_records() == []
+
+
+def test_a_cover_upload_with_an_unknown_checkpoint_stores_nothing(device):
+    assert get_error(device.request_cover_upload(create_jpeg(), checkpoint="unknown")) == (409, "unknown_checkpoint")
+    assert device.request_cover().status_code == 404
+
+
+def test_a_restore_that_lost_only_a_cover_is_detected(isolated_stack, isolated_device):
+    isolated_device.push_records(create_record())
+    with restore_database_on_exit(isolated_stack.database_name):
+        checkpoint = isolated_device.upload_cover(create_jpeg())["checkpoint"]
+
+    assert get_error(isolated_device.request_pull(checkpoint=checkpoint)) == (409, "unknown_checkpoint")
 
 
 def test_a_restore_is_detected_after_sequence_numbers_are_reused(isolated_stack, isolated_device):

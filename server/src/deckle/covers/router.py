@@ -1,4 +1,4 @@
-from fastapi import APIRouter, Response, UploadFile, status
+from fastapi import APIRouter, Response, UploadFile
 
 from deckle.auth.dependencies import PrincipalDep
 from deckle.auth.errors import UnauthorizedError
@@ -10,9 +10,10 @@ from deckle.covers.errors import (
     MediaUnavailableError,
     UnsupportedCoverTypeError,
 )
-from deckle.covers.schemas import BookId, CoverHash, OptionalCoverHash
+from deckle.covers.schemas import BookId, CoverHash, CoverUploadResponse, OptionalCheckpoint, OptionalCoverHash
 from deckle.dependencies import DatabaseDep
 from deckle.errors import DatabaseUnavailableError, InvalidRequestError, PayloadTooLargeError, describe_errors
+from deckle.sync.errors import UnknownCheckpointError
 
 MULTIPART_OVERHEAD_BYTES = 4096
 
@@ -26,9 +27,10 @@ router = APIRouter(
 @router.put(
     "/{bookId}",
     operation_id="uploadCover",
-    status_code=status.HTTP_204_NO_CONTENT,
     max_body_size=service.MAX_COVER_BYTES + MULTIPART_OVERHEAD_BYTES,
-    responses=describe_errors(CoverHashMismatchError, PayloadTooLargeError, UnsupportedCoverTypeError),
+    responses=describe_errors(
+        CoverHashMismatchError, UnknownCheckpointError, PayloadTooLargeError, UnsupportedCoverTypeError
+    ),
 )
 async def upload_cover(
     book_id: BookId,
@@ -37,9 +39,10 @@ async def upload_cover(
     principal: PrincipalDep,
     database: DatabaseDep,
     storage: CoverStorageDep,
-) -> None:
+    checkpoint: OptionalCheckpoint = None,
+) -> CoverUploadResponse:
     """Store a JPEG of at most 2 MB, before or after its book is pushed. Covers with other hashes are kept."""
-    await service.store_cover(database, storage, principal, book_id, content_hash, await file.read())
+    return await service.store_cover(database, storage, principal, book_id, content_hash, await file.read(), checkpoint)
 
 
 @router.get(

@@ -12,9 +12,11 @@ from deckle.auth.errors import UnauthorizedError
 from deckle.auth.tokens import Principal
 from deckle.covers.errors import CoverHashMismatchError, CoverNotFoundError, UnsupportedCoverTypeError
 from deckle.covers.models import Cover
+from deckle.covers.schemas import CoverUploadResponse
 from deckle.covers.storage import CoverKey, CoverStorage
 from deckle.errors import PayloadTooLargeError
 from deckle.live_updates.events import publish_event
+from deckle.sync.checkpoints import add_checkpoint, verify_checkpoint
 from deckle.sync.models import Record
 
 MAX_COVER_BYTES = 2 * 1024 * 1024
@@ -24,8 +26,14 @@ UNREFERENCED_COVER_RETENTION = timedelta(days=30)
 
 
 async def store_cover(
-    database: AsyncSession, storage: CoverStorage, principal: Principal, book_id: str, content_hash: str, content: bytes
-) -> None:
+    database: AsyncSession,
+    storage: CoverStorage,
+    principal: Principal,
+    book_id: str,
+    content_hash: str,
+    content: bytes,
+    checkpoint_id: str | None,
+) -> CoverUploadResponse:
     if len(content) > MAX_COVER_BYTES:
         raise PayloadTooLargeError
     if not content.startswith(JPEG_SIGNATURE):
@@ -34,15 +42,19 @@ async def store_cover(
         raise CoverHashMismatchError
 
     # FOR KEY SHARE makes a concurrent account deletion wait, so that it also deletes this file.
-    if await database.get(Account, principal.account_id, with_for_update={"read": True, "key_share": True}) is None:
+    account = await database.get(Account, principal.account_id, with_for_update={"read": True, "key_share": True})
+    if account is None:
         raise UnauthorizedError
+    await verify_checkpoint(database, account.id, checkpoint_id)
 
     key = CoverKey(principal.account_id, book_id, content_hash)
     statement = insert(Cover).values(asdict(key))
     await database.execute(statement.on_conflict_do_update(constraint="pk_covers", set_={"uploaded_at": func.now()}))
     await storage.write_file(key, content)
     await publish_event(database, "library_changed", principal)
+    new_checkpoint_id = add_checkpoint(database, account)
     await database.commit()
+    return CoverUploadResponse(checkpoint=new_checkpoint_id)
 
 
 async def read_cover(

@@ -29,7 +29,7 @@ class Record(Base):
 
 
 class Checkpoint(Base):
-    """The random id of one push. A restored database lacks the ids issued after its backup."""
+    """The random id of one push or cover upload. A restored database lacks the ids issued after its backup."""
 
     __tablename__ = "checkpoints"
 

@@ -88,6 +88,6 @@ class PullResponse(ApiModel):
     """The sequence number to send as the next `since`."""
     has_more: bool
     checkpoint: str | None
-    """Null until the account's first push."""
+    """Null until the account's first push or cover upload."""
     server_time: int
     """Milliseconds since the Unix epoch."""

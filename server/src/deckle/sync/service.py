@@ -1,8 +1,6 @@
 import time
-from datetime import UTC, datetime, timedelta
-from uuid import UUID, uuid4
+from uuid import UUID
 
-from sqlalchemy import delete, exists
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from deckle.account.models import Account
@@ -10,13 +8,9 @@ from deckle.auth.errors import UnauthorizedError
 from deckle.auth.tokens import Principal
 from deckle.live_updates.events import publish_event
 from deckle.sync import repository
-from deckle.sync.errors import UnknownCheckpointError
+from deckle.sync.checkpoints import add_checkpoint, verify_checkpoint
 from deckle.sync.merge import plan_merge
-from deckle.sync.models import Checkpoint
 from deckle.sync.schemas import PullQuery, PullResponse, PushRequest, PushResponse
-
-# A device whose checkpoint has been deleted uploads its library again, which is slow but loses nothing.
-CHECKPOINT_RETENTION = timedelta(days=180)
 
 
 async def push_records(database: AsyncSession, principal: Principal, request: PushRequest) -> PushResponse:
@@ -25,7 +19,7 @@ async def push_records(database: AsyncSession, principal: Principal, request: Pu
     account = await database.get(Account, principal.account_id, with_for_update={"key_share": True})
     if account is None:
         raise UnauthorizedError
-    await _verify_checkpoint(database, account.id, request.checkpoint)
+    await verify_checkpoint(database, account.id, request.checkpoint)
 
     server_time = _get_server_time()
     stored_records = await repository.load_matching_records(database, account.id, request.records)
@@ -34,15 +28,13 @@ async def push_records(database: AsyncSession, principal: Principal, request: Pu
         await repository.upsert_records(database, account, plan.winners)
         await publish_event(database, "library_changed", principal)
 
-    checkpoint = Checkpoint(account_id=account.id, id=str(uuid4()))
-    database.add(checkpoint)
-    account.last_checkpoint_id = checkpoint.id
+    checkpoint_id = add_checkpoint(database, account)
     await database.commit()
-    return PushResponse(results=plan.results, checkpoint=checkpoint.id, server_time=server_time)
+    return PushResponse(results=plan.results, checkpoint=checkpoint_id, server_time=server_time)
 
 
 async def pull_records(database: AsyncSession, account_id: UUID, query: PullQuery) -> PullResponse:
-    await _verify_checkpoint(database, account_id, query.checkpoint)
+    await verify_checkpoint(database, account_id, query.checkpoint)
     records, cursor = await repository.load_page(database, account_id, query)
 
     # Read after the records, so that the checkpoint is at least as new as each of them.
@@ -58,17 +50,5 @@ async def pull_records(database: AsyncSession, account_id: UUID, query: PullQuer
     )
 
 
-async def delete_expired_checkpoints(database: AsyncSession) -> None:
-    """Delete the checkpoints older than `CHECKPOINT_RETENTION`, except the newest of each account."""
-    is_newest = exists().where(Account.id == Checkpoint.account_id, Account.last_checkpoint_id == Checkpoint.id)
-    cutoff = datetime.now(UTC) - CHECKPOINT_RETENTION
-    await database.execute(delete(Checkpoint).where(Checkpoint.created_at < cutoff, ~is_newest))
-
-
 def _get_server_time() -> int:
     return time.time_ns() // 1_000_000
-
-
-async def _verify_checkpoint(database: AsyncSession, account_id: UUID, checkpoint_id: str | None) -> None:
-    if checkpoint_id is not None and await database.get(Checkpoint, (account_id, checkpoint_id)) is None:
-        raise UnknownCheckpointError
