@@ -4,14 +4,13 @@ import { AppState, RefreshControl } from "react-native";
 
 import { TEST_LOGIN } from "@dev/stand-ins/memory-server/auth";
 import { createFinishedBook, createRecord, listLiveRecords } from "@tests/support/factories";
-import { chooseAction, enterText, pressButton, pressControl, tapStars } from "@tests/support/interactions";
+import { chooseAction, pressButton, pressControl, tapStars } from "@tests/support/interactions";
 import { advanceTimers, renderApp, restartApp } from "@tests/support/render-app";
+import { signInOnScreen, waitForSync } from "@tests/support/sign-in";
 import { createSyncDevice, createTestServer, listServerRecords, signInDevice } from "@tests/support/sync-devices";
 import { createTestDevice } from "@tests/support/test-device";
 
 jest.mock("expo-network", () => ({ addNetworkStateListener: jest.fn(() => ({ remove: jest.fn() })) }));
-
-const OTHER_EMAIL = "other@example.com";
 
 let server, phone;
 
@@ -21,21 +20,6 @@ beforeEach(async () => {
     server = createTestServer();
     phone = await createSyncDevice(server);
 });
-
-function waitForSync() {
-    return advanceTimers(1000);
-}
-
-async function submitEmail(email = TEST_LOGIN.email) {
-    await enterText("Email", email);
-    await pressButton("Email me a code");
-}
-
-async function signInOnScreen(email = TEST_LOGIN.email) {
-    await submitEmail(email);
-    await enterText("Code", TEST_LOGIN.code);
-    await waitForSync();
-}
 
 async function renderSignedIn(initialUrl) {
     await signInDevice(phone);
@@ -90,119 +74,7 @@ describe("Device mode", () => {
     });
 });
 
-describe("sign-in", () => {
-    test("from onboarding ends on the sync status, above Home", async () => {
-        await phone.settingsStore.updateSettings({ isOnboarded: false });
-        await renderApp(phone);
-        await pressControl("radio", /With a free account/);
-        await pressButton("Continue");
-
-        await signInOnScreen();
-
-        expect(screen.getByText("Up to date")).toBeOnTheScreen();
-        await pressButton("Back");
-        expect(screen).toHavePathname("/");
-    });
-
-    test("refuses a malformed address without a request", async () => {
-        await renderApp(phone, "/sign-in");
-
-        await submitEmail("reader");
-
-        expect(screen.getByText("Enter an email address, like you@example.com.")).toBeOnTheScreen();
-        expect(phone.transport.fetch).not.toHaveBeenCalled();
-    });
-
-    test("says when the server is unreachable", async () => {
-        server.switches.isOffline = true;
-        await renderApp(phone, "/sign-in");
-
-        await submitEmail();
-
-        expect(await screen.findByText(/^Can't reach Deckle/)).toBeOnTheScreen();
-    });
-});
-
-describe("the code step", () => {
-    beforeEach(async () => {
-        server = createTestServer({ resendIntervalSeconds: 60 });
-        await renderApp(await createSyncDevice(server), "/sign-in");
-        await submitEmail();
-    });
-
-    test("offers autofill", async () => {
-        expect(await screen.findByLabelText("Code")).toHaveProp("autoComplete", "one-time-code");
-    });
-
-    test("accepts a pasted code with spaces and punctuation", async () => {
-        await enterText("Code", " 1234 5678.");
-
-        expect(await screen.findByText("Up to date")).toBeOnTheScreen();
-    });
-
-    test("says that a code is wrong", async () => {
-        await enterText("Code", "00000000");
-
-        expect(await screen.findByText(/^That code isn't right/)).toBeOnTheScreen();
-    });
-
-    test("says that a code has expired", async () => {
-        server.clock.advanceTime(600_000);
-
-        await enterText("Code", TEST_LOGIN.code);
-
-        expect(await screen.findByText("That code has expired. Send a new one.")).toBeOnTheScreen();
-    });
-
-    test("says how long a rate limit lasts", async () => {
-        server.clock.advanceTime(15_000);
-        await pressButton("Use a different email");
-
-        await submitEmail();
-
-        expect(await screen.findByText("Too many tries. Try again in 45 seconds.")).toBeOnTheScreen();
-    });
-
-    test("sends a new code after the countdown", async () => {
-        expect(await screen.findByText("You can ask for a new code in 60s")).toBeOnTheScreen();
-        server.clock.advanceTime(60_000);
-        await advanceTimers(1000);
-
-        await pressButton("Send a new code");
-
-        expect(await screen.findByText("New code sent")).toBeOnTheScreen();
-    });
-});
-
-describe("sign-in to a different account", () => {
-    beforeEach(async () => {
-        await createRecord(phone.database, "book");
-        await signInDevice(phone);
-        await phone.account.signOut("keep");
-        await renderApp(phone, "/sign-in");
-        await signInOnScreen(OTHER_EMAIL);
-    });
-
-    test("uploads the library only after the reader agrees", async () => {
-        expect(await listServerRecords(server, OTHER_EMAIL)).toEqual([]);
-
-        await pressButton("Add it to this account");
-        await waitForSync();
-
-        expect(await listServerRecords(server, OTHER_EMAIL)).toHaveLength(1);
-    });
-
-    test("can remove the library instead", async () => {
-        await pressButton("Remove it from this device");
-        await pressButton("Remove and sign in");
-        await waitForSync();
-
-        expect(screen.getByText(OTHER_EMAIL)).toBeOnTheScreen();
-        expect(await listLiveRecords(phone.database, "book")).toEqual([]);
-    });
-});
-
-describe("triggers", () => {
+describe("sync triggers", () => {
     const returnToForeground = () =>
         AppState.addEventListener.mock.calls.forEach(([event, listener]) => event === "change" && listener("active"));
 
@@ -221,7 +93,7 @@ describe("triggers", () => {
     });
 });
 
-describe("status", () => {
+describe("sync status", () => {
     test("More shows Waiting, the last sync and the pending count during an outage", async () => {
         await renderSignedIn("/");
         server.switches.isOffline = true;
@@ -253,7 +125,7 @@ describe("status", () => {
     });
 });
 
-describe("leaving", () => {
+describe("sign-out and account deletion", () => {
     beforeEach(() => createRecord(phone.database, "book"));
 
     test("sign-out warns about unsynced changes", async () => {
