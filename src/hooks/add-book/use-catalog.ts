@@ -38,12 +38,15 @@ function useCatalogQuery(
     loadBooks: LoadBooks,
     options?: Pick<UseQueryOptions<CatalogResult>, "enabled" | "placeholderData">,
 ): UseQueryResult<CatalogResult> {
-    const { bookSource, serverTransport } = useServices();
+    const { bookSource, serverTransport, tokenStore } = useServices();
     const transport = useSettings().storageMode === "account" ? serverTransport : null;
     return useQuery({
         queryKey,
         queryFn: () =>
-            queryCatalog(transport ? [createServerBookSource(transport), bookSource] : [bookSource], loadBooks),
+            queryCatalog(
+                transport ? [createServerBookSource(transport, tokenStore), bookSource] : [bookSource],
+                loadBooks,
+            ),
         // The next screen that needs an offline result tries the source again.
         staleTime: (query) => (query.state.data?.isOffline ? 0 : Infinity),
         refetchOnWindowFocus: false,
