@@ -1,4 +1,4 @@
-import { Mutex } from "async-mutex";
+import { Semaphore } from "async-mutex";
 import { drizzle } from "drizzle-orm/sqlite-proxy";
 
 import type { Clock } from "@/services/clock";
@@ -6,6 +6,9 @@ import type { SqlDriver } from "@/services/sql-driver";
 
 import { recomputeDerivedProgress } from "./derived-progress";
 import type { Connection, Transaction } from "./transaction";
+
+// Each query is three round trips to SQLite's thread, which concurrent queries overlap.
+const MAX_CONCURRENT_READ_COUNT = 16;
 
 export type CommitListener = (commit: Pick<Transaction, "changedScopes" | "hasLocalChanges">) => void;
 
@@ -34,8 +37,8 @@ export function createConnection(executeSql: SqlDriver["executeSql"]): Connectio
 
 /** Wraps `driver`, whose schema is already migrated. */
 export function createDatabase({ driver, clock, createId }: DatabaseDependencies): Database {
-    // Statements on one SQLite connection join whichever transaction is open, so all access is serialized.
-    const mutex = new Mutex();
+    // Statements on one SQLite connection join whichever transaction is open, so a write takes every permit.
+    const semaphore = new Semaphore(MAX_CONCURRENT_READ_COUNT);
     const listeners = new Set<CommitListener>();
     const transactionConnection = createConnection(driver.executeSql);
 
@@ -59,9 +62,9 @@ export function createDatabase({ driver, clock, createId }: DatabaseDependencies
 
     return {
         connection: createConnection((statement, parameters) =>
-            mutex.runExclusive(() => driver.executeSql(statement, parameters)),
+            semaphore.runExclusive(() => driver.executeSql(statement, parameters)),
         ),
-        write: (operation) => mutex.runExclusive(() => runTransaction(operation)),
+        write: (operation) => semaphore.runExclusive(() => runTransaction(operation), MAX_CONCURRENT_READ_COUNT),
         subscribe: (listener) => {
             listeners.add(listener);
             return () => listeners.delete(listener);

@@ -49,10 +49,13 @@ function listReadingDays(connection: Connection, month: Period): Promise<Reading
 
 /** Returns the totals of `month`, and each day's book: the one with the most minutes, or else the most pages. */
 export async function getCalendarMonth(connection: Connection, month: Period): Promise<CalendarMonth> {
-    const days = await listReadingDays(connection, month);
-    const finishedCountByDate = await countFinishedByPeriod(connection, month);
+    const [days, finishedCountByDate, totals] = await Promise.all([
+        listReadingDays(connection, month),
+        countFinishedByPeriod(connection, month),
+        getPeriodTotals(connection, month),
+    ]);
     const finishDates = Object.keys(finishedCountByDate).filter((date) => getDatePrecision(date) === "day");
-    return { month, days, finishDates, totals: await getPeriodTotals(connection, month) };
+    return { month, days, finishDates, totals };
 }
 
 /** Returns the Reads that were logged or finished on `date`, by title, each with that day's Sessions. */

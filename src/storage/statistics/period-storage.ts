@@ -17,6 +17,14 @@ import { countFinishedByPeriod, getPeriodTotals, listActiveYears } from "./total
 const COVER_COUNT = 3;
 const RANKING_LENGTH = 15;
 
+async function getGenreCounts(
+    connection: Connection,
+    period: Period,
+): Promise<Pick<PeriodOverview, "topGenres" | "otherGenreCount">> {
+    const topGenres = await listChartGenres(connection, period);
+    return { topGenres, otherGenreCount: await countReads(connection, matchOtherGenres(period, topGenres)) };
+}
+
 /** Returns the overview of `selectedPeriod`. Null selects the initial period for `today`. */
 export async function getPeriodOverview(
     connection: Connection,
@@ -25,33 +33,29 @@ export async function getPeriodOverview(
 ): Promise<PeriodOverview> {
     const activeYears = await listActiveYears(connection);
     const period = selectedPeriod ?? selectInitialPeriod(activeYears, today);
-    const topGenres = await listChartGenres(connection, period);
-    return {
-        period,
-        activeYears,
-        totals: await getPeriodTotals(connection, period),
-        finishedCountByPeriod: await countFinishedByPeriod(connection, period),
-        undatedCount: await countReads(connection, isUndatedFinishedRead),
-        topGenres,
-        otherGenreCount: await countReads(connection, matchOtherGenres(period, topGenres)),
-        topRatedBooks: await listTopRatedReads(connection, period, COVER_COUNT),
-    };
+    const [genreCounts, totals, finishedCountByPeriod, undatedCount, topRatedBooks] = await Promise.all([
+        getGenreCounts(connection, period),
+        getPeriodTotals(connection, period),
+        countFinishedByPeriod(connection, period),
+        countReads(connection, isUndatedFinishedRead),
+        listTopRatedReads(connection, period, COVER_COUNT),
+    ]);
+    return { period, activeYears, ...genreCounts, totals, finishedCountByPeriod, undatedCount, topRatedBooks };
 }
 
 /** Returns the rankings and distributions of `period`. */
 export async function getPeriodBreakdown(connection: Connection, period: Period): Promise<PeriodBreakdown> {
-    const groups = await connection
-        .select({ format: reads.format, pace: books.pace, rating: reads.rating, readCount: count() })
-        .from(reads)
-        .innerJoin(books, isLiveReadOfBook)
-        .where(matchFinishedReads(period))
-        .groupBy(reads.format, books.pace, reads.rating);
-    return {
-        period,
-        ...computeDistributions(groups),
-        tropes: await listTopTags(connection, period, "trope", RANKING_LENGTH),
-        narrators: await listTopNarrators(connection, period, RANKING_LENGTH),
-        authors: await listTopTags(connection, period, "author", RANKING_LENGTH),
-        moods: await listTopTags(connection, period, "mood", RANKING_LENGTH),
-    };
+    const [groups, tropes, narrators, authors, moods] = await Promise.all([
+        connection
+            .select({ format: reads.format, pace: books.pace, rating: reads.rating, readCount: count() })
+            .from(reads)
+            .innerJoin(books, isLiveReadOfBook)
+            .where(matchFinishedReads(period))
+            .groupBy(reads.format, books.pace, reads.rating),
+        listTopTags(connection, period, "trope", RANKING_LENGTH),
+        listTopNarrators(connection, period, RANKING_LENGTH),
+        listTopTags(connection, period, "author", RANKING_LENGTH),
+        listTopTags(connection, period, "mood", RANKING_LENGTH),
+    ]);
+    return { period, ...computeDistributions(groups), tropes, narrators, authors, moods };
 }

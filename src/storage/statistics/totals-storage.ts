@@ -29,7 +29,7 @@ export async function getPeriodTotals(connection: Connection, period: Period): P
         .where(matchSessions(period))
         .groupBy(sessions.readId)
         .as("logged_reads");
-    const [sessionTotals] = await connection
+    const sessionTotalsQuery = connection
         .select({
             sessionCount: sql<number>`total(${loggedReads.sessionCount})`,
             pageCount: sumWhere(sql`${loggedReads.amount}`, not(isAudioRead)),
@@ -38,7 +38,7 @@ export async function getPeriodTotals(connection: Connection, period: Period): P
         .from(loggedReads)
         .innerJoin(reads, eq(reads.id, loggedReads.readId))
         .innerJoin(books, isLiveReadOfBook);
-    const [readTotals] = await connection
+    const readTotalsQuery = connection
         .select({
             finishedCount: count(),
             unloggedPageCount: sumWhere(books.pageCount, and(not(isAudioRead), isUnloggedRead)),
@@ -47,6 +47,7 @@ export async function getPeriodTotals(connection: Connection, period: Period): P
         .from(reads)
         .innerJoin(books, isLiveReadOfBook)
         .where(matchFinishedReads(period));
+    const [[sessionTotals], [readTotals]] = await Promise.all([sessionTotalsQuery, readTotalsQuery]);
     // An aggregate query without GROUP BY always returns one row.
     return { ...sessionTotals, ...readTotals } as PeriodTotals;
 }
