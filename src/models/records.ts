@@ -1,4 +1,4 @@
-import type { z } from "zod";
+import { z } from "zod";
 
 import { bookSchema } from "./book";
 import type { RecordMetadata } from "./fields";
@@ -43,9 +43,17 @@ export type RecordInput<Type extends RecordType> = Omit<z.input<(typeof RECORD_S
 
 type RecordVersion = Pick<RecordMetadata, "updatedAt" | "changeId">;
 
-/** Validates `value` as a record of `type` and fills its defaults. Throws a ZodError when it is invalid. */
-export function parseRecord<Type extends RecordType>(type: Type, value: unknown): RecordByType[Type] {
-    return RECORD_SCHEMAS[type].parse(value) as RecordByType[Type];
+// Compiling a schema takes as long as validating about this many records without it.
+const MIN_RECORD_COUNT_TO_COMPILE = 200;
+const compiledSchemas: Partial<Record<RecordType, z.ZodType>> = {};
+
+/** Validates `values` as records of `type` and fills their defaults. Throws a ZodError when one is invalid. */
+export function parseRecords<Type extends RecordType>(type: Type, values: readonly unknown[]): RecordByType[Type][] {
+    if (values.length >= MIN_RECORD_COUNT_TO_COMPILE) {
+        compiledSchemas[type] ??= z.compile(RECORD_SCHEMAS[type]);
+    }
+    const schema = compiledSchemas[type] ?? RECORD_SCHEMAS[type];
+    return values.map((value) => schema.parse(value) as RecordByType[Type]);
 }
 
 /** Returns true when `version` wins over `otherVersion` under last-write-wins. */

@@ -2,11 +2,13 @@ import { type Book, TAG_KINDS, type TagKind } from "@/models/book";
 import { normalizeText } from "@/utils/text";
 
 import { bookTags } from "./schema/books";
-import { isInList, upsertRows } from "./sql-helpers";
+import { isInList, upsertTuples } from "./sql-helpers";
 import type { Connection } from "./transaction";
 
-function listTagRows(book: Book): (typeof bookTags.$inferInsert)[] {
-    const labelsByKind: Record<TagKind, string[]> = {
+const TAG_FIELDS = ["bookId", "kind", "key", "label"] satisfies (keyof typeof bookTags.$inferInsert)[];
+
+function getLabelsByKind(book: Book): Record<TagKind, string[]> {
+    return {
         genre: book.genres,
         trope: book.tropes,
         mood: book.moods,
@@ -15,19 +17,25 @@ function listTagRows(book: Book): (typeof bookTags.$inferInsert)[] {
         series: book.seriesName === null ? [] : [book.seriesName],
         shelf: book.shelfIds,
     };
-    return TAG_KINDS.flatMap((kind) =>
-        labelsByKind[kind].map((label) => ({
-            bookId: book.id,
-            kind,
-            key: kind === "shelf" ? label : normalizeText(label),
-            label,
-        })),
-    );
+}
+
+/** Returns the values of TAG_FIELDS for each tag of `books`. */
+function listTagTuples(books: readonly Book[]): string[][] {
+    const tuples: string[][] = [];
+    for (const book of books) {
+        const labelsByKind = getLabelsByKind(book);
+        for (const kind of TAG_KINDS) {
+            for (const label of labelsByKind[kind]) {
+                tuples.push([book.id, kind, kind === "shelf" ? label : normalizeText(label), label]);
+            }
+        }
+    }
+    return tuples;
 }
 
 /** Rebuilds the `book_tags` rows of `changedBooks`. A deleted book has none. */
 export async function replaceBookTags(connection: Connection, changedBooks: readonly Book[]): Promise<void> {
     const bookIds = changedBooks.map((book) => book.id);
     await connection.delete(bookTags).where(isInList(bookTags.bookId, bookIds));
-    await upsertRows(connection, bookTags, changedBooks.filter((book) => !book.deleted).flatMap(listTagRows));
+    await upsertTuples(connection, bookTags, TAG_FIELDS, listTagTuples(changedBooks.filter((book) => !book.deleted)));
 }

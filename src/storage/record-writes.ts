@@ -2,7 +2,7 @@ import { z } from "zod";
 
 import type { Book } from "@/models/book";
 import type { RecordMetadata } from "@/models/fields";
-import { parseRecord, type RecordByType, type RecordInput, type RecordType } from "@/models/records";
+import { parseRecords, RECORD_SCHEMAS, type RecordByType, type RecordInput, type RecordType } from "@/models/records";
 import { getTombstoneFields } from "@/models/tombstones";
 
 import { deriveColumns } from "./derived-columns";
@@ -10,7 +10,7 @@ import { replaceBookTags } from "./derived-tags";
 import { getLocalValue, type LocalValue } from "./local-value-storage";
 import { listRecordsById } from "./record-queries";
 import { RECORD_TABLES } from "./record-tables";
-import { upsertRows } from "./sql-helpers";
+import { upsertTuples } from "./sql-helpers";
 import type { Transaction } from "./transaction";
 
 /** Server time minus device time, in milliseconds. Sync sets it; it is absent in Device mode. */
@@ -33,12 +33,21 @@ export async function putRecords<Type extends RecordType>(
     records: readonly RecordByType[Type][],
     origin: keyof typeof SYNC_STATE_BY_ORIGIN,
 ): Promise<void> {
-    if (records.length === 0) {
+    const [firstRecord] = records;
+    if (!firstRecord) {
         return;
     }
     const syncState = SYNC_STATE_BY_ORIGIN[origin];
-    const rows = records.map((record) => ({ ...record, ...deriveColumns(type, record), ...syncState }));
-    await upsertRows(transaction.connection, RECORD_TABLES[type], rows);
+    const syncValues = Object.values(syncState);
+    const recordFields = Object.keys(RECORD_SCHEMAS[type].shape) as (keyof RecordByType[Type] & string)[];
+    const fields = [...recordFields, ...Object.keys(deriveColumns(type, firstRecord)), ...Object.keys(syncState)];
+    // Merging the three parts of each row into one object would take longer than the insert.
+    const tuples = records.map((record) =>
+        recordFields
+            .map((field): unknown => record[field])
+            .concat(Object.values(deriveColumns(type, record)), syncValues),
+    );
+    await upsertTuples(transaction.connection, RECORD_TABLES[type], fields, tuples);
     if (type === "book") {
         await replaceBookTags(transaction.connection, records as readonly Book[]);
     }
@@ -65,15 +74,14 @@ async function writeNewVersions<Type extends RecordType>(
     }
     const serverTime = transaction.now + ((await getLocalValue(transaction.connection, SERVER_CLOCK_OFFSET)) ?? 0);
     const changeId = transaction.createId();
-    const records = drafts.map((draft) =>
-        parseRecord(type, {
-            ...draft,
-            id: draft.id ?? transaction.createId(),
-            createdAt: draft.createdAt ?? transaction.now,
-            updatedAt: Math.max(serverTime, (draft.updatedAt ?? 0) + 1),
-            changeId,
-        }),
-    );
+    const versions = drafts.map((draft) => ({
+        ...draft,
+        id: draft.id ?? transaction.createId(),
+        createdAt: draft.createdAt ?? transaction.now,
+        updatedAt: Math.max(serverTime, (draft.updatedAt ?? 0) + 1),
+        changeId,
+    }));
+    const records = parseRecords(type, versions);
     await putRecords(transaction, type, records, "local");
     return records;
 }

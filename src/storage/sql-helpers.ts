@@ -19,31 +19,38 @@ export function matchSearchText(column: SQLWrapper, query: string): SQL | undefi
 }
 
 /**
- * Inserts `rows`, which all have the same fields, and updates those fields of the rows that exist.
+ * Inserts `tuples`, each with one value per entry of `fields`, and updates those fields of the rows that exist.
  * Each batch is one JSON parameter, which avoids building and binding a placeholder per cell.
  */
-export async function upsertRows(
+export async function upsertTuples(
     connection: Connection,
     table: SQLiteTable,
-    rows: readonly Record<string, unknown>[],
+    fields: readonly string[],
+    tuples: readonly unknown[][],
 ): Promise<void> {
-    const [firstRow] = rows;
-    if (!firstRow) {
-        return;
-    }
-    const columns = Object.entries(getTableColumns(table)).filter(([field]) => field in firstRow);
-    const names = columns.map(([, column]) => `"${column.name}"`);
+    const columns = getTableColumns(table);
+    const names = fields.map((field) => `"${columns[field]?.name}"`);
     const nameList = sql.raw(names.join(", "));
     const valueList = sql.raw(names.map((_, index) => `value ->> ${index}`).join(", "));
     const assignments = sql.raw(names.map((name) => `${name} = excluded.${name}`).join(", "));
 
-    for (const batch of splitIntoBatches(rows, UPSERT_BATCH_SIZE)) {
-        const json = JSON.stringify(batch.map((row) => columns.map(([field]) => row[field])));
+    for (const batch of splitIntoBatches(tuples, UPSERT_BATCH_SIZE)) {
         // Materializing parses each row once, not once per column.
         // SQLite's parser needs a WHERE clause between SELECT and ON CONFLICT.
         await connection.run(sql`
-            with batch as materialized (select jsonb(value) as value from json_each(${json}))
+            with batch as materialized (select jsonb(value) as value from json_each(${JSON.stringify(batch)}))
             insert into ${table} (${nameList}) select ${valueList} from batch where true
             on conflict do update set ${assignments}`);
     }
+}
+
+/** Like `upsertTuples`, for `rows` that all have the same fields. A field that is not a column is ignored. */
+export function upsertRows(
+    connection: Connection,
+    table: SQLiteTable,
+    rows: readonly Record<string, unknown>[],
+): Promise<void> {
+    const fields = Object.keys(getTableColumns(table)).filter((field) => field in (rows[0] ?? {}));
+    const tuples = rows.map((row) => fields.map((field) => row[field]));
+    return upsertTuples(connection, table, fields, tuples);
 }

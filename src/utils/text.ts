@@ -3,23 +3,23 @@ const UNDECOMPOSED_LETTERS: Record<string, string> = { ø: "o", ł: "l", đ: "d"
 /** Whitespace and punctuation between words. The capture group makes `split` return the separators too. */
 export const WORD_SEPARATOR = /([\s.,;:!?"“”()—…、。]+)/;
 
-/** Returns the form of `text` that search and tag matching compare: no case, accents, hyphens or curly apostrophes. */
-export function normalizeText(text: string): string {
-    // Most text is printable ASCII, for which Unicode normalization is slow and changes nothing.
-    if (!/[^ -~]/.test(text)) {
-        return text
-            .toLowerCase()
-            .replace(/[ -]{2,}|-/g, " ")
-            .trim();
-    }
+/** A run of whitespace and hyphens, other than one plain space. */
+const IRREGULAR_SPACING = /[\s\u2010-\u2015-]{2,}|[\u2010-\u2015-]|[^\S ]/g;
+
+function foldCharacters(text: string): string {
     return text
         .normalize("NFKD")
         .toLowerCase()
         .replace(/[\u0300-\u036f]/g, "")
         .replace(/[øłđıßæœ]/g, (letter) => UNDECOMPOSED_LETTERS[letter] ?? letter)
-        .replace(/[‘’]/g, "'")
-        .replace(/[\s\u2010-\u2015-]+/g, " ")
-        .trim();
+        .replace(/[‘’]/g, "'");
+}
+
+/** Returns the form of `text` that search and tag matching compare: no case, accents, hyphens or curly apostrophes. */
+export function normalizeText(text: string): string {
+    // Most text is printable ASCII, for which Unicode normalization is slow and changes nothing.
+    const foldedText = /[^ -~]/.test(text) ? foldCharacters(text) : text.toLowerCase();
+    return foldedText.replace(IRREGULAR_SPACING, " ").trim();
 }
 
 /** Returns the normalized words of `searchText`. Punctuation is dropped, unless `searchText` has nothing else. */

@@ -1,4 +1,4 @@
-import { parseRecord } from "@/models/records";
+import { RECORD_SCHEMAS } from "@/models/records";
 import { listRecords } from "@/storage/record-queries";
 import { insertRecord } from "@/storage/record-writes";
 
@@ -16,7 +16,7 @@ const DEFAULT_FIELDS = {
 
 /** Returns a valid record of `type` without storing it. Its id defaults to the type's name. */
 export function buildRecord(type, fields = {}) {
-    return parseRecord(type, {
+    return RECORD_SCHEMAS[type].parse({
         id: type,
         createdAt: 1,
         updatedAt: 1,

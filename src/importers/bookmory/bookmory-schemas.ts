@@ -1,15 +1,16 @@
 import { z } from "zod";
 
 // Bookmory writes an absent value as null, as an empty value, or not at all.
-const textSchema = z.string().catch("");
-const numberSchema = z.coerce.number().min(0).catch(0);
-const textListSchema = z.array(z.coerce.string()).catch([]);
-const keySchema = z.union([z.string(), z.number()]).transform(String).catch("");
+// `default` handles a missing field without building the error that `catch` would discard.
+const textSchema = z.string().default("").catch("");
+const numberSchema = z.coerce.number().min(0).default(0).catch(0);
+const textListSchema = z.array(z.coerce.string()).default([]).catch([]);
+const keySchema = z.union([z.string(), z.number()]).transform(String).default("").catch("");
 
 const MAX_INSTANT = Date.UTC(3000, 0);
 
 /** Epoch milliseconds, where 0 means unset. */
-const instantSchema = z.coerce.number().int().min(0).max(MAX_INSTANT).catch(0);
+const instantSchema = z.coerce.number().int().min(0).max(MAX_INSTANT).default(0).catch(0);
 
 /** Seconds east of UTC. */
 const offsetSchema = z.coerce.number().min(-86_400).max(86_400).nullish().catch(null);
@@ -51,7 +52,7 @@ export const bookmoryBookSchema = z.object({
     series_number: numberSchema,
     series_number_decimal: numberSchema,
     owned: z.boolean().nullish().catch(null),
-    purchases: z.array(z.unknown()).catch([]),
+    purchases: z.array(z.unknown()).default([]).catch([]),
     reads: z.array(readSchema).nullish(),
     created_at: instantSchema,
 });

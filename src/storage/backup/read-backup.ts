@@ -1,7 +1,7 @@
-import type { z } from "zod";
+import { z } from "zod";
 
 import { createRecordLists, type RecordLists } from "@/models/record-lists";
-import { RECORD_SCHEMAS, type RecordByType, type RecordType } from "@/models/records";
+import { parseRecords, type RecordByType, type RecordType } from "@/models/records";
 import { UserFacingError } from "@/models/user-facing-error";
 import { createStoredCover } from "@/services/cover-store";
 import { decodeUtf8 } from "@/utils/utf8";
@@ -51,12 +51,14 @@ function parseJson(name: string, bytes: Uint8Array): unknown {
     }
 }
 
-function validateContent<Value>(name: string, schema: z.ZodType<Value>, content: unknown): Value {
-    const result = schema.safeParse(content);
-    if (!result.success) {
-        throw createDamageError(`“${name}” holds something Deckle doesn’t recognize`);
+/** Returns the result of `parseContent`, and reports a ZodError from it as damage to the entry `name`. */
+function validateContent<Value>(name: string, parseContent: () => Value): Value {
+    try {
+        return parseContent();
+    } catch (error) {
+        const isInvalid = error instanceof z.ZodError;
+        throw isInvalid ? createDamageError(`“${name}” holds something Deckle doesn’t recognize`) : error;
     }
-    return result.data;
 }
 
 // Safari and the Files app unpack a zip file into a directory. Compressing it again puts every entry in there.
@@ -77,7 +79,7 @@ async function readManifest(archive: ZipArchive): Promise<Manifest> {
     if (header.data.schemaVersion > BACKUP_SCHEMA_VERSION) {
         throw new UserFacingError("This backup was made by a newer version of Deckle. Update the app, then try again.");
     }
-    return validateContent(MANIFEST_ENTRY_NAME, manifestSchema, content);
+    return validateContent(MANIFEST_ENTRY_NAME, () => manifestSchema.parse(content));
 }
 
 async function readRecords(
@@ -92,10 +94,10 @@ async function readRecords(
         if ((await computeSha256(bytes)) !== sha256) {
             throw createDamageError(`“${name}” has changed since it was exported`);
         }
-        const schema: z.ZodType<RecordByType[RecordType]> = RECORD_SCHEMAS[type];
+        const content = parseJson(name, bytes);
         const recordsOfType: RecordByType[RecordType][] = records[type];
         const ids = (idsByType[type] ??= new Set());
-        for (const record of validateContent(name, schema.array(), parseJson(name, bytes))) {
+        for (const record of validateContent(name, () => parseRecords(type, z.array(z.unknown()).parse(content)))) {
             if (ids.has(record.id)) {
                 throw createDamageError(`“${name}” repeats an entry`);
             }
@@ -138,7 +140,7 @@ export async function readBackup(
 
     return {
         exportedAt: Date.parse(manifest.exportedAt),
-        appearance: validateContent(SETTINGS_ENTRY_NAME, appearanceSchema, settings),
+        appearance: validateContent(SETTINGS_ENTRY_NAME, () => appearanceSchema.parse(settings)),
         records,
         archive,
         coverPaths,

@@ -4,7 +4,7 @@ import { BOOK_FORMATS, BOOK_PACES, BOOK_STATUSES, HEAT_LEVELS, PUBLISHER_TYPES }
 import { POSITION_UNITS } from "@/models/position";
 import { QUOTE_ORIGINS } from "@/models/quote";
 import { READ_OUTCOMES } from "@/models/read";
-import { parseRecord, RECORD_TYPES } from "@/models/records";
+import { parseRecords, RECORD_TYPES } from "@/models/records";
 import { REVIEW_COPY_STATES } from "@/models/review-copy";
 import { putRecords } from "@/storage/record-writes";
 import { addCalendarDays } from "@/utils/dates";
@@ -127,7 +127,7 @@ async function createDeviceWithLibrary(fieldsByType) {
         for (const type of RECORD_TYPES) {
             for (const { coverBytes, ...fields } of fieldsByType[type]) {
                 const cover = coverBytes && (await device.services.coverStore.saveCover(coverBytes));
-                await putRecords(transaction, type, [parseRecord(type, { ...fields, ...cover })], "local");
+                await putRecords(transaction, type, parseRecords(type, [{ ...fields, ...cover }]), "local");
             }
         }
     });
