@@ -1,10 +1,9 @@
 import { and, desc, eq } from "drizzle-orm";
 
 import type { BookSummary } from "@/models/book";
-import { toBookSearchText } from "@/models/book-search";
 
+import { matchBookSearch } from "./book-search-sql";
 import { books, bookSummaryColumns } from "./schema/books";
-import { matchSearchText } from "./sql-helpers";
 import type { Connection } from "./transaction";
 
 const MAX_CHOICE_COUNT = 50;
@@ -14,7 +13,7 @@ export function listBookChoices(connection: Connection, query: string): Promise<
     return connection
         .select(bookSummaryColumns)
         .from(books)
-        .where(and(eq(books.deleted, false), matchSearchText(books.searchText, toBookSearchText(query))))
+        .where(and(eq(books.deleted, false), matchBookSearch(query)))
         .orderBy(desc(eq(books.status, "reading")), desc(books.updatedAt), books.sortTitle)
         .limit(MAX_CHOICE_COUNT);
 }

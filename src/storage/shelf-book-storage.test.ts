@@ -81,6 +81,14 @@ describe("search", () => {
         },
     );
 
+    test("does not find a short number inside an ISBN", async () => {
+        expect(await listTitles({ searchText: "1441" })).toEqual([]);
+    });
+
+    test("finds a book by the start of its ISBN", async () => {
+        expect(await listTitles({ searchText: "978014" })).toEqual(["Jane Eyre"]);
+    });
+
     test("ignores the punctuation between words", async () => {
         expect(await listTitles({ searchText: "Bronte, C." })).toEqual(["Jane Eyre"]);
     });

@@ -1,13 +1,13 @@
 import { and, eq, type SQL, sql, type SQLWrapper } from "drizzle-orm";
 
 import type { TagKind } from "@/models/book";
-import { toBookSearchText } from "@/models/book-search";
 import type { ShelfCriteria, ShelfSort, ShelfSource, SortKey } from "@/models/shelf-query";
 import { AUDIO_MINUTES_PER_PAGE } from "@/models/spine-packing";
 import { normalizeText } from "@/utils/text";
 
+import { matchBookSearch } from "./book-search-sql";
 import { books, bookTags } from "./schema/books";
-import { isInList, matchSearchText } from "./sql-helpers";
+import { isInList } from "./sql-helpers";
 
 const audioPageCount = sql`${books.runtimeMinutes} * 1.0 / ${AUDIO_MINUTES_PER_PAGE}`;
 const lengthInPages = sql`coalesce(
@@ -42,10 +42,10 @@ export function matchSource(source: ShelfSource): SQL | undefined {
     return matchAnyTag(source.kind, [source.label]);
 }
 
-/** Matches the books that pass `searchText` and `filters`. An ISBN in any notation is searched as its ISBN-13. */
+/** Matches the books that pass `searchText` and `filters`. */
 export function matchSearchAndFilters({ searchText, filters }: ShelfCriteria): SQL {
     const condition = and(
-        matchSearchText(books.searchText, toBookSearchText(searchText)),
+        matchBookSearch(searchText),
         filters.heat.length > 0 ? isInList(books.heat, filters.heat) : undefined,
         filters.format.length > 0 ? isInList(books.format, filters.format) : undefined,
         filters.genre.length > 0 ? matchAnyTag("genre", filters.genre) : undefined,

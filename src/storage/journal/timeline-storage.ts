@@ -12,6 +12,7 @@ import {
 } from "@/models/journal-entry";
 import { noteSchema } from "@/models/note";
 import { quoteSchema } from "@/models/quote";
+import { getBookSearchColumn } from "@/storage/book-search-sql";
 import { books } from "@/storage/schema/books";
 import { pickRecordColumns } from "@/storage/schema/columns";
 import { notes, quotes } from "@/storage/schema/journal";
@@ -36,11 +37,12 @@ const entryBookColumns = {
 };
 
 function matchFilter(table: typeof quotes | typeof notes | typeof reads, filter: JournalFilter): SQL | undefined {
+    const { searchText = "" } = filter;
     return and(
         not(table.deleted),
         not(books.deleted),
         filter.bookId ? eq(table.bookId, filter.bookId) : undefined,
-        matchSearchText(sql`${table.searchText} || ' ' || ${books.searchText}`, filter.searchText ?? ""),
+        matchSearchText(sql`${table.searchText} || ' ' || ${getBookSearchColumn(searchText)}`, searchText),
     );
 }
 
