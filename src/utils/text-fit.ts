@@ -2,7 +2,8 @@
 const FULL_WIDTH_CHARACTER = /[\u2e80-\ud7ff\uff00-\uffef]/;
 const WORD_PATTERN = /([\u2e80-\ud7ff\uff00-\uffef]|[^\s\u2e80-\ud7ff\uff00-\uffef]+)\s*/g;
 
-const SHRINK_FACTOR = 0.95;
+/** Fitted sizes are multiples of this, because the text engine caches shaping and glyphs per size. */
+export const FONT_SIZE_STEP = 0.5;
 
 /** Upper bounds on character widths in the serif face, in em. The first matching pattern applies. */
 const CHARACTER_WIDTHS = [
@@ -24,8 +25,11 @@ function classifyCharacterWidth(character: string): number {
 const widthByCharacter = new Map<string, number>();
 
 function estimateCharacterWidth(character: string): number {
-    const width = widthByCharacter.get(character) ?? classifyCharacterWidth(character);
-    widthByCharacter.set(character, width);
+    let width = widthByCharacter.get(character);
+    if (width === undefined) {
+        width = classifyCharacterWidth(character);
+        widthByCharacter.set(character, width);
+    }
     return width;
 }
 
@@ -42,15 +46,23 @@ interface TextBox {
     lineHeight: number;
 }
 
-/** Returns the widths, in em, of the runs of `text` that a line break cannot split, each with the space after it. */
-function measureWords(text: string): { width: number; spaceWidth: number }[] {
+/** The width in em of a run of text between line break opportunities, and of the space after it. */
+interface MeasuredWord {
+    width: number;
+    spaceWidth: number;
+}
+
+/** Splits `text` at its line break opportunities, and measures each run. */
+export function measureWords(text: string): MeasuredWord[] {
     return (text.match(WORD_PATTERN) ?? []).map((run) => {
         const word = run.trimEnd();
         return { width: estimateTextWidth(word), spaceWidth: word === run ? 0 : estimateCharacterWidth(" ") };
     });
 }
 
-function countLines(words: ReturnType<typeof measureWords>, lineWidth: number): number {
+/** Counts the lines that `words` take at `lineWidth` em. A word wider than a line breaks between characters. */
+export function countLines(words: readonly MeasuredWord[], lineWidth: number): number {
+    const brokenLineWidth = Math.floor(lineWidth);
     let lineCount = 1;
     let usedWidth = 0;
     for (const { width, spaceWidth } of words) {
@@ -58,17 +70,25 @@ function countLines(words: ReturnType<typeof measureWords>, lineWidth: number): 
             lineCount += 1;
             usedWidth = 0;
         }
-        usedWidth += width + spaceWidth;
+        const breakCount = width > lineWidth ? Math.floor(width / brokenLineWidth) : 0;
+        lineCount += breakCount;
+        usedWidth += width - breakCount * brokenLineWidth + spaceWidth;
     }
     return lineCount;
+}
+
+/** Returns the largest multiple of FONT_SIZE_STEP that is at most `fontSize`, and at least one step. */
+export function roundDownFontSize(fontSize: number): number {
+    return Math.max(1, Math.floor(fontSize / FONT_SIZE_STEP)) * FONT_SIZE_STEP;
 }
 
 /** Returns the largest font size at which `text` wraps inside `box` with no word broken. */
 export function fitFontSize(text: string, box: TextBox): number {
     const words = measureWords(text);
-    let fontSize = Math.min(box.maxFontSize, box.width / Math.max(1, ...words.map((word) => word.width)));
+    const longestWordWidth = Math.max(1, ...words.map((word) => word.width));
+    let fontSize = roundDownFontSize(Math.min(box.maxFontSize, box.width / longestWordWidth));
     while (fontSize > 1 && countLines(words, box.width / fontSize) * fontSize * box.lineHeight > box.height) {
-        fontSize *= SHRINK_FACTOR;
+        fontSize -= FONT_SIZE_STEP;
     }
     return fontSize;
 }
