@@ -14,10 +14,13 @@ import { PhotosDeniedSheet } from "./PhotosDeniedSheet";
 
 const SAVED_MESSAGE = HAS_PHOTO_LIBRARY ? "Saved to Photos" : "Image downloaded";
 
-const styles = StyleSheet.create({ row: { flexDirection: "row", gap: SPACING.sm }, saveButton: { flex: 1 } });
+const styles = StyleSheet.create({
+    row: { flexDirection: "row", justifyContent: "center", gap: SPACING.sm },
+    saveButton: { flex: 1, maxWidth: 420 },
+});
 
 /** Saves the card or opens the system share sheet with it. Both copy the caption. */
-export function ExportButtons(cardExport: CardExport): ReactNode {
+export function ExportButtons({ isDisabled, ...cardExport }: CardExport & { isDisabled: boolean }): ReactNode {
     const openSheet = useOpenSheet();
     const showToast = useShowToast();
     const exportCard = useExportCard(cardExport);
@@ -43,6 +46,7 @@ export function ExportButtons(cardExport: CardExport): ReactNode {
         <View style={styles.row}>
             <Button
                 label={cardExport.caption.trim() === "" ? "Save image" : "Save and copy caption"}
+                isDisabled={isDisabled}
                 isBusy={exportCard.isPending}
                 style={styles.saveButton}
                 onPress={() => exportCard.run("photos", reportSave)}
@@ -52,7 +56,7 @@ export function ExportButtons(cardExport: CardExport): ReactNode {
                     icon="share-outline"
                     label="Share to another app"
                     isFilled
-                    isDisabled={exportCard.isPending}
+                    isDisabled={isDisabled || exportCard.isPending}
                     onPress={shareCard}
                 />
             )}

@@ -1,4 +1,4 @@
-import { type ReactNode, useRef, useState } from "react";
+import { type ReactNode, useDeferredValue, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { SegmentedControl } from "@/components/controls/SegmentedControl";
@@ -38,17 +38,24 @@ export function ShareComposer({ content, handle, initialOptions }: ShareCard): R
     const [copiedCaption, setCopiedCaption] = useState<string | null>(null);
     useDiscardGuard(Boolean(editedCaption) && editedCaption !== copiedCaption);
 
+    // A card can have hundreds of views. The first render draws only the selected preview, and a background render
+    // adds its neighbors and the capture surface.
+    const isFirstRender = useDeferredValue(false, true);
+
     const caption = editedCaption ?? createCaption(content);
     const card = { content, handle, format, cardStyle };
+    const surfaceWidth = getCaptureWidth(CARD_IMAGE_SIZES[format].width);
     const formatControl = (
         <SegmentedControl label="Format" options={FORMAT_OPTIONS} value={format} onChange={setFormat} />
     );
 
     return (
         <>
-            <View style={styles.offscreen}>
-                <ShareCardView {...card} ref={surfaceRef} width={getCaptureWidth(CARD_IMAGE_SIZES[format].width)} />
-            </View>
+            {!isFirstRender && (
+                <View style={styles.offscreen}>
+                    <ShareCardView {...card} ref={surfaceRef} width={surfaceWidth} />
+                </View>
+            )}
             <FormBody
                 footer={
                     <ExportButtons
@@ -56,13 +63,14 @@ export function ShareComposer({ content, handle, initialOptions }: ShareCard): R
                         kind={content.kind}
                         options={{ format, cardStyle }}
                         caption={caption}
+                        isDisabled={isFirstRender}
                         onCaptionCopied={setCopiedCaption}
                     />
                 }
             >
                 {!isWideLayout && formatControl}
                 <TwoColumns
-                    left={<StyleCarousel {...card} onChange={setCardStyle} />}
+                    left={<StyleCarousel {...card} showsNeighbors={!isFirstRender} onChange={setCardStyle} />}
                     right={
                         <View style={isWideLayout ? styles.wideControls : styles.controls}>
                             {isWideLayout && formatControl}

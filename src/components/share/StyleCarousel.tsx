@@ -5,6 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { Chip } from "@/components/controls/Chip";
 import { useIsStyleLocked } from "@/hooks/share/use-is-style-locked";
 import { usePreviewSize } from "@/hooks/share/use-preview-size";
+import { useIsWideLayout } from "@/hooks/theme/use-is-wide-layout";
 import { CARD_FORMAT_LABELS, type CardOptions, getCardAspectRatio } from "@/models/card-options";
 import { createCaption } from "@/models/card-text";
 import { PALETTE_LABELS, PALETTE_NAMES, type PaletteName } from "@/models/settings";
@@ -18,6 +19,8 @@ import { CenteredCarousel } from "./CenteredCarousel";
 interface StyleCarouselProps extends CardOptions {
     content: CardContent;
     handle: string;
+    /** False draws only the card in `cardStyle`. */
+    showsNeighbors: boolean;
     onChange: (cardStyle: PaletteName) => void;
 }
 
@@ -34,12 +37,28 @@ const styles = StyleSheet.create({
 });
 
 /** Previews the card, one style a page. A locked style has a button that opens Support. */
-export function StyleCarousel({ content, handle, format, cardStyle, onChange }: StyleCarouselProps): ReactNode {
+export function StyleCarousel(props: StyleCarouselProps): ReactNode {
+    const { content, handle, format, cardStyle, showsNeighbors, onChange } = props;
     const { width, height } = usePreviewSize();
     const isLocked = useIsStyleLocked(cardStyle);
     const aspectRatio = getCardAspectRatio(format);
     const cardWidth = Math.floor(Math.min(width * MAX_CARD_WIDTH_RATIO, (height - SHADOW_CLEARANCE) * aspectRatio));
+    // In a wide layout the carousel ends in the middle of the screen, so the neighbors stay out of view.
+    const itemWidth = useIsWideLayout() ? width : cardWidth;
     const appearance = `${PALETTE_LABELS[cardStyle]} ${CARD_FORMAT_LABELS[format]}${isLocked ? ", watermarked" : ""}`;
+
+    const renderCard = (itemStyle: PaletteName): ReactNode =>
+        (showsNeighbors || itemStyle === cardStyle) && (
+            <View style={styles.card}>
+                <ShareCardView
+                    content={content}
+                    handle={handle}
+                    format={format}
+                    cardStyle={itemStyle}
+                    width={cardWidth}
+                />
+            </View>
+        );
 
     return (
         <View style={styles.container}>
@@ -53,19 +72,9 @@ export function StyleCarousel({ content, handle, format, cardStyle, onChange }: 
                     selectedIndex={CARD_STYLES.indexOf(cardStyle)}
                     width={width}
                     height={height}
-                    itemWidth={cardWidth}
+                    itemWidth={itemWidth}
                     onSelect={(index) => onChange(CARD_STYLES[index] ?? cardStyle)}
-                    renderItem={(itemStyle) => (
-                        <View style={styles.card}>
-                            <ShareCardView
-                                content={content}
-                                handle={handle}
-                                format={format}
-                                cardStyle={itemStyle}
-                                width={cardWidth}
-                            />
-                        </View>
-                    )}
+                    renderItem={renderCard}
                 />
             </View>
             {isLocked && (
