@@ -1,6 +1,6 @@
 import { router } from "expo-router";
 import { type ReactNode, useState } from "react";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 
 import { Button } from "@/components/controls/Button";
 import { ChoiceCard } from "@/components/controls/ChoiceCard";
@@ -36,6 +36,9 @@ const STORAGE_CHOICES = [
     },
 ] as const;
 
+/** Below this window height the illustration shrinks, which brings the last choice into view. */
+const MIN_HEIGHT_FOR_LARGE_COVERS = 700;
+
 type StorageChoice = (typeof STORAGE_CHOICES)[number]["value"];
 
 export default function OnboardingScreen(): ReactNode {
@@ -44,6 +47,7 @@ export default function OnboardingScreen(): ReactNode {
     const finishOnboarding = useFinishOnboarding();
     const [selectedChoice, setSelectedChoice] = useState<StorageChoice>("device");
     const choices = STORAGE_CHOICES.filter(({ value }) => value !== "account" || serverTransport !== null);
+    const coverWidth = useWindowDimensions().height >= MIN_HEIGHT_FOR_LARGE_COVERS ? 96 : 52;
     const settings = { isBackupReminderEnabled: selectedChoice === "backup" };
 
     function handleContinue(): void {
@@ -58,7 +62,7 @@ export default function OnboardingScreen(): ReactNode {
         <Screen headerLeft={null}>
             <ScrollBody style={{ marginTop: -SPACING.xl }}>
                 <EmptyState
-                    illustration={<CoverFan coverWidth={96} />}
+                    illustration={<CoverFan coverWidth={coverWidth} />}
                     title={"Your reading life,\nkept your way"}
                     message="No ads, no feed, no account needed."
                 />

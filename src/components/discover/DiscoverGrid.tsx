@@ -6,7 +6,6 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { OfflineNotice } from "@/components/add-book/OfflineNotice";
 import { Button } from "@/components/controls/Button";
 import { getGridColumns } from "@/components/shelf/layouts/GridLayoutRow";
-import { LayoutSkeleton } from "@/components/shelf/layouts/LayoutSkeleton";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { useDiscoverBooks } from "@/hooks/add-book/use-catalog";
 import { useLibraryMatches } from "@/hooks/add-book/use-library-matches";
@@ -16,6 +15,7 @@ import { splitIntoBatches } from "@/utils/collections";
 
 import { DiscoverFilters } from "./DiscoverFilters";
 import { type DiscoverCell, DiscoverGridRow } from "./DiscoverGridRow";
+import { DiscoverSkeleton } from "./DiscoverSkeleton";
 
 const styles = StyleSheet.create({ notice: { paddingBottom: SPACING.lg } });
 
@@ -28,7 +28,7 @@ export function DiscoverGrid({ initialGenre }: { initialGenre: string | null }):
     const { data: result, isFetching, refetch } = useDiscoverBooks(null);
     const getLibraryMatch = useLibraryMatches(result?.books ?? []);
     if (!result) {
-        return <LayoutSkeleton layout="grid" width={width} />;
+        return <DiscoverSkeleton width={width} />;
     }
 
     function changeFilter(nextFilter: DiscoverFilter): void {

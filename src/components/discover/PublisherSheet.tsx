@@ -15,6 +15,8 @@ interface PublisherSheetProps {
     onChange: (publisher: string | null) => void;
 }
 
+const ALL_PUBLISHERS_LABEL = "All presses";
+
 /** Chooses the press whose books Discover shows. */
 export function PublisherSheet({ publishers, value, onChange }: PublisherSheetProps): ReactNode {
     const closeSheet = useCloseSheet();
@@ -22,8 +24,9 @@ export function PublisherSheet({ publishers, value, onChange }: PublisherSheetPr
     const renderRow = (publisher: string | null, detail?: string): ReactNode => (
         <ListRow
             key={publisher}
-            title={publisher ?? "All presses"}
+            title={publisher ?? ALL_PUBLISHERS_LABEL}
             value={detail}
+            accessibilityLabel={publisher === value ? `${publisher ?? ALL_PUBLISHERS_LABEL} ✓` : undefined}
             hasChevron={false}
             trailing={publisher === value && <Icon name="checkmark" color="accent" />}
             onPress={() => {

@@ -14,6 +14,8 @@ interface CoverSlotProps {
     label: string;
     /** Null is an empty slot. */
     book: BookSummary | null;
+    /** The carousel hides the other slots from screen readers, so they also leave the focus order. */
+    isSelected: boolean;
     onPress: () => void;
 }
 
@@ -36,16 +38,16 @@ const useStyles = createStylesHook((colors) => ({
 }));
 
 /** One of the Reader Card's covers, or the outline that invites one. */
-export function CoverSlot({ label, book, onPress }: CoverSlotProps): ReactNode {
+export function CoverSlot({ label, book, isSelected, onPress }: CoverSlotProps): ReactNode {
     const styles = useStyles();
     return (
-        <Touchable label={`${label}: ${book?.title ?? "empty"}`} onPress={onPress}>
+        <Touchable label={`${label}: ${book?.title ?? "empty"}`} tabIndex={isSelected ? 0 : -1} onPress={onPress}>
             {book ? (
                 <BookCover book={book} width={SLOT_WIDTH} />
             ) : (
                 <View style={styles.emptySlot}>
                     <Icon name="add" size={28} color="accent" />
-                    <AppText variant="secondaryStrong" color="accent" isCentered>
+                    <AppText variant="secondaryStrong" color="accent" maxFontSizeMultiplier={1.4} isCentered>
                         Choose a book
                     </AppText>
                 </View>

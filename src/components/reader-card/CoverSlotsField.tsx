@@ -24,7 +24,16 @@ interface CoverSlotsFieldProps {
 const SLOT_LABELS = ["Left cover", "Middle cover", "Right cover"];
 const CAROUSEL_HEIGHT = SLOT_HEIGHT + SPACING.md;
 
-const styles = StyleSheet.create({ pager: { flexDirection: "row", alignItems: "center" }, pagerText: { flex: 1 } });
+const styles = StyleSheet.create({
+    pager: {
+        width: "100%",
+        maxWidth: SLOT_LABELS.length * SLOT_WIDTH,
+        alignSelf: "center",
+        flexDirection: "row",
+        alignItems: "center",
+    },
+    pagerText: { flex: 1 },
+});
 
 /** A carousel of the three cover slots. Tapping a slot chooses, changes or removes its book. */
 export function CoverSlotsField({ value, onChange }: CoverSlotsFieldProps): ReactNode {
@@ -57,7 +66,12 @@ export function CoverSlotsField({ value, onChange }: CoverSlotsFieldProps): Reac
                         itemWidth={SLOT_WIDTH + SPACING.sm}
                         onSelect={setSelectedIndex}
                         renderItem={(label, index) => (
-                            <CoverSlot label={label} book={books[index] ?? null} onPress={() => editSlot(index)} />
+                            <CoverSlot
+                                label={label}
+                                book={books[index] ?? null}
+                                isSelected={index === selectedIndex}
+                                onPress={() => editSlot(index)}
+                            />
                         )}
                     />
                 )}
