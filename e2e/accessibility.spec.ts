@@ -5,9 +5,11 @@ import { clickButton } from "./support/app-actions";
 import { test } from "./support/fixtures";
 import { listRoutePaths } from "./support/routes";
 import { restoreRecords } from "./support/share-actions";
+import { listSmallTouchTargets } from "./support/touch-targets";
 
 const FAILING_IMPACTS = ["serious", "critical"];
 const RENDER_TIMEOUT_MS = 400;
+const MAX_TAB_PRESS_COUNT = 60;
 const TODAY = new Date().toLocaleDateString("sv");
 const YEAR = TODAY.slice(0, 4);
 
@@ -58,9 +60,31 @@ async function expectNoViolations(page) {
             .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html} ${node.failureSummary}`));
         expect.soft(failures, `${page.url()} in ${colorScheme}`).toEqual([]);
     }
+    expect.soft(await listSmallTouchTargets(page), `Small touch targets on ${page.url()}`).toEqual([]);
 }
 
-test("axe finds no serious violation in onboarding", async ({ page }) => {
+/** Presses Tab until `control` has the focus. */
+async function focusWithTab(page, control) {
+    for (let pressCount = 0; pressCount < MAX_TAB_PRESS_COUNT; pressCount += 1) {
+        if (await control.evaluate((element) => element === document.activeElement)) {
+            return;
+        }
+        await page.keyboard.press("Tab");
+    }
+    throw new Error(`${control} is not focused after ${MAX_TAB_PRESS_COUNT} Tab presses`);
+}
+
+async function pressButtonByKeyboard(page, name) {
+    await focusWithTab(page, page.getByRole("button", { name, exact: true }));
+    await page.keyboard.press("Enter");
+}
+
+async function fillFieldByKeyboard(page, name, text) {
+    await focusWithTab(page, page.getByRole("textbox", { name, exact: true }));
+    await page.keyboard.type(text);
+}
+
+test("onboarding has no serious axe violation or small touch target", async ({ page }) => {
     await page.goto("/");
     await expectNoViolations(page);
 
@@ -69,7 +93,7 @@ test("axe finds no serious violation in onboarding", async ({ page }) => {
     await expectNoViolations(page);
 });
 
-test("axe finds no serious violation on any route of a library", async ({ page }) => {
+test("no route has a serious axe violation or a small touch target", async ({ page }) => {
     test.setTimeout(400_000);
     await restoreRecords(page, RECORDS);
     const routePaths = listRoutePaths({ bookId: "emma", shelfId: "want" });
@@ -85,6 +109,38 @@ test("axe finds no serious violation on any route of a library", async ({ page }
         await openRoute(page, url);
         await expectNoViolations(page);
     }
+});
+
+test("a first book can be added with the keyboard alone", async ({ page }) => {
+    await page.goto("/");
+    for (const buttonName of ["Continue", "Start fresh", "Add a book", /^Add manually/]) {
+        await pressButtonByKeyboard(page, buttonName);
+    }
+
+    await fillFieldByKeyboard(page, "Title", "Piranesi");
+    await pressButtonByKeyboard(page, "Save");
+
+    await expect(page.getByRole("heading", { name: "Piranesi" })).toBeVisible();
+});
+
+test("progress can be logged with the keyboard alone", async ({ page }) => {
+    await restoreRecords(page, RECORDS);
+
+    await pressButtonByKeyboard(page, "Log progress in Emma");
+    await fillFieldByKeyboard(page, "Page number", "75");
+    await pressButtonByKeyboard(page, "Save");
+
+    await expect(page.getByText("Page 75 of 300")).toBeVisible();
+});
+
+test("Escape closes a sheet and returns the focus to its button", async ({ page }) => {
+    await restoreRecords(page, RECORDS);
+    await pressButtonByKeyboard(page, "Log progress in Emma");
+    await page.getByLabel("Page number").waitFor();
+
+    await page.keyboard.press("Escape");
+
+    await expect(page.getByRole("button", { name: "Log progress in Emma" })).toBeFocused();
 });
 
 test("Space selects a radio", async ({ page }) => {

@@ -13,6 +13,9 @@ test("onboarding and an empty library", async ({ page }) => {
     await openTab(page, "More");
     await clickButton(page, "About and privacy");
     await captureScreen(page, "about");
+    await clickButton(page, "Back");
+    await clickButton(page, /^Recently deleted/);
+    await captureScreen(page, "recently-deleted-empty");
     await page.goto("/no-such-page");
     await page.getByText("This page is missing").waitFor();
     await captureScreen(page, "not-found");
@@ -66,6 +69,7 @@ test("book detail and reads", async ({ page }) => {
 test("more and palettes", async ({ page }) => {
     await loadDevLibrary(page);
     await openTab(page, "More");
+    await page.getByRole("button", { name: /^Your Reader Card/ }).scrollIntoViewIfNeeded();
     await captureScreen(page, "more");
     for (const palette of ["Midnight", "Evergreen", "Terracotta", "Plum"]) {
         await openTab(page, "More");

@@ -2,7 +2,7 @@ import JSZip from "jszip";
 
 import { generateExportText } from "../../bench/import/generated-exports";
 import { getFixturePath } from "../../tests/support/import-files";
-import { clickButton, completeOnboarding } from "../support/app-actions";
+import { clickButton, completeOnboarding, openTab } from "../support/app-actions";
 import { captureScreen } from "../support/capture-screen";
 import { test } from "../support/fixtures";
 import { chooseImportFile } from "../support/import-actions";
@@ -44,6 +44,26 @@ test("import questions and skipped rows", async ({ page }) => {
     await captureFile(page, getFixturePath("kindle_en_us.txt"), "25 highlights found", "import-kindle");
     await clickButton(page, /^Bookmarks/);
     await captureScreen(page, "import-skipped-entries");
+});
+
+test("a freshly imported library", async ({ page }) => {
+    await chooseImportFile(page, getFixturePath("goodreads-2026.csv"));
+    await clickButton(page, /^Import \d+ books$/);
+    await clickButton(page, "Import another file");
+    await chooseImportFile(page, getFixturePath("kindle_en_us.txt"));
+    await clickButton(page, /^Import \d+ /);
+    await page.getByText("Import complete").waitFor();
+    await page.goto("/");
+    for (const tabName of ["Home", "Journal", "Shelves"]) {
+        await openTab(page, tabName);
+        await captureScreen(page, `${tabName.toLowerCase()}-imported`);
+    }
+    await clickButton(page, /^Finished, /);
+    await captureScreen(page, "shelf-spines-imported");
+    await page.getByRole("radio", { name: "List" }).click();
+    await captureScreen(page, "shelf-list-imported");
+    await clickButton(page, /^Broken Country, /);
+    await captureScreen(page, "book-detail-imported");
 });
 
 test("import refusals", async ({ page }) => {
