@@ -126,6 +126,20 @@ for (const [serverName, { transport, getCode }] of Object.entries(SERVERS)) {
             expect((await api.pullRecords(cursor, null)).records).toEqual([]);
         });
 
+        for (const [description, updatedAt, cursor, expectedResult] of [
+            ["rejects an edit to an unpulled version", 2000, 0, { status: "rejected", reason: "cursor_behind" }],
+            ["accepts an edit to a pulled version", 2000, 1, { status: "accepted" }],
+            ["accepts a repeat of an unpulled version", 1000, 0, { status: "accepted" }],
+        ]) {
+            test(description, async () => {
+                await api.pushRecords([buildSyncRecord()], null);
+
+                const { results } = await api.pushRecords([buildSyncRecord({ updatedAt })], null, cursor);
+
+                expect(results).toMatchObject([expectedResult]);
+            });
+        }
+
         test("returns an old edit that was uploaded after the cursor", async () => {
             const lateRecord = buildSyncRecord({ id: "late", updatedAt: 1 });
             await api.pushRecords([buildSyncRecord()], null);

@@ -13,7 +13,12 @@ export interface CoverKey {
 
 /** The sync routes for one token. Each rejects with an ApiError. */
 export interface SyncApi {
-    pushRecords: (records: SyncRecord[], checkpoint: string | null) => Promise<ApiSchemas["PushResponse"]>;
+    /** With `cursor`, a record that would replace a version stored after it is rejected as "cursor_behind". */
+    pushRecords: (
+        records: SyncRecord[],
+        checkpoint: string | null,
+        cursor?: number,
+    ) => Promise<ApiSchemas["PushResponse"]>;
     pullRecords: (cursor: number, checkpoint: string | null) => Promise<ApiSchemas["PullResponse"]>;
     /** Resolves to the checkpoint to send with the next request. */
     uploadCover: (key: CoverKey, jpegBytes: Uint8Array, checkpoint: string | null) => Promise<string | null>;
@@ -34,8 +39,8 @@ function encodeMultipartFile(jpegBytes: Uint8Array, boundary: string): Uint8Arra
 export function createSyncApi(transport: ServerTransport, token: string): SyncApi {
     const client = createApiClient(transport, token);
     return {
-        pushRecords: async (records, checkpoint) =>
-            unwrapResult(await client.POST("/sync/push", { body: { records, checkpoint } })),
+        pushRecords: async (records, checkpoint, cursor) =>
+            unwrapResult(await client.POST("/sync/push", { body: { records, checkpoint, cursor } })),
         pullRecords: async (since, checkpoint) =>
             unwrapResult(await client.GET("/sync/pull", { params: { query: { since, checkpoint } } })),
         uploadCover: async ({ bookId, coverHash }, jpegBytes, checkpoint) => {

@@ -2,7 +2,7 @@ import { eraseBooks } from "@/storage/deleted-book-storage";
 import { deleteRecords } from "@/storage/record-writes";
 import { updateSyncState } from "@/storage/sync-state-storage";
 import { exportDevice, restoreDevice } from "@tests/support/backups";
-import { listLiveRecords } from "@tests/support/factories";
+import { createRecord, listLiveRecords } from "@tests/support/factories";
 import {
     createSharedRecord,
     createSignedInDevice,
@@ -10,6 +10,7 @@ import {
     createTestServer,
     editRecord,
     freezeSyncTimers,
+    interceptResponse,
     signInDevice,
     syncDevices,
 } from "@tests/support/sync-devices";
@@ -96,6 +97,27 @@ describe("synced text that an unsynced edit replaces", () => {
         await syncDevices(tablet, phone);
 
         expect(await listNoteTexts(phone)).toEqual(["Wise and funny."]);
+    });
+
+    test("is kept as a Note when it reached the server between the editing device's pull and push", async () => {
+        const { id } = await createSharedRecord([phone, tablet], "note");
+        await editRecord(phone, "note", { id, text: "Earlier" });
+        server.clock.advanceTime(HOUR_MS);
+        await editRecord(tablet, "note", { id, text: "Later" });
+        interceptResponse(tablet, "/sync/pull", () => syncDevices(phone));
+
+        await syncDevices(tablet, phone);
+
+        expect(await listNoteTexts(phone)).toEqual(["Earlier", "Later"]);
+    });
+
+    test("is discarded when the edit was made while the device was pushing it", async () => {
+        const { id } = await createRecord(phone.database, "note", { text: "Earlier" });
+        interceptResponse(phone, "/sync/push", () => editRecord(phone, "note", { id, text: "Later" }));
+
+        await syncDevices(phone, tablet);
+
+        expect(await listNoteTexts(tablet)).toEqual(["Later"]);
     });
 
     test("is discarded when the editing device had pushed it", async () => {

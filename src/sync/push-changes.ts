@@ -1,5 +1,5 @@
 import type { ApiSchemas } from "@/api/api-client";
-import type { SyncRecord } from "@/api/sync-api";
+import type { PushResult, SyncRecord } from "@/api/sync-api";
 import { getSyncState, updateSyncState } from "@/storage/sync-state-storage";
 import type { Transaction } from "@/storage/transaction";
 import { countPendingRecords } from "@/storage/unsynced-storage";
@@ -7,6 +7,7 @@ import { groupByKey } from "@/utils/collections";
 
 import { listDirtyRecords, markUnknownRecordsPushed, markVersionsSynced, updateVersions } from "./dirty-records";
 import { markVersionsKnown } from "./known-versions";
+import { pullChanges } from "./pull-changes";
 import { applyRemoteRecords } from "./remote-records";
 import { saveServerTime } from "./server-clock";
 import type { SyncRun } from "./sync-run";
@@ -30,8 +31,14 @@ async function prepareBatch(transaction: Transaction): Promise<SyncRecord[]> {
     return batch;
 }
 
+/** Returns true when the record of `result` would have replaced a version that this device has not pulled. */
+function isCursorBehind(result: PushResult): boolean {
+    return result.status === "rejected" && result.reason === "cursor_behind";
+}
+
 async function applyPushResponse(transaction: Transaction, response: ApiSchemas["PushResponse"]): Promise<void> {
-    const { results, checkpoint, serverTime } = response;
+    const { checkpoint, serverTime } = response;
+    const results = response.results.filter((result) => !isCursorBehind(result));
     const winningRecords = results.flatMap((result) => (result.status === "stale" ? result.record : []));
     const settledResults = results.filter((result) => result.status !== "rejected");
     const rejectedResults = results.filter((result) => result.status === "rejected");
@@ -50,7 +57,8 @@ async function applyPushResponse(transaction: Transaction, response: ApiSchemas[
 }
 
 /** Pushes dirty records in batches until only refused ones remain. */
-export async function pushChanges({ database, api, reportProgress }: SyncRun): Promise<void> {
+export async function pushChanges(run: SyncRun): Promise<void> {
+    const { database, api, reportProgress } = run;
     const pendingCount = await countPendingRecords(database.connection);
     let completedCount = 0;
     let batch = pendingCount > 0 ? await database.write(prepareBatch) : [];
@@ -59,9 +67,13 @@ export async function pushChanges({ database, api, reportProgress }: SyncRun): P
             const totalCount = Math.max(pendingCount, completedCount + batch.length);
             reportProgress({ step: "push", completedCount, totalCount });
         }
-        const { checkpoint } = await getSyncState(database.connection);
-        const response = await api.pushRecords(batch, checkpoint);
+        const { checkpoint, cursor } = await getSyncState(database.connection);
+        const response = await api.pushRecords(batch, checkpoint, cursor);
         await database.write((transaction) => applyPushResponse(transaction, response));
+        if (response.results.some(isCursorBehind)) {
+            // The pull keeps the text of the unpulled versions, and the next batch sends these records again.
+            await pullChanges(run);
+        }
         completedCount += batch.length;
         batch = await database.write(prepareBatch);
     }

@@ -1,4 +1,4 @@
-import { createHash, randomUUID } from "node:crypto";
+import { randomUUID } from "node:crypto";
 
 import { redeemCode, requestCode } from "@/api/account-api";
 import { createSyncApi } from "@/api/sync-api";
@@ -9,6 +9,7 @@ import { createAccountStore } from "@/sync/account-store";
 import { TEST_LOGIN } from "@dev/stand-ins/memory-server/auth";
 import { createMemoryServer } from "@dev/stand-ins/memory-server/memory-server";
 
+import { computeSha256 } from "./backups";
 import { createRecord } from "./factories";
 import { createTestClock, createTestDevice } from "./test-device";
 
@@ -20,7 +21,6 @@ export function freezeSyncTimers() {
 /** Returns an in-memory server. Its `clock` is the true time for its devices. */
 export function createTestServer(options = {}) {
     const clock = createTestClock();
-    const computeSha256 = async (bytes) => createHash("sha256").update(bytes).digest("hex");
     return { ...createMemoryServer({ clock, createId: randomUUID, computeSha256, ...options }), clock };
 }
 

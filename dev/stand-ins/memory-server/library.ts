@@ -45,22 +45,27 @@ function findRejectionReason(record: SyncRecord, serverTime: number): ApiSchemas
     return new TextEncoder().encode(JSON.stringify(record.data)).length > MAX_RECORD_BYTES ? "record_too_large" : null;
 }
 
-function storeRecord(library: ServerLibrary, record: SyncRecord, serverTime: number): PushResult {
+function storeRecord(library: ServerLibrary, record: SyncRecord, cursor: number, serverTime: number): PushResult {
     const identifiers = { type: record.type, id: record.id, changeId: record.changeId };
     const reason = findRejectionReason(record, serverTime);
     if (reason) {
         return { ...identifiers, status: "rejected", reason, message: reason };
     }
     const key = `${record.type} ${record.id}`;
-    const storedRecord = library.entryByKey.get(key)?.record;
-    if (storedRecord && isNewerVersion(storedRecord, record)) {
-        return { ...identifiers, status: "stale", record: storedRecord };
+    const entry = library.entryByKey.get(key);
+    if (entry && isNewerVersion(entry.record, record)) {
+        return { ...identifiers, status: "stale", record: entry.record };
     }
-    if (!storedRecord || isNewerVersion(record, storedRecord)) {
-        library.lastSequenceNumber += 1;
-        library.entryByKey.delete(key);
-        library.entryByKey.set(key, { record, sequenceNumber: library.lastSequenceNumber });
+    const isRepeat = entry && !isNewerVersion(record, entry.record);
+    if (isRepeat) {
+        return { ...identifiers, status: "accepted" };
     }
+    if (entry && entry.sequenceNumber > cursor) {
+        return { ...identifiers, status: "rejected", reason: "cursor_behind", message: "cursor_behind" };
+    }
+    library.lastSequenceNumber += 1;
+    library.entryByKey.delete(key);
+    library.entryByKey.set(key, { record, sequenceNumber: library.lastSequenceNumber });
     return { ...identifiers, status: "accepted" };
 }
 
@@ -75,7 +80,8 @@ export function pushRecords(
     }
     verifyCheckpoint(library, request.checkpoint);
     library.checkpoints.push(checkpoint);
-    const results = request.records.map((record) => storeRecord(library, record, serverTime));
+    const cursor = request.cursor ?? Infinity;
+    const results = request.records.map((record) => storeRecord(library, record, cursor, serverTime));
     return { results, checkpoint, serverTime };
 }
 

@@ -36,17 +36,17 @@ class Device:
         self.client.headers["Authorization"] = f"Bearer {self.token}"
         return self
 
-    def request_push(self, *records, checkpoint=None):
+    def request_push(self, *records, **fields):
         # Unlike httpx's encoder, json.dumps can write lone surrogates and NaN.
-        content = json.dumps({"checkpoint": checkpoint, "records": records})
+        content = json.dumps({"records": records, **fields})
         return self.client.post("/sync/push", content=content, headers={"Content-Type": "application/json"})
 
-    def push_records(self, *records, checkpoint=None):
-        return self.request_push(*records, checkpoint=checkpoint).raise_for_status().json()
+    def push_records(self, *records, **fields):
+        return self.request_push(*records, **fields).raise_for_status().json()
 
-    def push_record(self, record):
+    def push_record(self, record, **fields):
         """Return the record's result."""
-        return self.push_records(record)["results"][0]
+        return self.push_records(record, **fields)["results"][0]
 
     def request_pull(self, **params):
         return self.client.get("/sync/pull", params=params)

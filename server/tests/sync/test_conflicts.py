@@ -105,6 +105,15 @@ def test_a_repeat_after_a_lost_response_changes_nothing(device):
     assert device.pull_records(since=cursor) == []
 
 
+def test_keeps_a_version_that_the_pushing_device_has_not_pulled(device, second_device):
+    device.push_record(create_record())
+
+    result = second_device.push_record(create_record(updatedAt=2000), cursor=0)
+
+    assert (result["status"], result["reason"]) == ("rejected", "cursor_behind")
+    assert device.pull_records() == [create_record()]
+
+
 def test_one_push_with_several_versions_keeps_the_newest(device):
     body = device.push_records(*(create_record(updatedAt=updated_at) for updated_at in (1000, 3000, 2000)))
 

@@ -11,6 +11,7 @@ from sqlalchemy.types import BigInteger, Boolean, Integer, TypeEngine
 
 from deckle.account.models import Account
 from deckle.sync.limits import TARGET_PAGE_BYTES
+from deckle.sync.merge import StoredRecord
 from deckle.sync.models import Record
 from deckle.sync.schemas import PullQuery, SyncRecord
 from deckle.sync.validation import IDENTIFIER_PATTERN, ValidatedRecord
@@ -20,13 +21,13 @@ SYNC_RECORD_COLUMNS = (Record.type, Record.id, Record.updated_at, Record.change_
 
 async def load_matching_records(
     database: AsyncSession, account_id: UUID, records: list[SyncRecord]
-) -> list[SyncRecord]:
+) -> list[StoredRecord]:
     """Return the stored records that share an id with one of `records`."""
     record_ids = [record.id for record in records if IDENTIFIER_PATTERN.fullmatch(record.id)]
-    statement = select(*SYNC_RECORD_COLUMNS).where(
+    statement = select(*SYNC_RECORD_COLUMNS, Record.sequence_number).where(
         Record.account_id == account_id, Record.id == any_(literal(record_ids, ARRAY(Text)))
     )
-    return [_create_sync_record(row) for row in await database.execute(statement)]
+    return [StoredRecord(_create_sync_record(row), row.sequence_number) for row in await database.execute(statement)]
 
 
 async def load_page(database: AsyncSession, account_id: UUID, query: PullQuery) -> tuple[list[SyncRecord], int]:

@@ -8,7 +8,7 @@ from deckle.sync.limits import DEFAULT_PAGE_RECORD_COUNT, MAX_PAGE_RECORD_COUNT,
 MAX_SAFE_INTEGER = 2**53 - 1
 
 CheckpointId = Annotated[str, Field(pattern=r"^[!-~]{1,128}$")]
-RejectionReason = Literal["clock_ahead", "record_too_large", "invalid_record"]
+RejectionReason = Literal["clock_ahead", "cursor_behind", "record_too_large", "invalid_record"]
 
 
 class SyncRecord(ApiModel):
@@ -31,6 +31,8 @@ class SyncRecord(ApiModel):
 class PushRequest(ApiModel):
     checkpoint: CheckpointId | None = None
     """The checkpoint of the client's latest response, or null if it has none."""
+    cursor: int | None = Field(default=None, ge=0, le=MAX_SAFE_INTEGER)
+    """The `cursor` of the client's latest pull. If given, no version that was stored after it is replaced."""
     records: list[SyncRecord] = Field(max_length=MAX_PUSH_RECORD_COUNT)
 
 
@@ -55,7 +57,10 @@ class StaleResult(RecordResult):
 
 
 class RejectedResult(RecordResult):
-    """The record was not stored. After `clock_ahead` (over 5 minutes), restamp it to `serverTime` and retry."""
+    """The record was not stored.
+
+    After `clock_ahead` (over 5 minutes), restamp it to `serverTime` and retry. After `cursor_behind`, pull and retry.
+    """
 
     status: Literal["rejected"]
     reason: RejectionReason

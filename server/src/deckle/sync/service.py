@@ -23,7 +23,7 @@ async def push_records(database: AsyncSession, principal: Principal, request: Pu
 
     server_time = _get_server_time()
     stored_records = await repository.load_matching_records(database, account.id, request.records)
-    plan = plan_merge(stored_records, request.records, server_time)
+    plan = plan_merge(stored_records, request, server_time)
     if plan.winners:
         await repository.upsert_records(database, account, plan.winners)
         await publish_event(database, "library_changed", principal)
