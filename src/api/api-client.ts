@@ -29,7 +29,7 @@ async function fetchWithTimeout(transport: ServerTransport, request: Request): P
 }
 
 /** Returns a typed client for the server. It sends `token` as a bearer header when one is given. */
-export function createApiClient(transport: ServerTransport, token?: string): ApiClient {
+export function createApiClient(transport: ServerTransport, token?: string | null): ApiClient {
     return createClient<paths>({
         baseUrl: transport.baseUrl,
         headers: token ? { Authorization: `Bearer ${token}` } : undefined,

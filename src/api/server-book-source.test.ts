@@ -4,8 +4,8 @@ import { createServerBookSource } from "./server-book-source";
 
 function createSource(body, status = 200) {
     const fetch = jest.fn(async () => Response.json(body, { status }));
-    const source = createServerBookSource({ baseUrl: "http://deckle.test", fetch });
-    return { source, getRequestUrl: () => fetch.mock.lastCall[0].url };
+    const source = createServerBookSource({ baseUrl: "http://deckle.test", fetch }, { getToken: async () => "token" });
+    return { source, fetch, getRequestUrl: () => fetch.mock.lastCall[0].url };
 }
 
 test("encodes the search text as one query parameter", async () => {
@@ -13,6 +13,14 @@ test("encodes the search text as one query parameter", async () => {
 
     expect(await source.searchBooks("war & peace")).toEqual([FAKE_BOOK]);
     expect(getRequestUrl()).toBe("http://deckle.test/catalog/search?q=war%20%26%20peace");
+});
+
+test("sends the stored token as a bearer header", async () => {
+    const { source, fetch } = createSource({ books: [] });
+
+    await source.searchBooks("emma");
+
+    expect(fetch.mock.lastCall[0].headers.get("Authorization")).toBe("Bearer token");
 });
 
 test("finds a book by ISBN", async () => {
