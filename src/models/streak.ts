@@ -1,5 +1,13 @@
 import { addCalendarDays, type CalendarDate, DAY_MS } from "@/utils/dates";
 
+export interface StreakTotals {
+    currentDayCount: number;
+    longestDayCount: number;
+    /** The number of days that have a Session, in a streak or not. */
+    totalDayCount: number;
+    hasSessionToday: boolean;
+}
+
 /** Counts the consecutive days in `sessionDates` that end on `today` or on the day before it. */
 export function countCurrentStreak(sessionDates: ReadonlySet<CalendarDate>, today: CalendarDate): number {
     let date = sessionDates.has(today) ? today : addCalendarDays(today, -1);
@@ -12,7 +20,7 @@ export function countCurrentStreak(sessionDates: ReadonlySet<CalendarDate>, toda
 }
 
 /** Counts the longest run of consecutive days in `sessionDates`. */
-export function countLongestStreak(sessionDates: ReadonlySet<CalendarDate>): number {
+function countLongestStreak(sessionDates: ReadonlySet<CalendarDate>): number {
     // Date.parse reads `YYYY-MM-DD` as UTC, where consecutive dates are always DAY_MS apart.
     const times = [...sessionDates].sort().map((date) => Date.parse(date));
     let dayCount = 0;
@@ -22,4 +30,14 @@ export function countLongestStreak(sessionDates: ReadonlySet<CalendarDate>): num
         longestDayCount = Math.max(longestDayCount, dayCount);
     }
     return longestDayCount;
+}
+
+/** Returns the streaks as of `today`, from every date that has a Session. */
+export function summarizeStreaks(sessionDates: ReadonlySet<CalendarDate>, today: CalendarDate): StreakTotals {
+    return {
+        currentDayCount: countCurrentStreak(sessionDates, today),
+        longestDayCount: countLongestStreak(sessionDates),
+        totalDayCount: sessionDates.size,
+        hasSessionToday: sessionDates.has(today),
+    };
 }

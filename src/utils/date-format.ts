@@ -1,11 +1,4 @@
-import {
-    type CalendarDate,
-    countDaysBetween,
-    getDatePrecision,
-    isDayInCurrentYear,
-    parseDate,
-    type PartialDate,
-} from "./dates";
+import { type CalendarDate, countDaysBetween, getDatePrecision, isDayInCurrentYear, type PartialDate } from "./dates";
 
 const DATE_STYLES = {
     day: { day: "numeric", month: "short", year: "numeric" },
@@ -28,12 +21,11 @@ const formatterByStyle = new Map<DateStyle, Intl.DateTimeFormat>();
 
 /** Formats `date` in the device's locale. `style` defaults to the date's own precision. */
 export function formatDate(date: PartialDate, style: DateStyle = getDatePrecision(date)): string {
-    // A cached formatter keeps its time zone when the device's changes, so both sides are pinned to UTC.
+    // A cached formatter keeps its time zone when the device's changes, so it is pinned to UTC, as Date.parse is.
     const formatter =
         formatterByStyle.get(style) ?? new Intl.DateTimeFormat(undefined, { ...DATE_STYLES[style], timeZone: "UTC" });
     formatterByStyle.set(style, formatter);
-    const localDate = parseDate(date);
-    return formatter.format(Date.UTC(localDate.getFullYear(), localDate.getMonth(), localDate.getDate()));
+    return formatter.format(Date.parse(date));
 }
 
 /** Formats `date`, leaving out the year of a day that is in the year of `today`. */

@@ -11,6 +11,9 @@ import { StatsTab } from "@/components/insights/StatsTab";
 import { ScrollBody } from "@/components/ui/ScrollBody";
 import { TabScreen } from "@/components/ui/TabScreen";
 import { useToday } from "@/context/today-context";
+import { getCalendarMonthQuery } from "@/hooks/insights/use-calendar-month";
+import { getHabitsQuery } from "@/hooks/insights/use-habits";
+import { usePrefetchOnFocus } from "@/hooks/library/use-library-prefetch";
 import { getMonthPeriod, type Period } from "@/models/period";
 import { SCREEN_MARGIN, SPACING } from "@/styles/layout";
 
@@ -32,6 +35,7 @@ export default function InsightsScreen(): ReactNode {
     const [selectedPeriod, setSelectedPeriod] = useState<Period | null>(null);
     const [selectedMonth, setSelectedMonth] = useState<Period | null>(null);
     const month = selectedMonth ?? getMonthPeriod(today);
+    usePrefetchOnFocus([getCalendarMonthQuery(month), getHabitsQuery(today)]);
     const shareButton = (
         <IconButton
             icon="share-outline"

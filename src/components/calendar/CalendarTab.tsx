@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { type ReactNode, useDeferredValue } from "react";
 
 import { MonthPickerSheet } from "@/components/date/MonthPickerSheet";
 import { CardsSkeleton } from "@/components/insights/CardsSkeleton";
@@ -7,7 +7,8 @@ import { QueryView } from "@/components/ui/QueryView";
 import { TwoColumns } from "@/components/ui/TwoColumns";
 import { useOpenSheet } from "@/context/sheet-context";
 import { useToday } from "@/context/today-context";
-import { useCalendarMonth } from "@/hooks/insights/use-calendar-month";
+import { getCalendarMonthQuery, useCalendarMonth } from "@/hooks/insights/use-calendar-month";
+import { usePrefetchOnFocus } from "@/hooks/library/use-library-prefetch";
 import { addCalendarMonths } from "@/models/calendar";
 import { getMonthPeriod, type Period } from "@/models/period";
 import { getDatePrecision } from "@/utils/dates";
@@ -25,6 +26,10 @@ export function CalendarTab({ month, onSelectMonth }: CalendarTabProps): ReactNo
     const today = useToday();
     const openSheet = useOpenSheet();
     const query = useCalendarMonth(month);
+    // The grid fills most of a phone's screen, so it is drawn first.
+    const summarizedMonth = useDeferredValue(query.data ?? null, null);
+    const previousMonth = addCalendarMonths(month, -1);
+    usePrefetchOnFocus([getCalendarMonthQuery(previousMonth)]);
 
     function openPicker(): void {
         openSheet(
@@ -42,7 +47,7 @@ export function CalendarTab({ month, onSelectMonth }: CalendarTabProps): ReactNo
             <PeriodHeader
                 period={month}
                 unit="month"
-                previousPeriod={addCalendarMonths(month, -1)}
+                previousPeriod={previousMonth}
                 nextPeriod={month < getMonthPeriod(today) ? addCalendarMonths(month, 1) : undefined}
                 onChange={onSelectMonth}
                 onOpenPicker={openPicker}
@@ -51,7 +56,7 @@ export function CalendarTab({ month, onSelectMonth }: CalendarTabProps): ReactNo
                 {(calendarMonth) => (
                     <TwoColumns
                         left={<MonthGrid calendarMonth={calendarMonth} />}
-                        right={<MonthSummary calendarMonth={calendarMonth} />}
+                        right={summarizedMonth && <MonthSummary calendarMonth={summarizedMonth} />}
                     />
                 )}
             </QueryView>

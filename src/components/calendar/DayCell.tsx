@@ -12,7 +12,7 @@ import type { ReadingDay } from "@/models/calendar";
 import { COVER_ASPECT_RATIO } from "@/styles/cover-design";
 import { RADII } from "@/styles/layout";
 import { formatDate } from "@/utils/date-format";
-import { type CalendarDate, parseDate } from "@/utils/dates";
+import type { CalendarDate } from "@/utils/dates";
 import { formatCount } from "@/utils/number-format";
 
 import { DaySheet } from "./DaySheet";
@@ -80,7 +80,7 @@ export function DayCell(props: DayCellProps): ReactNode {
                 isCentered
                 style={[styles.dayNumber, isToday && styles.todayNumber]}
             >
-                {parseDate(date).getDate()}
+                {Number(date.slice(-2))}
             </AppText>
             {isFinishDate && (
                 <View style={styles.badge}>

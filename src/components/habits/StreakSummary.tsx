@@ -7,9 +7,8 @@ import { AppText } from "@/components/ui/AppText";
 import { Icon } from "@/components/ui/Icon";
 import { StatTile, StatTileRow } from "@/components/ui/StatTile";
 import { useToday } from "@/context/today-context";
-import { countCurrentStreak, countLongestStreak } from "@/models/streak";
+import type { StreakTotals } from "@/models/streak";
 import { SPACING } from "@/styles/layout";
-import type { CalendarDate } from "@/utils/dates";
 import { formatNumber, pluralizeNoun } from "@/utils/number-format";
 
 const styles = StyleSheet.create({
@@ -17,12 +16,11 @@ const styles = StyleSheet.create({
     streak: { paddingBottom: SPACING.xs, alignItems: "center" },
 });
 
-/** The current streak, the longest streak and the number of days read, from every date that has a Session. */
-export function StreakSummary({ dates }: { dates: readonly CalendarDate[] }): ReactNode {
+/** The current streak, the longest streak and the number of days read. */
+export function StreakSummary({ totals }: { totals: StreakTotals }): ReactNode {
     const today = useToday();
     const logDay = useLogDay();
-    const sessionDates = new Set(dates);
-    const dayCount = countCurrentStreak(sessionDates, today);
+    const dayCount = totals.currentDayCount;
     const caption = `${pluralizeNoun(dayCount, "day")} in a row`;
 
     return (
@@ -35,15 +33,15 @@ export function StreakSummary({ dates }: { dates: readonly CalendarDate[] }): Re
                     </AppText>
                     <AppText color="textMuted">{caption}</AppText>
                 </View>
-                {!sessionDates.has(today) && (
+                {!totals.hasSessionToday && (
                     <TextButton label="Log today's reading" icon="add" onPress={() => logDay(today)} />
                 )}
             </View>
             <StatTileRow>
-                <StatTile value={formatNumber(countLongestStreak(sessionDates))} label="longest streak" />
+                <StatTile value={formatNumber(totals.longestDayCount)} label="longest streak" />
                 <StatTile
-                    value={formatNumber(dates.length)}
-                    label={`${pluralizeNoun(dates.length, "day")} read in all`}
+                    value={formatNumber(totals.totalDayCount)}
+                    label={`${pluralizeNoun(totals.totalDayCount, "day")} read in all`}
                 />
             </StatTileRow>
         </>

@@ -52,9 +52,10 @@ export function BarChart({ bars, minBarWidth = 0, formatAxisLabel, onSelect }: B
             contentContainerStyle={styles.chart}
             onContentSizeChange={() => scrollView.current?.scrollToEnd({ animated: false })}
         >
-            {bars.map((bar) => (
+            {bars.map((bar, index) => (
+                // Keyed by index, so that another period updates the bars and does not mount new ones.
                 <Touchable
-                    key={bar.key}
+                    key={index}
                     label={describeCategory(bar)}
                     onPress={() => onSelect(bar)}
                     style={[styles.column, { width }]}

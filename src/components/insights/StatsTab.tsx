@@ -6,10 +6,11 @@ import { QueryView } from "@/components/ui/QueryView";
 import { useOpenSheet } from "@/context/sheet-context";
 import { useToday } from "@/context/today-context";
 import { useGoals } from "@/hooks/insights/use-goal";
-import { usePeriodOverview } from "@/hooks/insights/use-period-statistics";
+import { getPeriodOverviewQuery, usePeriodOverview } from "@/hooks/insights/use-period-statistics";
+import { usePrefetchLibraryQuery, usePrefetchOnFocus } from "@/hooks/library/use-library-prefetch";
 import type { Goal } from "@/models/goal";
 import { findRecapYear, hasReadingHistory } from "@/models/overview";
-import { formatPeriod, getYearPeriod, listPeriods, type Period } from "@/models/period";
+import { ALL_TIME, formatPeriod, getYearPeriod, listPeriods, type Period } from "@/models/period";
 import type { PeriodOverview } from "@/models/statistics";
 import { DISABLED_OPACITY } from "@/styles/layout";
 
@@ -34,6 +35,9 @@ export function StatsTab({ selectedPeriod, onSelectPeriod }: StatsTabProps): Rea
     const openSheet = useOpenSheet();
     const goals = useGoals().data;
     const query = usePeriodOverview(selectedPeriod);
+    const prefetchQuery = usePrefetchLibraryQuery();
+    const previousYear = query.data?.activeYears.findLast((year) => year < query.data.period);
+    usePrefetchOnFocus(previousYear ? [getPeriodOverviewQuery(previousYear, today)] : []);
 
     function findGoal(period: Period): Goal | undefined {
         return goals?.find((goal) => String(goal.year) === period);
@@ -45,6 +49,8 @@ export function StatsTab({ selectedPeriod, onSelectPeriod }: StatsTabProps): Rea
             isSelected: period === currentPeriod,
             onPress: () => onSelectPeriod(period),
         }));
+        // All time is the slowest period to total, so it loads while the reader chooses.
+        prefetchQuery(getPeriodOverviewQuery(ALL_TIME, today));
         openSheet(<ActionSheet title="Show stats for" actions={actions.reverse()} />);
     }
 

@@ -1,10 +1,16 @@
 import { useNavigation } from "@react-navigation/native";
-import { keepPreviousData, type QueryKey, useQuery, type UseQueryResult } from "@tanstack/react-query";
+import {
+    type FetchQueryOptions,
+    keepPreviousData,
+    type QueryKey,
+    useQuery,
+    type UseQueryResult,
+} from "@tanstack/react-query";
 
 import { useLibrary } from "@/context/library-context";
 import type { Connection, DataScope } from "@/storage/transaction";
 
-interface LibraryQueryOptions<Data> {
+export interface LibraryQueryOptions<Data> {
     queryKey: QueryKey;
     /** A commit that changes any of these runs the query again. */
     scopes: readonly DataScope[];
@@ -22,13 +28,19 @@ export function useIsQueryEnabled(): (query: { state: { data: unknown } }) => bo
     return (query) => navigation.isFocused() || query.state.data === undefined;
 }
 
+/** Returns the React Query options that load a library query through `connection`. */
+export function getFetchOptions<Data>(
+    connection: Connection,
+    { queryKey, scopes, loadData }: LibraryQueryOptions<Data>,
+): FetchQueryOptions<Data> {
+    return { queryKey, queryFn: () => loadData(connection), meta: { scopes } };
+}
+
 /** Reads from the database. A screen that is not focused keeps its result, and reloads when it is focused again. */
 export function useLibraryQuery<Data>(options: LibraryQueryOptions<Data>): UseQueryResult<Data> {
     const { database } = useLibrary();
     return useQuery({
-        queryKey: options.queryKey,
-        queryFn: () => options.loadData(database.connection),
-        meta: { scopes: options.scopes },
+        ...getFetchOptions(database.connection, options),
         enabled: useIsQueryEnabled(),
         placeholderData: options.keepsPreviousData ? keepPreviousData : undefined,
     });

@@ -3,13 +3,8 @@ import type { UseQueryResult } from "@tanstack/react-query";
 import type { Action } from "@/hooks/library/use-action";
 import { useLibraryMutation } from "@/hooks/library/use-library-mutation";
 import { useLibraryQuery } from "@/hooks/library/use-library-query";
-import { listRecentSessionDates, listSessionDates, type ProgressEntry, saveProgress } from "@/storage/session-storage";
+import { listRecentSessionDates, type ProgressEntry, saveProgress } from "@/storage/session-storage";
 import type { CalendarDate } from "@/utils/dates";
-
-/** Loads every date that has a Session, newest first. */
-export function useSessionDates(): UseQueryResult<CalendarDate[]> {
-    return useLibraryQuery({ queryKey: ["sessionDates"], scopes: ["book", "session"], loadData: listSessionDates });
-}
 
 /** Loads the Session dates that the current streak and the week of `today` depend on. */
 export function useRecentSessionDates(today: CalendarDate): UseQueryResult<CalendarDate[]> {
