@@ -12,12 +12,12 @@ export const COVER_EDGE_COLORS = { shade: "#00000026", highlight: "#FFFFFF24" };
 
 export type CoverPatternName = (typeof COVER_PATTERNS)[number];
 export type CoverColorSet = (typeof coverColors)[number];
+export type CoverDesign = CoverColorSet & { colorSetIndex: number; pattern: CoverPatternName };
 
 /** Returns the colors and pattern of the generated cover of `book`. They depend only on its title and first author. */
-export function getCoverDesign(book: BookCoverFields): CoverColorSet & { pattern: CoverPatternName } {
+export function getCoverDesign(book: BookCoverFields): CoverDesign {
     const hash = hashText(`${book.title}\n${book.authors[0] ?? ""}`);
-    return {
-        ...(coverColors[hash % coverColors.length] as CoverColorSet),
-        pattern: COVER_PATTERNS[Math.floor(hash / coverColors.length) % COVER_PATTERNS.length] as CoverPatternName,
-    };
+    const colorSetIndex = hash % coverColors.length;
+    const pattern = COVER_PATTERNS[Math.floor(hash / coverColors.length) % COVER_PATTERNS.length];
+    return { ...coverColors[colorSetIndex], colorSetIndex, pattern } as CoverDesign;
 }

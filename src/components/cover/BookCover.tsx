@@ -5,6 +5,7 @@ import type { BookCoverFields } from "@/models/book";
 import { SHADOWS } from "@/styles/colors";
 import { COVER_ASPECT_RATIO, getCoverDesign } from "@/styles/cover-design";
 
+import { getCoverColorStyles } from "./cover-color-styles";
 import { GeneratedCover } from "./GeneratedCover";
 import { StoredCoverImage } from "./StoredCoverImage";
 
@@ -18,16 +19,12 @@ const styles = StyleSheet.create({ cover: { overflow: "hidden", boxShadow: SHADO
 
 /** A 2:3 cover: the book's stored image, or a generated one. It is decorative, and never loads a `coverUrl`. */
 export function BookCover({ book, width, style }: BookCoverProps): ReactNode {
-    const generatedCover = <GeneratedCover book={book} width={width} />;
-    const frameStyle = {
-        width,
-        height: width / COVER_ASPECT_RATIO,
-        borderRadius: Math.max(3, width * 0.04),
-        backgroundColor: getCoverDesign(book).background,
-    };
+    const design = getCoverDesign(book);
+    const generatedCover = <GeneratedCover book={book} design={design} width={width} />;
+    const sizeStyle = { width, height: width / COVER_ASPECT_RATIO, borderRadius: Math.max(3, width * 0.04) };
 
     return (
-        <View aria-hidden style={[styles.cover, frameStyle, style]}>
+        <View aria-hidden style={[sizeStyle, styles.cover, getCoverColorStyles(design).fill, style]}>
             {book.coverLocalPath ? (
                 <StoredCoverImage coverLocalPath={book.coverLocalPath} fallback={generatedCover} />
             ) : (

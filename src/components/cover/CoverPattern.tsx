@@ -1,8 +1,7 @@
 import type { ReactNode } from "react";
-import { View } from "react-native";
 import Svg, { Path } from "react-native-svg";
 
-import type { CoverPatternName } from "@/styles/cover-design";
+import type { CoverDesign, CoverPatternName } from "@/styles/cover-design";
 
 /** Paths in a 100×60 box: one at full strength and, optionally, a lighter one behind it. */
 const PATTERN_PATHS: Record<CoverPatternName, { front: string; back?: string }> = {
@@ -19,24 +18,14 @@ const PATTERN_PATHS: Record<CoverPatternName, { front: string; back?: string }> 
     },
 };
 
-/** The motif on a generated cover that is `width` wide. */
-export function CoverPattern({
-    pattern,
-    color,
-    width,
-}: {
-    pattern: CoverPatternName;
-    color: string;
-    width: number;
-}): ReactNode {
-    const { front, back } = PATTERN_PATHS[pattern];
+/** The motif of `design`, drawn below the title's space on a cover that is `width` wide. */
+export function CoverPattern({ design, width }: { design: CoverDesign; width: number }): ReactNode {
+    const { front, back } = PATTERN_PATHS[design.pattern];
     return (
-        // The View holds the offset, because view-shot's web capture draws a positioned <svg> blank.
-        <View style={{ position: "absolute", top: width * 0.68 }}>
-            <Svg width={width} height={width * 0.6} viewBox="0 0 100 60">
-                {back !== undefined && <Path d={back} fill={color} opacity={0.6} />}
-                <Path d={front} fill={color} />
-            </Svg>
-        </View>
+        // The viewBox holds the offset, because view-shot's web capture draws a positioned <svg> blank.
+        <Svg width={width} height={width * 1.28} viewBox="0 -68 100 128" fill={design.patternColor}>
+            {back !== undefined && <Path d={back} fillOpacity={0.6} />}
+            <Path d={front} />
+        </Svg>
     );
 }

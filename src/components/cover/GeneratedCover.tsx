@@ -2,11 +2,18 @@ import type { ReactNode } from "react";
 import { StyleSheet, Text, View } from "react-native";
 
 import type { BookCoverFields } from "@/models/book";
-import { COVER_EDGE_COLORS, getCoverDesign } from "@/styles/cover-design";
+import { COVER_EDGE_COLORS, type CoverDesign } from "@/styles/cover-design";
 import { FONT_FAMILIES } from "@/styles/typography";
-import { estimateTextWidth, fitFontSize, removeSubtitle } from "@/utils/text-fit";
+import { estimateTextWidth, fitFontSize, removeSubtitle, roundDownFontSize } from "@/utils/text-fit";
 
+import { getCoverColorStyles } from "./cover-color-styles";
 import { CoverPattern } from "./CoverPattern";
+
+interface GeneratedCoverProps {
+    book: BookCoverFields;
+    design: CoverDesign;
+    width: number;
+}
 
 const MIN_WIDTH_FOR_TITLE = 44;
 const MIN_WIDTH_FOR_AUTHOR = 68;
@@ -29,14 +36,14 @@ function getInitial(title: string): string {
     return ([...title.replace(/^(the|an|a) |^["'“‘¿¡([]+/i, "")][0] ?? "").toUpperCase();
 }
 
-/** Returns the font size that fits `author` on one line, as a share of the cover's width. */
-function getAuthorFontScale(author: string): number {
-    return Math.max(0.048, Math.min(0.066, 0.83 / estimateTextWidth(author)));
+/** Returns the font size that fits `author` on one line of a cover that is `width` wide. */
+function getAuthorFontSize(author: string, width: number): number {
+    return roundDownFontSize(width * Math.max(0.048, Math.min(0.066, 0.83 / estimateTextWidth(author))));
 }
 
-/** Fills its parent, which is `width` wide, with a cover designed from the book's title and author. */
-export function GeneratedCover({ book, width }: { book: BookCoverFields; width: number }): ReactNode {
-    const { background, foreground, pattern, patternColor } = getCoverDesign(book);
+/** The pattern, title and author of a cover. Its parent is `width` wide, and has the background of `design`. */
+export function GeneratedCover({ book, design, width }: GeneratedCoverProps): ReactNode {
+    const colorStyle = getCoverColorStyles(design).text;
     const hasTitle = width >= MIN_WIDTH_FOR_TITLE;
     const title = hasTitle ? removeSubtitle(book.title) : getInitial(book.title);
     const titleBox = {
@@ -47,15 +54,14 @@ export function GeneratedCover({ book, width }: { book: BookCoverFields; width: 
     };
     const fontSize = fitFontSize(title, titleBox);
     const author = (book.authors[0] ?? "").toUpperCase();
-    const authorFontSize = width * getAuthorFontScale(author);
 
     return (
-        <View style={[StyleSheet.absoluteFill, { backgroundColor: background }]}>
-            <CoverPattern pattern={pattern} color={patternColor} width={width} />
+        <>
+            <CoverPattern design={design} width={width} />
             <View style={styles.edge} />
             <Text
                 allowFontScaling={false}
-                style={[styles.title, { color: foreground, fontSize, lineHeight: fontSize * TITLE_LINE_HEIGHT }]}
+                style={[{ fontSize, lineHeight: fontSize * TITLE_LINE_HEIGHT }, styles.title, colorStyle]}
             >
                 {title}
             </Text>
@@ -63,11 +69,11 @@ export function GeneratedCover({ book, width }: { book: BookCoverFields; width: 
                 <Text
                     allowFontScaling={false}
                     numberOfLines={1}
-                    style={[styles.author, { color: foreground, fontSize: authorFontSize }]}
+                    style={[{ fontSize: getAuthorFontSize(author, width) }, styles.author, colorStyle]}
                 >
                     {author}
                 </Text>
             )}
-        </View>
+        </>
     );
 }

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
-import { StyleSheet, Text, type TextStyle, View, type ViewStyle } from "react-native";
+import { type StyleProp, StyleSheet, Text, type TextStyle, View, type ViewStyle } from "react-native";
 
+import { getCoverColorStyles } from "@/components/cover/cover-color-styles";
 import type { BookSummary } from "@/models/book";
 import { getSpineWidth } from "@/models/spine-packing";
 import { getCoverDesign } from "@/styles/cover-design";
@@ -46,7 +47,7 @@ function getStyles(scale: number): SpineStyles {
 }
 
 /** Returns the size of the spine of `book` at `scale`. The width follows its length, and the height its title's hash. */
-function getSpineSize(book: BookSummary, scale = 1): { width: number; height: number } {
+function getSpineSize(book: BookSummary, scale: number): { width: number; height: number } {
     return {
         width: getSpineWidth(book) * scale,
         height: (MAX_SPINE_HEIGHT - (hashText(book.title) % HEIGHT_VARIATION)) * scale,
@@ -64,10 +65,15 @@ function fitTitle(title: string, length: number): { fontSize: number; lineCount:
     return { fontSize: Math.max(FONT_SIZES.min, twoLineSize), lineCount: 2 };
 }
 
-/** A decorative spine in the colors of the book's cover. `scale` multiplies its layout, so it stays sharp. */
-export function BookSpine({ book, scale = 1 }: { book: BookSummary; scale?: number }): ReactNode {
+/** Returns the size, color and edges of the view that holds the SpineContent of `book`. */
+export function getSpineStyle(book: BookSummary, scale = 1): StyleProp<ViewStyle> {
+    return [getSpineSize(book, scale), getStyles(scale).spine, getCoverColorStyles(getCoverDesign(book)).fill];
+}
+
+/** The bands and the rotated title of a spine, for a parent that has `getSpineStyle`. */
+export function SpineContent({ book, scale = 1 }: { book: BookSummary; scale?: number }): ReactNode {
     const styles = getStyles(scale);
-    const { background, foreground, patternColor } = getCoverDesign(book);
+    const colorStyles = getCoverColorStyles(getCoverDesign(book));
     const { width, height } = getSpineSize(book, scale);
     const title = removeSubtitle(book.title);
     const titleLength = height - 32 * scale;
@@ -79,17 +85,30 @@ export function BookSpine({ book, scale = 1 }: { book: BookSummary; scale?: numb
         maxWidth: titleLength,
         left: (width - titleLength) / 2 - EDGE_WIDTH * scale,
         top: (height - lineHeight * lineCount) / 2 - 2 * scale,
-        color: foreground,
         fontSize: fontSize * scale,
         lineHeight,
     };
 
     return (
-        <View aria-hidden style={[styles.spine, { width, height, backgroundColor: background }]}>
-            <View style={[styles.bands, { borderTopColor: patternColor, borderBottomColor: patternColor }]} />
-            <Text allowFontScaling={false} numberOfLines={lineCount} style={[styles.title, titleStyle]}>
+        <>
+            <View style={[styles.bands, colorStyles.bands]} />
+            <Text
+                aria-hidden
+                allowFontScaling={false}
+                numberOfLines={lineCount}
+                style={[titleStyle, styles.title, colorStyles.text]}
+            >
                 {title}
             </Text>
+        </>
+    );
+}
+
+/** A decorative spine in the colors of the book's cover. `scale` multiplies its layout, so it stays sharp. */
+export function BookSpine({ book, scale }: { book: BookSummary; scale: number }): ReactNode {
+    return (
+        <View style={getSpineStyle(book, scale)}>
+            <SpineContent book={book} scale={scale} />
         </View>
     );
 }

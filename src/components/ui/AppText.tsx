@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet, Text, type TextProps } from "react-native";
 
-import { useTheme } from "@/context/theme-context";
+import { createStylesHook } from "@/hooks/theme/create-styles-hook";
 import type { ColorName } from "@/styles/colors";
 import { MAX_FONT_SCALE, TEXT_VARIANTS, type TextVariant } from "@/styles/typography";
 
@@ -13,13 +13,17 @@ interface AppTextProps extends TextProps {
 
 const styles = StyleSheet.create({ ...TEXT_VARIANTS, centered: { textAlign: "center" } });
 
+const useColorStyles = createStylesHook((colors) =>
+    Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { color }])),
+);
+
 /** Text in one of the type scale's variants and a theme color. */
 export function AppText({ variant = "body", color = "text", isCentered, style, ...props }: AppTextProps): ReactNode {
-    const { colors } = useTheme();
+    const colorStyles = useColorStyles();
     return (
         <Text
             maxFontSizeMultiplier={MAX_FONT_SCALE}
-            style={[styles[variant], isCentered && styles.centered, { color: colors[color] }, style]}
+            style={[styles[variant], isCentered && styles.centered, colorStyles[color], style]}
             {...props}
         />
     );

@@ -1,4 +1,4 @@
-import { useIsFocused } from "@react-navigation/native";
+import { useNavigation } from "@react-navigation/native";
 import { useEffect, useState } from "react";
 import { BackHandler, Platform } from "react-native";
 
@@ -16,18 +16,22 @@ export interface BookSelection {
 /** Holds the books selected on one screen. Android back ends the selection before it leaves the screen. */
 export function useBookSelection(): BookSelection {
     const [selectedIds, setSelectedIds] = useState<ReadonlySet<string> | null>(null);
-    const handlesBack = useIsFocused() && selectedIds !== null && Platform.OS === "android";
+    const navigation = useNavigation();
+    const handlesBack = selectedIds !== null && Platform.OS === "android";
 
     useEffect(() => {
         if (!handlesBack) {
             return undefined;
         }
         const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
+            if (!navigation.isFocused()) {
+                return false;
+            }
             setSelectedIds(null);
             return true;
         });
         return () => subscription.remove();
-    }, [handlesBack]);
+    }, [handlesBack, navigation]);
 
     return {
         selectedIds,

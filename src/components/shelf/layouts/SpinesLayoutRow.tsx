@@ -3,8 +3,10 @@ import { StyleSheet, View } from "react-native";
 
 import { Touchable } from "@/components/controls/Touchable";
 import { BookCover } from "@/components/cover/BookCover";
-import { BookSpine, MAX_SPINE_HEIGHT } from "@/components/shelf/BookSpine";
+import { getSpineStyle, MAX_SPINE_HEIGHT, SpineContent } from "@/components/shelf/BookSpine";
 import { ShelfBoard } from "@/components/shelf/ShelfBoard";
+import type { BookSelection } from "@/hooks/shelf/use-book-selection";
+import type { ShelfBook } from "@/models/shelf-query";
 import { FACE_OUT_WIDTH, findFaceOutBook, measureSpineRow, SPINE_GAP } from "@/models/spine-packing";
 import { SPACING } from "@/styles/layout";
 
@@ -28,13 +30,41 @@ const styles = StyleSheet.create({
     },
     faceOutCover: { marginHorizontal: FACE_OUT_MARGIN },
     tiltedSpine: { marginLeft: TILT_OFFSET, transformOrigin: "left bottom", transform: [{ rotate: "-10deg" }] },
-    selectedSpine: { paddingBottom: SPACING.md },
-    mark: { position: "absolute", bottom: 2, alignSelf: "center" },
+    selectedBook: { marginBottom: SPACING.md },
+    mark: { position: "absolute", bottom: 2 - SPACING.md, alignSelf: "center" },
 });
+
+interface ShelvedBookProps {
+    book: ShelfBook;
+    isFaceOut: boolean;
+    isTilted: boolean;
+    selection: BookSelection;
+}
+
+function ShelvedBook({ book, isFaceOut, isTilted, selection }: ShelvedBookProps): ReactNode {
+    const isSelected = selection.selectedIds?.has(book.id);
+    return (
+        <Touchable
+            label={describeBook(book)}
+            style={[
+                isFaceOut ? styles.faceOutCover : getSpineStyle(book),
+                isTilted && styles.tiltedSpine,
+                isSelected && styles.selectedBook,
+            ]}
+            {...getBookPressProps(book.id, selection)}
+        >
+            {isFaceOut ? (
+                <BookCover book={book} width={FACE_OUT_WIDTH - 2 * FACE_OUT_MARGIN} />
+            ) : (
+                <SpineContent book={book} />
+            )}
+            {isSelected && <SelectionMark isSelected style={styles.mark} />}
+        </Touchable>
+    );
+}
 
 /** A board of spines. The last one leans on its neighbor where the board has room. */
 export function SpinesLayoutRow({ books, width, selection }: LayoutRowProps): ReactNode {
-    const { selectedIds } = selection;
     const faceOutBook = findFaceOutBook(books);
     const freeWidth = width - 2 * BOARD_INSET - measureSpineRow(books);
     const canTilt = books.length > 2 && freeWidth >= 2 * TILT_OFFSET && books.at(-1) !== faceOutBook;
@@ -43,26 +73,13 @@ export function SpinesLayoutRow({ books, width, selection }: LayoutRowProps): Re
         <View style={styles.row}>
             <View style={styles.books}>
                 {books.map((book, index) => (
-                    <Touchable
+                    <ShelvedBook
                         key={index}
-                        label={describeBook(book)}
-                        style={[
-                            canTilt && index === books.length - 1 && styles.tiltedSpine,
-                            selectedIds?.has(book.id) && styles.selectedSpine,
-                        ]}
-                        {...getBookPressProps(book.id, selection)}
-                    >
-                        {book === faceOutBook ? (
-                            <BookCover
-                                book={book}
-                                width={FACE_OUT_WIDTH - 2 * FACE_OUT_MARGIN}
-                                style={styles.faceOutCover}
-                            />
-                        ) : (
-                            <BookSpine book={book} />
-                        )}
-                        {selectedIds?.has(book.id) && <SelectionMark isSelected style={styles.mark} />}
-                    </Touchable>
+                        book={book}
+                        isFaceOut={book === faceOutBook}
+                        isTilted={canTilt && index === books.length - 1}
+                        selection={selection}
+                    />
                 ))}
             </View>
             <ShelfBoard />

@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import type { Dispatch, ReactNode, SetStateAction } from "react";
 
 import { Chip } from "@/components/controls/Chip";
 import { ChipRow } from "@/components/controls/ChipRow";
@@ -17,7 +17,7 @@ import { FilterSheet } from "./FilterSheet";
 
 interface FilterChipsProps {
     criteria: ShelfCriteria;
-    onChange: (filters: ShelfFilters) => void;
+    onChange: Dispatch<SetStateAction<ShelfFilters>>;
 }
 
 function describeFilter(kind: FilterKind, values: readonly string[]): string {
@@ -31,8 +31,7 @@ export function FilterChips({ criteria, onChange }: FilterChipsProps): ReactNode
     const { filters } = criteria;
 
     function openFilter(kind: FilterKind): void {
-        const changeValues = (values: string[]): void => onChange({ ...filters, [kind]: values });
-        openSheet(<FilterSheet kind={kind} criteria={criteria} onChange={changeValues} />);
+        openSheet(<FilterSheet kind={kind} criteria={criteria} onChange={onChange} />);
     }
 
     return (

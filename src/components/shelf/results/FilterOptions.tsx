@@ -8,19 +8,33 @@ import { type FilterOption, formatFilterValue } from "@/models/shelf-filters";
 import type { FilterKind } from "@/models/shelf-query";
 import { formatCount, formatNumber } from "@/utils/number-format";
 import { normalizeText } from "@/utils/text";
-import { toggleItem } from "@/utils/toggle-item";
 
 interface FilterOptionsProps {
     kind: FilterKind;
     options: FilterOption[];
     values: string[];
-    onChange: (values: string[]) => void;
+    onToggle: (value: string) => void;
 }
+
+type OptionChipProps = Pick<FilterOptionsProps, "kind" | "onToggle"> & { option: FilterOption; isSelected: boolean };
 
 const MAX_CHIP_COUNT = 24;
 
+function OptionChip({ kind, option, isSelected, onToggle }: OptionChipProps): ReactNode {
+    const label = formatFilterValue(kind, option.value);
+    return (
+        <Chip
+            role="checkbox"
+            label={`${label} · ${formatNumber(option.bookCount)}`}
+            accessibilityLabel={`${label}, ${formatCount(option.bookCount, "book")}`}
+            isSelected={isSelected}
+            onPress={() => onToggle(option.value)}
+        />
+    );
+}
+
 /** A filter's options as chips with their counts. Beyond 24 options, a search field reaches the rest. */
-export function FilterOptions({ kind, options, values, onChange }: FilterOptionsProps): ReactNode {
+export function FilterOptions({ kind, options, values, onToggle }: FilterOptionsProps): ReactNode {
     const [searchText, setSearchText] = useState("");
     const searchKey = normalizeText(searchText);
     const matchingOptions = options.filter(({ value }) => normalizeText(value).includes(searchKey));
@@ -40,14 +54,13 @@ export function FilterOptions({ kind, options, values, onChange }: FilterOptions
                 {matchingOptions.length > 0 ? ruleText : `No ${kind} here matches. Try another word.`}
             </AppText>
             <ChipRow>
-                {matchingOptions.slice(0, MAX_CHIP_COUNT).map(({ value, bookCount }) => (
-                    <Chip
-                        key={value}
-                        role="checkbox"
-                        label={`${formatFilterValue(kind, value)} · ${formatNumber(bookCount)}`}
-                        accessibilityLabel={`${formatFilterValue(kind, value)}, ${formatCount(bookCount, "book")}`}
-                        isSelected={values.includes(value)}
-                        onPress={() => onChange(toggleItem(values, value))}
+                {matchingOptions.slice(0, MAX_CHIP_COUNT).map((option) => (
+                    <OptionChip
+                        key={option.value}
+                        kind={kind}
+                        option={option}
+                        isSelected={values.includes(option.value)}
+                        onToggle={onToggle}
                     />
                 ))}
             </ChipRow>

@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from "react";
+import { type Dispatch, type ReactNode, type SetStateAction, useState } from "react";
 
 import { Button } from "@/components/controls/Button";
 import { Sheet } from "@/components/sheet/Sheet";
@@ -7,14 +7,15 @@ import { EmptyState } from "@/components/ui/EmptyState";
 import { QueryView } from "@/components/ui/QueryView";
 import { useCloseSheet } from "@/context/sheet-context";
 import { useFilterOptions } from "@/hooks/shelf/use-shelf-books";
-import type { FilterKind, ShelfCriteria } from "@/models/shelf-query";
+import type { FilterKind, ShelfCriteria, ShelfFilters } from "@/models/shelf-query";
+import { toggleItem } from "@/utils/toggle-item";
 
 import { FilterOptions } from "./FilterOptions";
 
 interface FilterSheetProps {
     kind: FilterKind;
     criteria: ShelfCriteria;
-    onChange: (values: string[]) => void;
+    onChange: Dispatch<SetStateAction<ShelfFilters>>;
 }
 
 /** Chooses the values of one filter. Each tap applies to the shelf at once. */
@@ -23,13 +24,14 @@ export function FilterSheet({ kind, criteria, onChange }: FilterSheetProps): Rea
     const optionsQuery = useFilterOptions(criteria, kind);
     const [values, setValues] = useState(criteria.filters[kind]);
 
-    function changeValues(nextValues: string[]): void {
-        setValues(nextValues);
-        onChange(nextValues);
+    // A sheet keeps the props that it was opened with, so it holds its own copy of the values.
+    function toggleValue(value: string): void {
+        setValues((currentValues) => toggleItem(currentValues, value));
+        onChange((filters) => ({ ...filters, [kind]: toggleItem(filters[kind], value) }));
     }
 
     function clearFilter(): void {
-        onChange([]);
+        onChange((filters) => ({ ...filters, [kind]: [] }));
         closeSheet();
     }
 
@@ -46,7 +48,7 @@ export function FilterSheet({ kind, criteria, onChange }: FilterSheetProps): Rea
             <QueryView query={optionsQuery} skeleton={<SkeletonBlock height={110} />}>
                 {(options) =>
                     options.length > 0 ? (
-                        <FilterOptions kind={kind} options={options} values={values} onChange={changeValues} />
+                        <FilterOptions kind={kind} options={options} values={values} onToggle={toggleValue} />
                     ) : (
                         <EmptyState
                             icon="pricetag-outline"
