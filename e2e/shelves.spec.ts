@@ -57,3 +57,14 @@ test("a long touch selects a book, and a tap selects another", async ({ page, co
 
     await expect(page.getByText("2 selected")).toBeVisible();
 });
+
+test("Tab moves through recycled rows in the shelf's order", async ({ page }) => {
+    await page.getByRole("button", { name: /^Volume 100, / }).focus();
+
+    for (let volumeNumber = 101; volumeNumber <= 140; volumeNumber += 1) {
+        const book = page.getByRole("button", { name: new RegExp(`^Volume ${volumeNumber}, `) });
+        await book.waitFor();
+        await page.keyboard.press("Tab");
+        await expect(book).toBeFocused();
+    }
+});
