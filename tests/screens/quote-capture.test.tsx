@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from "@testing-library/react-native";
 import { CameraView, useCameraPermissions } from "expo-camera";
 import { launchImageLibraryAsync } from "expo-image-picker";
 import { extractTextFromImage } from "expo-text-extractor";
+import { Platform } from "react-native";
 
 import { createReadingBook, createRecord, listLiveRecords } from "@tests/support/factories";
 import { enterText, pressButton, pressControl } from "@tests/support/interactions";
@@ -66,6 +67,12 @@ test("preselects the book that capture was opened from", async () => {
     await pressButton("Type it");
 
     expect(await screen.findByText("Jane Eyre")).toBeOnTheScreen();
+});
+
+test("asks iOS for a full-resolution photo, which is Android's default", async () => {
+    await renderApp(device, "/capture");
+
+    expect(screen.UNSAFE_getByType(CameraView).props.pictureSize).toBe(Platform.OS === "ios" ? "Photo" : undefined);
 });
 
 test("deletes the photo and its copy after recognition", async () => {

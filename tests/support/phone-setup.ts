@@ -21,6 +21,13 @@ jest.mock("expo-localization", () => ({
     getCalendars: jest.fn(() => [{ firstWeekday: 2 }]),
 }));
 
+// jest-expo's mock of the native module lacks the function behind performAndroidHapticsAsync.
+jest.mock("expo-haptics", () => ({
+    ...jest.requireActual("expo-haptics"),
+    impactAsync: jest.fn(async () => undefined),
+    performAndroidHapticsAsync: jest.fn(async () => undefined),
+}));
+
 // The real module cannot be imported under the Android preset, which lacks one of its native modules.
 jest.mock("expo-notifications", () => ({
     AndroidImportance: { NONE: 2, DEFAULT: 5 },

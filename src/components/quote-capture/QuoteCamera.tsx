@@ -1,6 +1,6 @@
 import { CameraView } from "expo-camera";
 import { type ReactNode, useRef, useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { Platform, StyleSheet, View } from "react-native";
 
 import { IconButton } from "@/components/controls/IconButton";
 import { useCameraAccess } from "@/hooks/camera/use-camera-access";
@@ -18,6 +18,9 @@ interface QuoteCameraProps {
     onPhoto: (photo: Photo) => Promise<void>;
     onType: () => void;
 }
+
+// iOS defaults to a 1080p video preset, too coarse for a page of small print. Android defaults to its largest size.
+const PICTURE_SIZE = Platform.OS === "ios" ? "Photo" : undefined;
 
 const styles = StyleSheet.create({ torchButton: { position: "absolute", top: SPACING.md, right: SPACING.md } });
 
@@ -53,6 +56,7 @@ export function QuoteCamera({ isNextPage, onPhoto, onType }: QuoteCameraProps): 
                     <CameraView
                         ref={cameraRef}
                         facing="back"
+                        pictureSize={PICTURE_SIZE}
                         enableTorch={isTorchOn}
                         onCameraReady={() => setCameraStatus("ready")}
                         onMountError={() => setCameraStatus("failed")}
