@@ -17,6 +17,11 @@ export interface ParsedPosition {
     isPastEnd?: boolean;
 }
 
+/** "absolute" is a page or the time in; "relative" is a percentage or the time left. */
+export const entryModeSchema = z.enum(["absolute", "relative"]);
+
+export type EntryMode = z.infer<typeof entryModeSchema>;
+
 export const EMPTY_POSITION_TEXT: PositionText = { pages: "", hours: "", minutes: "" };
 
 /** Returns the input text for `position`; null gives empty inputs. */

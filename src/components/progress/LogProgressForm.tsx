@@ -7,16 +7,18 @@ import { FormSheet } from "@/components/sheet/FormSheet";
 import { useCloseSheet, useOpenSheet } from "@/context/sheet-context";
 import { useThoughtDraft } from "@/hooks/journal/use-drafts";
 import { useUndoableDelete } from "@/hooks/library/use-undoable-delete";
+import { useEntryMode } from "@/hooks/progress/use-entry-mode";
 import { type ProgressEntryOptions, useProgressEntry } from "@/hooks/progress/use-progress-entry";
 import { type BookDetail, getReadProgress } from "@/models/book-detail";
 import { formatPosition } from "@/models/position";
-import { EMPTY_POSITION_TEXT } from "@/models/position-text";
+import { EMPTY_POSITION_TEXT, type EntryMode } from "@/models/position-text";
 import { findOpenRead } from "@/models/read-order";
 import { splitSessions } from "@/models/session-order";
 
 import { BookLengthSheet } from "./BookLengthSheet";
 import { PositionEntry } from "./PositionEntry";
 import { SessionDetailFields } from "./SessionDetailFields";
+import { StartPositionButton } from "./StartPositionButton";
 import { useSubmitProgress } from "./use-submit-progress";
 
 const ENTRY_MODES = {
@@ -28,7 +30,7 @@ const ENTRY_MODES = {
         { value: "absolute", label: "Time" },
         { value: "relative", label: "Left" },
     ],
-};
+} as const;
 
 /** The Log Progress sheet for a loaded book. */
 export function LogProgressForm({ detail, options }: { detail: BookDetail; options: ProgressEntryOptions }): ReactNode {
@@ -41,25 +43,34 @@ export function LogProgressForm({ detail, options }: { detail: BookDetail; optio
 
     const openSheet = useOpenSheet();
     const closeSheet = useCloseSheet();
-    const entry = useProgressEntry(progress, options);
+    // An edited Session starts from its stored position, which a percentage would round.
+    const { mode, changeMode } = useEntryMode((read ?? book).format, session && "absolute");
+    const entry = useProgressEntry(progress, options, mode);
     const submitProgress = useSubmitProgress(progress, !read || read.outcome === "in_progress");
     const deleteSession = useUndoableDelete("session", "Session deleted");
     const [isSubmitted, setIsSubmitted] = useState(false);
 
-    const { date, noteText, isRelative } = entry.values;
+    const { date, noteText } = entry.values;
     useThoughtDraft({ bookId: book.id, text: noteText, date, positionUnit: unit });
     const position = entry.position.value;
     const { earlierSessions } = splitSessions(progress.sessions, date, session);
     const previousPosition = earlierSessions.at(-1)?.toPos ?? read?.startPos ?? 0;
+    const hasThought = noteText.trim() !== "";
+    // An imported Read was begun in another app, so its first entry would credit everything read there to one day.
+    const isUntrackedRead =
+        read?.outcome === "in_progress" && read.startedAt === null && progress.sessions.length === 0;
 
     function openLengthSheet(onSaved?: () => void): void {
         openSheet(<BookLengthSheet bookId={book.id} progress={progress} onSaved={onSaved} />);
     }
 
-    function handleModeChange(mode: string): void {
-        const applyMode = (): void =>
-            entry.updateValues({ isRelative: mode === "relative", positionText: EMPTY_POSITION_TEXT });
-        if (mode === "relative" && length === null) {
+    function handleModeChange(nextMode: EntryMode): void {
+        function applyMode(): void {
+            changeMode(nextMode);
+            entry.updateValues({ positionText: EMPTY_POSITION_TEXT });
+        }
+
+        if (nextMode === "relative" && length === null) {
             openLengthSheet(applyMode);
         } else {
             applyMode();
@@ -88,10 +99,13 @@ export function LogProgressForm({ detail, options }: { detail: BookDetail; optio
         deleteSession(sessionId);
     }
 
+    if (mode === undefined) {
+        return null;
+    }
     return (
         <FormSheet
             title={session ? "Edit session" : "Log progress"}
-            hasUnsavedInput={noteText.trim() !== ""}
+            hasUnsavedInput={hasThought}
             header={
                 <BookHeading
                     book={book}
@@ -104,7 +118,7 @@ export function LogProgressForm({ detail, options }: { detail: BookDetail; optio
                         <SegmentedControl
                             label="Enter progress as"
                             options={ENTRY_MODES[unit]}
-                            value={isRelative ? "relative" : "absolute"}
+                            value={entry.isRelative ? "relative" : "absolute"}
                             isCompact
                             onChange={handleModeChange}
                         />
@@ -114,6 +128,9 @@ export function LogProgressForm({ detail, options }: { detail: BookDetail; optio
             footer={
                 <>
                     <Button label="Save" onPress={handleSave} />
+                    {isUntrackedRead && !hasThought && entry.minutes === null && (
+                        <StartPositionButton read={read} position={position} />
+                    )}
                     {session && (
                         <Button label="Delete session" variant="danger" onPress={() => handleDelete(session.id)} />
                     )}

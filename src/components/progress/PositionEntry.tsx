@@ -72,11 +72,7 @@ export function PositionEntry({
     onSubmit,
 }: PositionEntryProps): ReactNode {
     const { unit, length } = progress;
-    const { caption, label, suffix, placeholderValue } = getInputWording(
-        progress,
-        entry.values.isRelative,
-        previousPosition,
-    );
+    const { caption, label, suffix, placeholderValue } = getInputWording(progress, entry.isRelative, previousPosition);
     const position = entry.position.value ?? previousPosition;
     useAnnouncement(error);
 

@@ -4,6 +4,7 @@ import { useToday } from "@/context/today-context";
 import type { ReadProgress } from "@/models/book-detail";
 import { noteSchema } from "@/models/note";
 import {
+    type EntryMode,
     type ParsedPosition,
     parsePositionText,
     parseRelativePositionText,
@@ -24,8 +25,6 @@ export interface ProgressEntryOptions {
 }
 
 export interface ProgressEntryValues {
-    /** True when `positionText` is a percentage or the time left. */
-    isRelative: boolean;
     positionText: PositionText;
     date: CalendarDate;
     minutesText: string;
@@ -35,6 +34,8 @@ export interface ProgressEntryValues {
 export interface ProgressEntryState {
     values: ProgressEntryValues;
     updateValues: (changes: Partial<ProgressEntryValues>) => void;
+    /** True when `values.positionText` is a percentage or the time left. */
+    isRelative: boolean;
     position: ParsedPosition;
     minutes: number | null;
     minutesError?: string;
@@ -45,24 +46,25 @@ export interface ProgressEntryState {
 export function useProgressEntry(
     { unit, length }: ReadProgress,
     { session, initialDate, timerMinutes }: ProgressEntryOptions,
+    mode: EntryMode | undefined,
 ): ProgressEntryState {
     const today = useToday();
     const [values, setValues] = useState<ProgressEntryValues>({
-        isRelative: false,
         positionText: toPositionText(session?.toPos ?? null, unit),
         date: session?.date ?? initialDate ?? today,
         minutesText: String(session?.minutes ?? timerMinutes ?? ""),
         noteText: "",
     });
+    const isRelative = mode === "relative" && length !== null;
     const minutes = values.minutesText.trim() === "" ? null : Number(values.minutesText);
 
     return {
         values,
         updateValues: (changes) => setValues((previousValues) => ({ ...previousValues, ...changes })),
-        position:
-            values.isRelative && length !== null
-                ? parseRelativePositionText(values.positionText, unit, length)
-                : parsePositionText(values.positionText, unit, length),
+        isRelative,
+        position: isRelative
+            ? parseRelativePositionText(values.positionText, unit, length)
+            : parsePositionText(values.positionText, unit, length),
         minutes,
         minutesError: sessionMinutesSchema.safeParse(minutes ?? 0).error?.issues[0]?.message,
         noteError: noteSchema.shape.text.safeParse(values.noteText).error?.issues[0]?.message,
