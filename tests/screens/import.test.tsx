@@ -70,6 +70,15 @@ test("imports new Kindle books with the status that the reader chooses", async (
     expect(await listLiveRecords(device.database, "read")).toMatchObject([{ outcome: "finished", finishedAt: null }]);
 });
 
+test("opens the Journal on Quotes after a Kindle import", async () => {
+    await previewFile(createClippingsFile({}));
+    await pressButton("Import 1 highlight");
+
+    await pressButton("See my highlights");
+
+    expect(await screen.findByRole("radio", { name: "Quotes" })).toBeChecked();
+});
+
 test.each([
     [/Feb/, "2023-02-03"],
     [/Mar/, "2023-03-02"],

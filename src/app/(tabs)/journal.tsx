@@ -1,3 +1,4 @@
+import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 
 import { IconButton } from "@/components/controls/IconButton";
@@ -5,8 +6,12 @@ import { navigateToCapture } from "@/components/journal/entry-navigation";
 import { ExportJournalButton } from "@/components/journal/ExportJournalButton";
 import { JournalTimeline } from "@/components/journal/JournalTimeline";
 import { TabScreen } from "@/components/ui/TabScreen";
+import { ENTRY_KINDS } from "@/models/journal-entry";
 
 export default function JournalScreen(): ReactNode {
+    const params = useLocalSearchParams<{ kind?: string }>();
+    const kind = ENTRY_KINDS.find((entryKind) => entryKind === params.kind);
+
     return (
         <TabScreen
             title="Journal"
@@ -17,7 +22,7 @@ export default function JournalScreen(): ReactNode {
                 </>
             }
         >
-            <JournalTimeline />
+            <JournalTimeline key={kind} initialKind={kind} />
         </TabScreen>
     );
 }

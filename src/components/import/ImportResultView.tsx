@@ -32,7 +32,7 @@ export function ImportResultView({ result, onShowSources }: ImportResultViewProp
             </ScrollBody>
             <ActionFooter>
                 {result.source === "kindle" ? (
-                    <Button label="See my highlights" onPress={() => router.dismissTo("/journal")} />
+                    <Button label="See my highlights" onPress={() => router.dismissTo("/journal?kind=quote")} />
                 ) : (
                     <Button label="See my shelves" onPress={() => router.dismissTo("/shelves")} />
                 )}

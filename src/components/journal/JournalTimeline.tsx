@@ -29,9 +29,9 @@ const styles = StyleSheet.create({
 });
 
 /** The entries of `book`, or of every book, with search, filters and the add button. */
-export function JournalTimeline({ book }: { book?: EntryBook }): ReactNode {
+export function JournalTimeline({ book, initialKind }: { book?: EntryBook; initialKind?: EntryKind }): ReactNode {
     const [searchText, setSearchText] = useState("");
-    const [kind, setKind] = useState<EntryKind>();
+    const [kind, setKind] = useState(initialKind);
     const [filterBook, setFilterBook] = useState<EntryBook | null>(null);
     const bookId = (book ?? filterBook)?.id;
     const { query, loadMore } = useTimeline({ kind, bookId, searchText: searchText.trim() }, FIRST_PAGE_SIZE);
