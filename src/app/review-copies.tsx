@@ -21,6 +21,7 @@ export default function ReviewCopiesScreen(): ReactNode {
         openSheet(
             <BookPickerSheet
                 title="Which book?"
+                canAddBook
                 onSelect={(book) => openSheet(<ReviewCopySheet bookId={book.id} />)}
             />,
         );

@@ -7,6 +7,7 @@ import type { BookSummary } from "./book";
 import type { ReviewCopy } from "./review-copy";
 
 const DUE_SOON_DAY_COUNT = 14;
+const UPCOMING_DAY_COUNT = 3;
 
 const REVIEW_GROUPS = ["overdue", "dueSoon", "later", "posted", "declined"] as const;
 
@@ -34,6 +35,11 @@ export function getReviewGroup({ state, dueAt }: ReviewCopy, today: CalendarDate
         return "overdue";
     }
     return countDaysBetween(today, dueAt) <= DUE_SOON_DAY_COUNT ? "dueSoon" : "later";
+}
+
+/** Returns true when `reviewCopy` is pending, and due on `today` or within the three days after it. */
+export function isReviewUpcoming({ state, dueAt }: ReviewCopy, today: CalendarDate): boolean {
+    return state === "pending" && dueAt >= today && countDaysBetween(today, dueAt) <= UPCOMING_DAY_COUNT;
 }
 
 function compareByLatestPosting(first: ReviewCopyWithBook, second: ReviewCopyWithBook): number {

@@ -82,6 +82,51 @@ test("requires a due date and keeps the typed source", async () => {
     expect(screen.getByLabelText("Source")).toHaveDisplayValue("A friend");
 });
 
+test("clears the received date", async () => {
+    await createReviewCopy({ receivedAt: "2026-06-01" });
+    await renderApp(device, `/book/${book.id}`);
+    await pressButton("Review copy options");
+    await chooseAction("Edit source and dates");
+
+    await pressButton(/^Received,/);
+    await chooseAction("Remove the date");
+    await pressButton("Save");
+
+    expect(await listLiveRecords(device.database, "reviewCopy")).toMatchObject([{ receivedAt: null }]);
+});
+
+test("adds a review copy of a book that is not in the library", async () => {
+    await renderApp(device, "/review-copies");
+    await pressButton("Add a review copy");
+
+    await enterText("Search your books", "Quicksand");
+    await pressButton(/^Add “Quicksand”/);
+    await pressButton("NetGalley");
+    await pickDate(() => pressButton(/^Review due/), TODAY);
+    await pressButton("Save");
+
+    expect(await screen.findByRole("button", { name: /^Quicksand, .*Review due today/ })).toBeOnTheScreen();
+});
+
+test("does not offer to add a title that the library has", async () => {
+    await renderApp(device, "/review-copies");
+    await pressButton("Add a review copy");
+
+    await enterText("Search your books", "passing");
+
+    expect(screen.queryByRole("button", { name: /^Add “/ })).not.toBeOnTheScreen();
+});
+
+test("counts on Home only the pending copies that are due within three days", async () => {
+    const upcomingCopies = [{ dueAt: TODAY }, { dueAt: "2026-06-20" }];
+    const otherCopies = [{ dueAt: YESTERDAY }, { dueAt: "2026-06-21" }, { dueAt: TODAY, state: "posted" }];
+    await Promise.all([...upcomingCopies, ...otherCopies].map(createReviewCopy));
+
+    await renderApp(device);
+
+    expect(await screen.findByRole("button", { name: "2 reviews due soon, Passing · due today" })).toBeOnTheScreen();
+});
+
 test("limits the banner to three rows and a link to the rest", async () => {
     await Promise.all([1, 2, 3, 4].map((day) => createReviewCopy({ dueAt: `2026-06-0${day}` })));
     await renderApp(device);

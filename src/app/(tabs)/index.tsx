@@ -12,6 +12,7 @@ import { EmptyLibrary } from "@/components/home/EmptyLibrary";
 import { StreakStrip } from "@/components/home/StreakStrip";
 import { WantToReadSection } from "@/components/home/WantToReadSection";
 import { OverdueReviewsBanner } from "@/components/review-copy/OverdueReviewsBanner";
+import { UpcomingReviewsRow } from "@/components/review-copy/UpcomingReviewsRow";
 import { BookRowsSkeleton } from "@/components/skeletons/BookRowsSkeleton";
 import { QueryView } from "@/components/ui/QueryView";
 import { ScrollBody } from "@/components/ui/ScrollBody";
@@ -41,6 +42,7 @@ export default function HomeScreen(): ReactNode {
                             <ScrollBody hasAddButton refreshControl={refreshControl}>
                                 <StreakStrip />
                                 <OverdueReviewsBanner />
+                                <UpcomingReviewsRow />
                                 <BackupReminderCard />
                                 <CurrentReadsSection bookCount={counts.reading} />
                                 <WantToReadSection />

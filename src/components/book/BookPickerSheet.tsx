@@ -10,25 +10,43 @@ import { useCloseSheet } from "@/context/sheet-context";
 import { useBookChoices } from "@/hooks/book/use-book-choices";
 import type { BookSummary } from "@/models/book";
 import { STATUS_LABELS } from "@/models/book-labels";
+import { getTitleKey } from "@/models/duplicates";
 
+import { AddTitleRow } from "./AddTitleRow";
 import { BookRow } from "./BookRow";
 
-/** Chooses one book from the library. */
-export function BookPickerSheet({
-    title,
-    onSelect,
-}: {
+interface BookPickerSheetProps {
     title: string;
+    /** Also offers to add a book whose title is the search text. */
+    canAddBook?: boolean;
     onSelect: (book: BookSummary) => void;
-}): ReactNode {
+}
+
+/** Chooses one book from the library. */
+export function BookPickerSheet({ title, canAddBook, onSelect }: BookPickerSheetProps): ReactNode {
     const closeSheet = useCloseSheet();
     const [searchText, setSearchText] = useState("");
     const query = useBookChoices(searchText);
+    const titleKey = getTitleKey(searchText);
+    const isNewTitle = titleKey !== "" && !query.data?.some((book) => getTitleKey(book.title) === titleKey);
+    const isAddOffered = canAddBook && isNewTitle;
 
     function selectBook(book: BookSummary): void {
         closeSheet();
         onSelect(book);
     }
+
+    const emptyState = (
+        <EmptyState
+            icon="search-outline"
+            title="No books found"
+            message={
+                canAddBook
+                    ? "Type a title to add it."
+                    : "Try another title or author, or add the book to your library first."
+            }
+        />
+    );
 
     return (
         <Sheet title={title} isScrollable={false}>
@@ -43,12 +61,9 @@ export function BookPickerSheet({
                         renderItem={({ item }) => (
                             <BookRow book={item} detail={STATUS_LABELS[item.status]} onPress={() => selectBook(item)} />
                         )}
-                        ListEmptyComponent={
-                            <EmptyState
-                                icon="search-outline"
-                                title="No books found"
-                                message="Try another title or author, or add the book to your library first."
-                            />
+                        ListEmptyComponent={isAddOffered ? null : emptyState}
+                        ListFooterComponent={
+                            isAddOffered ? <AddTitleRow title={searchText.trim()} onAdded={selectBook} /> : null
                         }
                     />
                 )}

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 
 import { SelectField, type SelectFieldProps } from "@/components/form/SelectField";
+import { ActionSheet, type SheetAction } from "@/components/sheet/ActionSheet";
 import { useOpenSheet } from "@/context/sheet-context";
 import { useToday } from "@/context/today-context";
 import { formatRelativeDate } from "@/utils/date-format";
@@ -12,12 +13,31 @@ interface DateFieldProps extends Pick<SelectFieldProps, "label" | "error" | "sty
     value: CalendarDate | null;
     maxDate?: CalendarDate;
     onChange: (date: CalendarDate) => void;
+    /** Makes the date optional: pressing a field that has a value then offers to change or remove it. */
+    onClear?: () => void;
 }
 
 /** A field for one day. */
-export function DateField({ value, maxDate, onChange, ...fieldProps }: DateFieldProps): ReactNode {
+export function DateField({ value, maxDate, onChange, onClear, ...fieldProps }: DateFieldProps): ReactNode {
     const today = useToday();
     const openSheet = useOpenSheet();
+    const title = fieldProps.label;
+
+    function openPicker(): void {
+        openSheet(<DatePickerSheet title={title} initialDate={value ?? today} maxDate={maxDate} onSelect={onChange} />);
+    }
+
+    function handlePress(): void {
+        if (value === null || !onClear) {
+            openPicker();
+            return;
+        }
+        const actions: SheetAction[] = [
+            { label: "Choose a day", icon: "calendar-outline", onPress: openPicker },
+            { label: "Remove the date", icon: "close-circle-outline", onPress: onClear },
+        ];
+        openSheet(<ActionSheet title={title} actions={actions} />);
+    }
 
     return (
         <SelectField
@@ -25,16 +45,7 @@ export function DateField({ value, maxDate, onChange, ...fieldProps }: DateField
             icon="calendar-outline"
             valueText={value && formatRelativeDate(value, today)}
             placeholder="Choose a date"
-            onPress={() =>
-                openSheet(
-                    <DatePickerSheet
-                        title={fieldProps.label}
-                        initialDate={value ?? today}
-                        maxDate={maxDate}
-                        onSelect={onChange}
-                    />,
-                )
-            }
+            onPress={handlePress}
         />
     );
 }

@@ -40,7 +40,7 @@ export function EntryBookField({ form, kind, entryId }: EntryBookFieldProps): Re
     }
 
     function openPicker(): void {
-        openSheet(<BookPickerSheet title="Choose a book" onSelect={selectBook} />);
+        openSheet(<BookPickerSheet title="Choose a book" canAddBook onSelect={selectBook} />);
     }
 
     if (isPending) {

@@ -10,6 +10,7 @@ import { DateField } from "@/components/date/DateField";
 import { FormTextField } from "@/components/form/FormTextField";
 import { FormSheet } from "@/components/sheet/FormSheet";
 import { useCloseSheet } from "@/context/sheet-context";
+import { useShowToast } from "@/context/toast-context";
 import { useToday } from "@/context/today-context";
 import { useAddReviewCopy, useUpdateReviewCopy } from "@/hooks/review-copy/use-review-copies";
 import type { ReviewCopy } from "@/models/review-copy";
@@ -18,12 +19,16 @@ import { SPACING } from "@/styles/layout";
 
 const COMMON_SOURCES = ["NetGalley", "Edelweiss", "Publisher", "Author", "BookSirens"];
 
+// A change of `receivedAt` can resolve the error on `dueAt`.
+const RECEIVED_DATE_RULES = { deps: "dueAt" as const };
+
 const styles = StyleSheet.create({ dates: { flexDirection: "row", gap: SPACING.sm }, date: { flex: 1 } });
 
 /** Edits the source and dates of `reviewCopy`, or adds a review copy to the book when it is absent. */
 export function ReviewCopySheet({ bookId, reviewCopy }: { bookId: string; reviewCopy?: ReviewCopy }): ReactNode {
     const today = useToday();
     const closeSheet = useCloseSheet();
+    const showToast = useShowToast();
     const addReviewCopy = useAddReviewCopy();
     const updateReviewCopy = useUpdateReviewCopy();
     const { control, handleSubmit, setValue, formState } = useForm({
@@ -31,10 +36,15 @@ export function ReviewCopySheet({ bookId, reviewCopy }: { bookId: string; review
         defaultValues: reviewCopy ?? { source: "", receivedAt: null, dueAt: "" },
     });
 
+    function handleAdded(): void {
+        closeSheet();
+        showToast({ message: "Review copy added" });
+    }
+
     const submitForm = handleSubmit((values) =>
         reviewCopy
             ? updateReviewCopy.run({ ...values, id: reviewCopy.id }, closeSheet)
-            : addReviewCopy.run({ ...values, bookId }, closeSheet),
+            : addReviewCopy.run({ ...values, bookId }, handleAdded),
     );
 
     return (
@@ -59,12 +69,14 @@ export function ReviewCopySheet({ bookId, reviewCopy }: { bookId: string; review
                 <Controller
                     control={control}
                     name="receivedAt"
+                    rules={RECEIVED_DATE_RULES}
                     render={({ field }) => (
                         <DateField
                             label="Received"
                             value={field.value}
                             maxDate={today}
                             onChange={field.onChange}
+                            onClear={() => field.onChange(null)}
                             style={styles.date}
                         />
                     )}
