@@ -14,14 +14,20 @@ function isCalendarDate(date: PartialDate | null): date is CalendarDate {
     return date !== null && getDatePrecision(date) === "day";
 }
 
+/** Returns true when `finishedAt` is a day at most two weeks before `today`. */
+export function isRecentFinish(finishedAt: PartialDate | null, today: CalendarDate): boolean {
+    return isCalendarDate(finishedAt) && countDaysBetween(finishedAt, today) <= MAX_RECENT_DAY_COUNT;
+}
+
 function formatHeading({ finishedAt }: Read, today: CalendarDate): string {
-    if (isCalendarDate(finishedAt) && countDaysBetween(finishedAt, today) <= MAX_RECENT_DAY_COUNT) {
+    if (isRecentFinish(finishedAt, today)) {
         return "Just finished";
     }
     return finishedAt === null ? "Finished" : `Finished in ${formatDate(getMonthPeriod(finishedAt))}`;
 }
 
-function formatSummary(detail: BookDetail, read: Read): string | null {
+/** Summarizes the finished `read`, such as "250 pages in 5 days". Returns null when neither figure is known. */
+export function formatReadSummary(detail: BookDetail, read: Read): string | null {
     const { length, unit } = getReadProgress(detail, read);
     const amount = length === null ? null : formatAmount(length, unit);
     const dayCount = countReadDays(read);
@@ -39,6 +45,6 @@ export function createBookCard(detail: BookDetail, today: CalendarDate): BookCar
         book: detail.book,
         rating: read.rating,
         heading: formatHeading(read, today),
-        summary: formatSummary(detail, read),
+        summary: formatReadSummary(detail, read),
     };
 }

@@ -23,6 +23,11 @@ export interface FinishEntry extends ReadEntry {
     finalSession: Pick<Session, "date" | "toPos"> | null;
 }
 
+export interface ReadReopening {
+    readId: string;
+    status: "reading" | "paused";
+}
+
 /** What `deleteRead` removed, in the form that `restoreRead` takes. */
 export interface DeletedRead {
     read: Read;
@@ -78,6 +83,14 @@ export async function finishRead(transaction: Transaction, entry: FinishEntry): 
     }
     await setLocalValue(transaction, getTimerValue(bookId), null);
     await reconcileBookWithReads(transaction, bookId, fields.outcome === "dnf" ? "dnf" : "finished");
+}
+
+/** Reopens the Read with `readId`, keeping its Sessions, ratings and review, and moves its book to `status`. */
+export async function reopenRead(transaction: Transaction, { readId, status }: ReadReopening): Promise<void> {
+    const read = await getRecord(transaction.connection, "read", readId);
+    const fields: ReadFields = { ...read, outcome: "in_progress", finishedAt: null };
+    await writeRead(transaction, { bookId: read.bookId, readId, fields });
+    await reconcileBookWithReads(transaction, read.bookId, status);
 }
 
 /** Deletes a Read with its Sessions. */

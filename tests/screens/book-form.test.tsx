@@ -1,17 +1,10 @@
 import { act, screen } from "@testing-library/react-native";
 
-import { createCoverJpeg } from "@/services/cover-image";
-import { deletePhoto, pickPhoto } from "@/services/photo-picker";
-import { recognizeTextLines } from "@/services/text-recognizer";
 import { updateRecord } from "@/storage/record-writes";
 import { createReadingBook, createRecord, listLiveRecords } from "@tests/support/factories";
 import { chooseAction, enterText, pressButton, pressControl, tapStars } from "@tests/support/interactions";
 import { renderApp, restartApp } from "@tests/support/render-app";
 import { createTestDevice, failStatements, TODAY } from "@tests/support/test-device";
-
-jest.mock("@/services/cover-image", () => ({ createCoverJpeg: jest.fn() }));
-jest.mock("@/services/photo-picker", () => ({ pickPhoto: jest.fn(), deletePhoto: jest.fn() }));
-jest.mock("@/services/text-recognizer", () => ({ IS_TEXT_RECOGNITION_AVAILABLE: true, recognizeTextLines: jest.fn() }));
 
 let device;
 
@@ -196,6 +189,17 @@ describe("editing", () => {
         expect(await listBooks()).toMatchObject([{ pageCount: 880, heat: "clean" }]);
     });
 
+    test("adds a genre to an untagged book from its own screen", async () => {
+        const { id } = await createRecord(device.database, "book");
+        await renderApp(device, `/book/${id}`);
+
+        await pressButton("Add genres and tropes");
+        await pressButton("Add Fantasy");
+        await pressButton("Save");
+
+        expect(await screen.findByRole("button", { name: "Fantasy" })).toBeOnTheScreen();
+    });
+
     test("says that a switch to audio applies to the next read", async () => {
         const { book, ids } = await createReadingBook(device.database);
         await createRecord(device.database, "session", ids);
@@ -216,89 +220,5 @@ describe("editing", () => {
 
         expect(screen.getByText(/You've already reached page 300/)).toBeOnTheScreen();
         expect(await listBooks()).toMatchObject([{ pageCount: 400 }]);
-    });
-});
-
-describe("the cover", () => {
-    const PHOTO = { uri: "file:///cache/photo.jpg", width: 3000, height: 4000 };
-    const JPEG_BYTES = Uint8Array.of(0xff, 0xd8, 0xff);
-
-    beforeEach(async () => {
-        jest.mocked(pickPhoto).mockResolvedValue({ status: "picked", photo: PHOTO });
-        jest.mocked(deletePhoto).mockClear();
-        jest.mocked(createCoverJpeg).mockResolvedValue(JPEG_BYTES);
-        jest.mocked(recognizeTextLines).mockResolvedValue(["THE MILL", "ON THE FLOSS", "GEORGE ELIOT"]);
-        await renderApp(device, "/add/manual");
-    });
-
-    test("is stored from Photos", async () => {
-        await enterText("Title", "Piranesi");
-
-        await pressButton("Choose from Photos");
-        await pressButton("Save");
-
-        const [{ coverLocalPath }] = await listBooks();
-        expect(await device.services.coverStore.readCover(coverLocalPath)).toEqual(JPEG_BYTES);
-    });
-
-    test("disables Save until it is stored", async () => {
-        jest.mocked(createCoverJpeg).mockReturnValue(new Promise(jest.fn()));
-
-        await pressButton("Choose from Photos");
-
-        expect(screen.getByRole("button", { name: "Save" })).toBeDisabled();
-    });
-
-    test("can be removed", async () => {
-        await enterText("Title", "Piranesi");
-        await pressButton("Choose from Photos");
-
-        await pressButton("Remove cover");
-        await pressButton("Save");
-
-        expect(await listBooks()).toMatchObject([{ coverHash: null, coverLocalPath: null }]);
-    });
-
-    test("offers its recognized lines for the title and the authors", async () => {
-        await pressButton("Photograph the cover");
-
-        await pressButton("THE MILL");
-        await pressButton("ON THE FLOSS");
-        await pressControl("radio", "Into Authors");
-        await pressButton("GEORGE ELIOT");
-
-        expect(screen.getByLabelText("Title")).toHaveDisplayValue("The Mill on the Floss");
-        expect(screen.getByLabelText("Authors")).toHaveDisplayValue("George Eliot");
-    });
-
-    test("leaves no temporary photo behind", async () => {
-        await pressButton("Photograph the cover");
-
-        expect(deletePhoto).toHaveBeenCalledWith(PHOTO.uri);
-    });
-
-    test("with no text says to try more light", async () => {
-        jest.mocked(recognizeTextLines).mockResolvedValue([]);
-
-        await pressButton("Photograph the cover");
-
-        expect(screen.getByText("No text found, try more light.")).toBeOnTheScreen();
-    });
-
-    test("stays set when recognition fails", async () => {
-        jest.mocked(recognizeTextLines).mockRejectedValue(new Error("Recognizer unavailable"));
-
-        await pressButton("Photograph the cover");
-
-        expect(await screen.findByText("The cover is set, but its text couldn't be read.")).toBeOnTheScreen();
-        expect(screen.getByRole("button", { name: "Remove cover" })).toBeOnTheScreen();
-    });
-
-    test("offers Settings when the camera is denied", async () => {
-        jest.mocked(pickPhoto).mockResolvedValue({ status: "denied" });
-
-        await pressButton("Photograph the cover");
-
-        expect(screen.getByRole("button", { name: "Open Settings" })).toBeOnTheScreen();
     });
 });

@@ -3,7 +3,7 @@ import { AccessibilityInfo } from "react-native";
 
 import { createReadingBook, createRecord, listLiveRecords } from "@tests/support/factories";
 import { enterText, pickDate, pressButton, pressControl } from "@tests/support/interactions";
-import { advanceTimers, renderApp } from "@tests/support/render-app";
+import { advanceTimers, renderApp, restartApp } from "@tests/support/render-app";
 import { createTestDevice, failStatements, TODAY } from "@tests/support/test-device";
 
 const MINUTE_MS = 60_000;
@@ -54,6 +54,37 @@ describe("Log Progress", () => {
         await pressButton("Save");
 
         expect(await screen.findByText("Page 150 of 300")).toBeOnTheScreen();
+    });
+
+    test("opens in percentages after they were last chosen", async () => {
+        await openLogProgress({ format: "ebook" });
+        await pressControl("radio", "%");
+        await restartApp(device);
+
+        await pressButton("Log progress in Middlemarch");
+
+        expect(await screen.findByLabelText("Percent")).toBeOnTheScreen();
+    });
+
+    test("keeps pages for print after percentages were chosen for an ebook", async () => {
+        await createReadingBook(device.database, { title: "Romola" });
+        await openLogProgress({ format: "ebook" });
+        await pressControl("radio", "%");
+        await pressButton("Close");
+
+        await pressButton("Log progress in Romola");
+
+        expect(await screen.findByLabelText("Page number")).toBeOnTheScreen();
+    });
+
+    test("sets the starting point of an imported read without logging a session", async () => {
+        await openLogProgress();
+
+        await enterText("Page number", "300");
+        await pressButton("Start counting from here instead");
+
+        expect(await screen.findByText("Page 300 of 400")).toBeOnTheScreen();
+        expect(await listSessions()).toEqual([]);
     });
 
     test("converts time left to an audio position", async () => {
@@ -143,6 +174,16 @@ describe("Log Progress", () => {
         expect(await listLiveRecords(device.database, "read")).toMatchObject([
             { outcome: "finished", finishedAt: TODAY },
         ]);
+    });
+
+    test("shows the book after it is finished from Home", async () => {
+        await openLogProgress();
+
+        await savePage("400");
+        await pressButton("Mark as finished");
+        await pressButton("Save");
+
+        expect(await screen.findByRole("button", { name: "Status: Finished" })).toBeOnTheScreen();
     });
 
     test("saves a thought as a note at the logged page", async () => {

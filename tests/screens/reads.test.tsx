@@ -167,3 +167,78 @@ test("keeps the rating after a vertical swipe over the stars", async () => {
 
     expect(slider).toHaveAccessibilityValue({ text: "4 of 5 stars" });
 });
+
+test("returns from Finish to the book's existing screen", async () => {
+    await createReadingBook(device.database);
+    await renderApp(device);
+    await pressButton(/^Middlemarch, /);
+    await pressButton("Status: Reading");
+    await chooseAction("Finished");
+    await tapStars("Rating", 4);
+
+    await pressButton("Save");
+    await pressButton("Back");
+
+    expect(screen).toHavePathname("/");
+});
+
+test("offers the card of a book that was just finished", async () => {
+    const { book } = await createFinishedBook(device.database, {}, { startedAt: "2026-06-13", finishedAt: TODAY });
+    await renderApp(device, `/book/${book.id}`);
+
+    expect(await screen.findByText("400 pages in 5 days")).toBeOnTheScreen();
+    await pressButton("Share");
+
+    expect(screen).toHavePathname("/share");
+});
+
+test("does not call a book that was finished months ago just finished", async () => {
+    const { book } = await createFinishedBook(device.database);
+
+    await renderApp(device, `/book/${book.id}`);
+
+    expect(screen.queryByText("Just finished")).not.toBeOnTheScreen();
+});
+
+describe("a closed read with sessions", () => {
+    async function openClosedBook(outcome) {
+        const { book, ids } = await createFinishedBook(device.database, { status: outcome }, { outcome });
+        await createRecord(device.database, "session", { ...ids, date: "2026-03-01", toPos: 120 });
+        await renderApp(device, `/book/${book.id}`);
+    }
+
+    test("continues from the page at which it was stopped", async () => {
+        await openClosedBook("dnf");
+
+        await pressButton("Start reading");
+        await chooseAction("Continue from page 120");
+
+        expect(await screen.findByText("280 pages left")).toBeOnTheScreen();
+        expect(screen.getByRole("button", { name: "Status: Reading" })).toBeOnTheScreen();
+    });
+
+    test("reopens after it was finished by mistake", async () => {
+        await openClosedBook("finished");
+
+        await pressButton("Status: Finished");
+        await chooseAction("Reading");
+        await chooseAction("I haven't finished yet");
+
+        expect(await listLiveRecords(device.database, "read")).toMatchObject([
+            { outcome: "in_progress", finishedAt: null },
+        ]);
+    });
+
+    test("stays closed when the reader starts a new read", async () => {
+        await openClosedBook("finished");
+
+        await pressButton("Status: Finished");
+        await chooseAction("Reading");
+        await chooseAction("Start a new read");
+
+        expect(await listLiveRecords(device.database, "read")).toMatchObject([
+            { outcome: "finished" },
+            { outcome: "in_progress" },
+        ]);
+    });
+});

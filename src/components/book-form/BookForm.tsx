@@ -1,19 +1,21 @@
 import type { ReactNode } from "react";
-import { type Control, useController, useFormState } from "react-hook-form";
+import { type Control, Controller, useController, useFormState } from "react-hook-form";
 
 import { FormTextField } from "@/components/form/FormTextField";
+import { ShelfField } from "@/components/shelf/ShelfField";
 import { AppText } from "@/components/ui/AppText";
 import { FormBody } from "@/components/ui/FormBody";
 import { useCoverPicker } from "@/hooks/book-form/use-cover-picker";
 import type { BookDetail } from "@/models/book-detail";
 import type { BookFormValues } from "@/models/book-form";
 
+import { CollapsibleFields } from "./CollapsibleFields";
 import { CoverField } from "./CoverField";
 import { EditionFields } from "./EditionFields";
 import { FirstReadFields } from "./FirstReadFields";
 import { FormatFields } from "./FormatFields";
 import { NAMES_INPUT_PROPS } from "./input-props";
-import { TagFields } from "./TagFields";
+import { TAG_FIELD_NAMES, TagFields } from "./TagFields";
 
 interface BookFormProps {
     control: Control<BookFormValues>;
@@ -47,7 +49,20 @@ export function BookForm({ control, detail, notice, renderButtons }: BookFormPro
             <FormTextField control={control} name="authors" label="Authors" {...NAMES_INPUT_PROPS} />
             <FormatFields control={control} detail={detail} />
             {detail === null && <FirstReadFields control={control} />}
-            <TagFields control={control} />
+            <CollapsibleFields
+                control={control}
+                names={TAG_FIELD_NAMES}
+                icon="pricetags-outline"
+                title="Tags and shelves"
+                summary="Genres, tropes, moods, heat and pace"
+            >
+                <TagFields control={control} />
+                <Controller
+                    control={control}
+                    name="shelfIds"
+                    render={({ field }) => <ShelfField value={field.value} onChange={field.onChange} />}
+                />
+            </CollapsibleFields>
             <EditionFields control={control} />
         </FormBody>
     );

@@ -2,12 +2,10 @@ import type { ReactNode } from "react";
 import { type Control, Controller } from "react-hook-form";
 
 import { TagField } from "@/components/form/TagField";
-import { ShelfField } from "@/components/shelf/ShelfField";
 import type { BookFormValues } from "@/models/book-form";
 import { PACE_LABELS } from "@/models/book-labels";
 
 import { ChoiceChipsField } from "./ChoiceChipsField";
-import { CollapsibleFields } from "./CollapsibleFields";
 import { HeatField } from "./HeatField";
 
 const TAG_FIELDS = [
@@ -15,18 +13,14 @@ const TAG_FIELDS = [
     { name: "tropes", kind: "trope", label: "Tropes" },
     { name: "moods", kind: "mood", label: "Moods" },
 ] as const;
-const FIELD_NAMES = TAG_FIELDS.map(({ name }) => name);
 
-/** The collapsed fields by which a book is filtered: genres, tropes, moods, heat, pace and shelves. */
+/** The fields of TagFields that can have an error. */
+export const TAG_FIELD_NAMES = TAG_FIELDS.map(({ name }) => name);
+
+/** A book's genres, tropes, moods, heat and pace. */
 export function TagFields({ control }: { control: Control<BookFormValues> }): ReactNode {
     return (
-        <CollapsibleFields
-            control={control}
-            names={FIELD_NAMES}
-            icon="pricetags-outline"
-            title="Tags and shelves"
-            summary="Genres, tropes, moods, heat and pace"
-        >
+        <>
             {TAG_FIELDS.map(({ name, kind, label }) => (
                 <Controller
                     key={name}
@@ -54,11 +48,6 @@ export function TagFields({ control }: { control: Control<BookFormValues> }): Re
                     />
                 )}
             />
-            <Controller
-                control={control}
-                name="shelfIds"
-                render={({ field }) => <ShelfField value={field.value} onChange={field.onChange} />}
-            />
-        </CollapsibleFields>
+        </>
     );
 }

@@ -4,6 +4,7 @@ import { StyleSheet } from "react-native";
 
 import { Button } from "@/components/controls/Button";
 import { StartReadSheet } from "@/components/read/StartReadSheet";
+import { useResumePrompt } from "@/components/read/use-resume-prompt";
 import { ActionSheet } from "@/components/sheet/ActionSheet";
 import { StartTimerButton } from "@/components/timer/StartTimerButton";
 import { useLogProgress } from "@/components/timer/use-log-progress";
@@ -13,15 +14,16 @@ import { useChangeStatus } from "@/hooks/book/use-change-status";
 import { BOOK_STATUSES, type BookStatus } from "@/models/book";
 import type { BookDetail } from "@/models/book-detail";
 import { STATUS_LABELS } from "@/models/book-labels";
+import { isInProgress } from "@/models/book-status";
 import { findOpenRead } from "@/models/read-order";
 import { SPACING } from "@/styles/layout";
 
 import { STATUS_ICONS } from "./status-icons";
 
 const styles = StyleSheet.create({
-    footer: { flexDirection: "row", flexWrap: "wrap" },
+    footer: { flexDirection: "row", flexWrap: "wrap", justifyContent: "center" },
     statusButton: { paddingHorizontal: SPACING.md },
-    mainButton: { flexGrow: 1, paddingHorizontal: SPACING.sm },
+    mainButton: { flexGrow: 1, maxWidth: 420, paddingHorizontal: SPACING.sm },
 });
 
 /** Book Detail's pinned actions: change the status, and log progress or start a Read. */
@@ -30,13 +32,26 @@ export function BookFooter({ detail }: { detail: BookDetail }): ReactNode {
     const openSheet = useOpenSheet();
     const logProgress = useLogProgress(book.id);
     const changeStatus = useChangeStatus();
+    const promptToResume = useResumePrompt(detail);
 
     function selectStatus(status: BookStatus): void {
         const closesRead = (status === "finished" || status === "dnf") && reads.at(-1)?.outcome !== status;
+        const applyStatus = (): void => changeStatus.run({ bookIds: [book.id], status });
         if (closesRead) {
             router.navigate(`/book/${book.id}/finish?outcome=${status}`);
+        } else if (isInProgress(status)) {
+            promptToResume(status, applyStatus);
         } else {
-            changeStatus.run({ bookIds: [book.id], status });
+            applyStatus();
+        }
+    }
+
+    function startReading(): void {
+        const openStartSheet = (): void => openSheet(<StartReadSheet detail={detail} />);
+        if (reads.at(-1)?.outcome === "dnf") {
+            promptToResume("reading", openStartSheet);
+        } else {
+            openStartSheet();
         }
     }
 
@@ -66,7 +81,7 @@ export function BookFooter({ detail }: { detail: BookDetail }): ReactNode {
                 <Button
                     label={reads.some((read) => read.outcome === "finished") ? "Start a re-read" : "Start reading"}
                     style={styles.mainButton}
-                    onPress={() => openSheet(<StartReadSheet detail={detail} />)}
+                    onPress={startReading}
                 />
             )}
             {book.status === "reading" && <StartTimerButton book={book} />}

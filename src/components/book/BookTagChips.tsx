@@ -1,16 +1,29 @@
 import type { ReactNode } from "react";
 
+import { BookTagsSheet } from "@/components/book-form/BookTagsSheet";
 import { Chip } from "@/components/controls/Chip";
 import { ChipRow } from "@/components/controls/ChipRow";
-import type { Book } from "@/models/book";
+import { useOpenSheet } from "@/context/sheet-context";
+import type { BookDetail } from "@/models/book-detail";
 import { HEAT_LABELS } from "@/models/book-labels";
 
 import { navigateToTag } from "./navigate-to-tag";
 
-/** A book's genres, tropes and heat level. A genre or trope opens the list of books that share it. */
-export function BookTagChips({ book: { genres, tropes, heat } }: { book: Book }): ReactNode {
+/** A book's genres, tropes and heat level, or the chip that adds them. A genre or trope opens its list of books. */
+export function BookTagChips({ detail }: { detail: BookDetail }): ReactNode {
+    const { genres, tropes, heat } = detail.book;
+    const openSheet = useOpenSheet();
+
     if (genres.length + tropes.length === 0 && heat === null) {
-        return null;
+        return (
+            <ChipRow>
+                <Chip
+                    icon="add"
+                    label="Add genres and tropes"
+                    onPress={() => openSheet(<BookTagsSheet detail={detail} />)}
+                />
+            </ChipRow>
+        );
     }
     return (
         <ChipRow>

@@ -1,3 +1,4 @@
+import { router } from "expo-router";
 import { type ReactNode, useState } from "react";
 import { Controller, useWatch } from "react-hook-form";
 
@@ -6,7 +7,6 @@ import { Button } from "@/components/controls/Button";
 import { ToggleRow } from "@/components/controls/ToggleRow";
 import { useDiscardGuard } from "@/components/sheet/use-discard-guard";
 import { FormBody } from "@/components/ui/FormBody";
-import { navigateBack } from "@/components/ui/navigate-back";
 import { RowGroup } from "@/components/ui/RowGroup";
 import { useReviewDraft } from "@/hooks/journal/use-review-draft";
 import { useFinishRead } from "@/hooks/progress/use-read-actions";
@@ -28,7 +28,7 @@ interface FinishReadFormProps {
     initialDate: CalendarDate;
 }
 
-/** Closes the book's open Read, or records a closed one when none is open. */
+/** Closes the book's open Read, or records a closed one when none is open, then shows the book. */
 export function FinishReadForm({ detail, outcome, initialDate }: FinishReadFormProps): ReactNode {
     // Held in state, because the Read is no longer open once it is saved.
     const [read] = useState(findOpenRead(detail.reads));
@@ -56,7 +56,7 @@ export function FinishReadForm({ detail, outcome, initialDate }: FinishReadFormP
             playHaptic();
             clearDraft();
             disableGuard();
-            navigateBack();
+            router.dismissTo(`/book/${detail.book.id}`);
         });
     });
 

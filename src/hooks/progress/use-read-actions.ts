@@ -7,6 +7,8 @@ import {
     type FinishEntry,
     finishRead,
     type ReadEntry,
+    type ReadReopening,
+    reopenRead,
     restoreRead,
     saveRead,
     startRead,
@@ -23,6 +25,11 @@ export function useStartRead(): Action<ReadEntry> {
 /** Returns the action that closes a Read. */
 export function useFinishRead(): Action<FinishEntry> {
     return useLibraryMutation(finishRead);
+}
+
+/** Returns the action that reopens a finished or stopped Read. */
+export function useReopenRead(): Action<ReadReopening> {
+    return useLibraryMutation(reopenRead);
 }
 
 /** Returns the action that edits a Read or adds a past one. */

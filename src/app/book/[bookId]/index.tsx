@@ -10,7 +10,9 @@ import { BookReadsSection } from "@/components/book/BookReadsSection";
 import { BookScreenLoader } from "@/components/book/BookScreenLoader";
 import { BookTagChips } from "@/components/book/BookTagChips";
 import { CoverTint } from "@/components/book/CoverTint";
+import { JustFinishedCard } from "@/components/book/JustFinishedCard";
 import { BookJournalSection } from "@/components/journal/BookJournalSection";
+import { AddReviewCopySection } from "@/components/review-copy/AddReviewCopySection";
 import { ReviewCopyPanel } from "@/components/review-copy/ReviewCopyPanel";
 import { BookShelvesSection } from "@/components/shelf/BookShelvesSection";
 import { BookDetailSkeleton } from "@/components/skeletons/BookDetailSkeleton";
@@ -33,8 +35,10 @@ export default function BookDetailScreen(): ReactNode {
                             left={
                                 <>
                                     <BookHero detail={detail} />
-                                    <BookTagChips book={detail.book} />
+                                    <BookTagChips detail={detail} />
                                     <BookProgressCard detail={detail} />
+                                    <JustFinishedCard detail={detail} />
+                                    <ReviewCopyPanel book={detail.book} />
                                     <BookReadsSection detail={detail} />
                                 </>
                             }
@@ -42,7 +46,7 @@ export default function BookDetailScreen(): ReactNode {
                                 <>
                                     <BookJournalSection book={detail.book} />
                                     <BookShelvesSection book={detail.book} />
-                                    <ReviewCopyPanel book={detail.book} />
+                                    <AddReviewCopySection book={detail.book} />
                                     <BookFacts book={detail.book} />
                                 </>
                             }
