@@ -4,7 +4,9 @@ import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { SPACING } from "@/styles/layout";
 
-const styles = StyleSheet.create({ intro: { padding: SPACING.sm, gap: SPACING.xs } });
+const styles = StyleSheet.create({
+    intro: { maxWidth: 400, alignSelf: "center", padding: SPACING.sm, gap: SPACING.xs },
+});
 
 /** Says that nothing on the Support screen is required. */
 export function SupportIntro(): ReactNode {
