@@ -35,7 +35,9 @@ module.exports = {
     // With an empty transform cache, the first screen test of each preset also compiles the app.
     testTimeout: 300_000,
     maxWorkers: Math.min(availableParallelism(), 4),
-    workerIdleMemoryLimit: "1500MB",
+    // Each screen test file adds about 75 MB to a worker's heap. Freeing over 1 GB can exceed the 500 ms that Jest
+    // allows a worker to exit.
+    workerIdleMemoryLimit: "600MB",
     projects: [
         {
             displayName: "node",
