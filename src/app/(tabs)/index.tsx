@@ -10,6 +10,7 @@ import { CURRENT_READ_COVER_WIDTH } from "@/components/home/CurrentReadCard";
 import { CurrentReadsSection } from "@/components/home/CurrentReadsSection";
 import { EmptyLibrary } from "@/components/home/EmptyLibrary";
 import { StreakStrip } from "@/components/home/StreakStrip";
+import { SyncStoppedRow } from "@/components/home/SyncStoppedRow";
 import { WantToReadSection } from "@/components/home/WantToReadSection";
 import { OverdueReviewsBanner } from "@/components/review-copy/OverdueReviewsBanner";
 import { UpcomingReviewsRow } from "@/components/review-copy/UpcomingReviewsRow";
@@ -43,6 +44,7 @@ export default function HomeScreen(): ReactNode {
                                 <StreakStrip />
                                 <OverdueReviewsBanner />
                                 <UpcomingReviewsRow />
+                                <SyncStoppedRow />
                                 <BackupReminderCard />
                                 <CurrentReadsSection bookCount={counts.reading} />
                                 <WantToReadSection />
