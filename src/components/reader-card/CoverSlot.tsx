@@ -14,18 +14,16 @@ interface CoverSlotProps {
     label: string;
     /** Null is an empty slot. */
     book: BookSummary | null;
+    width: number;
     /** The carousel hides the other slots from screen readers, so they also leave the focus order. */
     isSelected: boolean;
     onPress: () => void;
 }
 
-export const SLOT_WIDTH = 116;
-export const SLOT_HEIGHT = SLOT_WIDTH / COVER_ASPECT_RATIO;
-
 const useStyles = createStylesHook((colors) => ({
     emptySlot: {
-        width: SLOT_WIDTH,
-        height: SLOT_HEIGHT,
+        aspectRatio: COVER_ASPECT_RATIO,
+        padding: SPACING.xs,
         alignItems: "center",
         justifyContent: "center",
         gap: SPACING.xs,
@@ -38,14 +36,14 @@ const useStyles = createStylesHook((colors) => ({
 }));
 
 /** One of the Reader Card's covers, or the outline that invites one. */
-export function CoverSlot({ label, book, isSelected, onPress }: CoverSlotProps): ReactNode {
+export function CoverSlot({ label, book, width, isSelected, onPress }: CoverSlotProps): ReactNode {
     const styles = useStyles();
     return (
         <Touchable label={`${label}: ${book?.title ?? "empty"}`} tabIndex={isSelected ? 0 : -1} onPress={onPress}>
             {book ? (
-                <BookCover book={book} width={SLOT_WIDTH} />
+                <BookCover book={book} width={width} />
             ) : (
-                <View style={styles.emptySlot}>
+                <View style={[styles.emptySlot, { width }]}>
                     <Icon name="add" size={28} color="accent" />
                     <AppText variant="secondaryStrong" color="accent" maxFontSizeMultiplier={1.4} isCentered>
                         Choose a book

@@ -12,9 +12,10 @@ import { QueryView } from "@/components/ui/QueryView";
 import { useOpenSheet } from "@/context/sheet-context";
 import { useSlotBooks } from "@/hooks/reader-card/use-reader-card";
 import { assignCoverSlot, type CoverBookIds, FRONT_SLOT_INDEX } from "@/models/reader-profile";
-import { CONTENT_MAX_WIDTHS, SPACING } from "@/styles/layout";
+import { COVER_ASPECT_RATIO } from "@/styles/cover-design";
+import { CONTENT_MAX_WIDTHS, SCREEN_MARGIN, SPACING } from "@/styles/layout";
 
-import { CoverSlot, SLOT_HEIGHT, SLOT_WIDTH } from "./CoverSlot";
+import { CoverSlot } from "./CoverSlot";
 
 interface CoverSlotsFieldProps {
     value: CoverBookIds;
@@ -22,12 +23,12 @@ interface CoverSlotsFieldProps {
 }
 
 const SLOT_LABELS = ["Left cover", "Middle cover", "Right cover"];
-const CAROUSEL_HEIGHT = SLOT_HEIGHT + SPACING.md;
+const MAX_SLOT_WIDTH = 116;
 
 const styles = StyleSheet.create({
     pager: {
         width: "100%",
-        maxWidth: SLOT_LABELS.length * SLOT_WIDTH,
+        maxWidth: SLOT_LABELS.length * MAX_SLOT_WIDTH,
         alignSelf: "center",
         flexDirection: "row",
         alignItems: "center",
@@ -40,6 +41,8 @@ export function CoverSlotsField({ value, onChange }: CoverSlotsFieldProps): Reac
     const openSheet = useOpenSheet();
     const query = useSlotBooks(value);
     const width = Math.min(useWindowDimensions().width, CONTENT_MAX_WIDTHS.narrow);
+    const slotWidth = Math.min(MAX_SLOT_WIDTH, (width - 2 * SCREEN_MARGIN) / SLOT_LABELS.length);
+    const height = slotWidth / COVER_ASPECT_RATIO + SPACING.md;
     const [selectedIndex, setSelectedIndex] = useState(FRONT_SLOT_INDEX);
 
     function editSlot(slotIndex: number): void {
@@ -56,19 +59,20 @@ export function CoverSlotsField({ value, onChange }: CoverSlotsFieldProps): Reac
 
     return (
         <Field label="Three favorite books">
-            <QueryView query={query} skeleton={<SkeletonBlock height={CAROUSEL_HEIGHT} />}>
+            <QueryView query={query} skeleton={<SkeletonBlock height={height} />}>
                 {(books) => (
                     <CenteredCarousel
                         items={SLOT_LABELS}
                         selectedIndex={selectedIndex}
                         width={width}
-                        height={CAROUSEL_HEIGHT}
-                        itemWidth={SLOT_WIDTH + SPACING.sm}
+                        height={height}
+                        itemWidth={slotWidth + SPACING.sm}
                         onSelect={setSelectedIndex}
                         renderItem={(label, index) => (
                             <CoverSlot
                                 label={label}
                                 book={books[index] ?? null}
+                                width={slotWidth}
                                 isSelected={index === selectedIndex}
                                 onPress={() => editSlot(index)}
                             />
