@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 
-import { SLOT_HEIGHT } from "@/components/reader-card/CoverSlot";
+import { MAX_SLOT_HEIGHT } from "@/components/reader-card/CoverSlotsField";
 import { ReaderCardForm } from "@/components/reader-card/ReaderCardForm";
 import { SkeletonBlock } from "@/components/skeletons/SkeletonBlock";
 import { QueryView } from "@/components/ui/QueryView";
@@ -12,7 +12,7 @@ import { CONTROL_HEIGHT } from "@/styles/layout";
 export default function ReaderCardScreen(): ReactNode {
     const skeleton = (
         <ScrollBody>
-            <SkeletonBlock height={SLOT_HEIGHT} />
+            <SkeletonBlock height={MAX_SLOT_HEIGHT} />
             <SkeletonBlock height={CONTROL_HEIGHT} />
             <SkeletonBlock height={CONTROL_HEIGHT} />
         </ScrollBody>

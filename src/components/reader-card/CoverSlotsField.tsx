@@ -24,6 +24,7 @@ interface CoverSlotsFieldProps {
 
 const SLOT_LABELS = ["Left cover", "Middle cover", "Right cover"];
 const MAX_SLOT_WIDTH = 116;
+export const MAX_SLOT_HEIGHT = MAX_SLOT_WIDTH / COVER_ASPECT_RATIO;
 
 const styles = StyleSheet.create({
     pager: {
