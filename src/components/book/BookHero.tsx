@@ -26,6 +26,7 @@ const FORMAT_ICONS: Record<BookFormat, IconName> = {
 };
 
 const MAX_HERO_WIDTH = 358;
+const MAX_TITLE_SCALE = 1.3;
 const MIN_TITLE_FONT_SIZE = 16;
 const TITLE_LINE_HEIGHT = 1.2;
 
@@ -51,10 +52,11 @@ function describeFormat(book: Book): string {
 export function BookHero({ detail }: { detail: BookDetail }): ReactNode {
     const { book } = detail;
     const openSheet = useOpenSheet();
-    const heroWidth = Math.min(MAX_HERO_WIDTH, useWindowDimensions().width - 2 * SCREEN_MARGIN);
+    const { width, fontScale } = useWindowDimensions();
+    const heroWidth = Math.min(MAX_HERO_WIDTH, width - 2 * SCREEN_MARGIN);
     const coverWidth = Math.round(heroWidth * 0.345);
     const titleBox = {
-        width: heroWidth - coverWidth - SPACING.lg,
+        width: (heroWidth - coverWidth - SPACING.lg) / Math.min(fontScale, MAX_TITLE_SCALE),
         height: 130,
         maxFontSize: TEXT_VARIANTS.display.fontSize,
         lineHeight: TITLE_LINE_HEIGHT,
@@ -81,7 +83,7 @@ export function BookHero({ detail }: { detail: BookDetail }): ReactNode {
                 <AppText
                     role="heading"
                     variant="display"
-                    maxFontSizeMultiplier={1.3}
+                    maxFontSizeMultiplier={MAX_TITLE_SCALE}
                     selectable
                     style={{ fontSize, lineHeight: fontSize * TITLE_LINE_HEIGHT }}
                 >

@@ -17,7 +17,7 @@ const useStyles = createStylesHook((colors) => ({
         borderRadius: RADII.round,
         backgroundColor: colors.accentMuted,
     },
-    text: { flex: 1, paddingTop: 1 },
+    text: { flex: 1, minWidth: 0, paddingTop: 1 },
 }));
 
 /** The numbered steps that get a source's file. */

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { type Control, Controller, useWatch } from "react-hook-form";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View, type ViewStyle } from "react-native";
 
 import { DateField } from "@/components/date/DateField";
 import { FormTextField } from "@/components/form/FormTextField";
@@ -13,14 +13,20 @@ interface EntryFieldsProps {
     control: Control<EntryValues>;
 }
 
+const FIELD_WIDTHS = { narrow: 96, wide: 170 };
+
 const styles = StyleSheet.create({
     row: { flexDirection: "row", flexWrap: "wrap", columnGap: SPACING.md, rowGap: SPACING.lg },
-    narrowField: { flexGrow: 1, flexBasis: 96 },
-    wideField: { flexGrow: 1, flexBasis: 170 },
 });
+
+/** Returns the style of a field in the row. Its basis follows the text scale, so large text gives each field a line. */
+function useFieldStyle(size: keyof typeof FIELD_WIDTHS): ViewStyle {
+    return { flexGrow: 1, flexShrink: 1, flexBasis: FIELD_WIDTHS[size] * useWindowDimensions().fontScale };
+}
 
 function EntryPositionField({ control }: EntryFieldsProps): ReactNode {
     const unit = useWatch({ control, name: "positionUnit" });
+    const fieldStyle = useFieldStyle(unit === "pages" ? "narrow" : "wide");
     return (
         <Controller
             control={control}
@@ -32,7 +38,7 @@ function EntryPositionField({ control }: EntryFieldsProps): ReactNode {
                     value={field.value}
                     error={fieldState.error?.message}
                     onChange={field.onChange}
-                    style={unit === "pages" ? styles.narrowField : styles.wideField}
+                    style={fieldStyle}
                 />
             )}
         />
@@ -41,11 +47,12 @@ function EntryPositionField({ control }: EntryFieldsProps): ReactNode {
 
 /** A quote's optional page, location and comment. */
 export function QuoteDetailFields({ control }: EntryFieldsProps): ReactNode {
+    const locationStyle = useFieldStyle("wide");
     return (
         <>
             <View style={styles.row}>
                 <EntryPositionField control={control} />
-                <FormTextField control={control} name="location" label="Chapter or location" style={styles.wideField} />
+                <FormTextField control={control} name="location" label="Chapter or location" style={locationStyle} />
             </View>
             <FormTextField
                 control={control}
@@ -61,6 +68,7 @@ export function QuoteDetailFields({ control }: EntryFieldsProps): ReactNode {
 /** A note's optional page or time, and its date. */
 export function NoteDetailFields({ control }: EntryFieldsProps): ReactNode {
     const today = useToday();
+    const dateStyle = useFieldStyle("wide");
     return (
         <View style={styles.row}>
             <EntryPositionField control={control} />
@@ -73,7 +81,7 @@ export function NoteDetailFields({ control }: EntryFieldsProps): ReactNode {
                         value={field.value}
                         maxDate={today}
                         onChange={field.onChange}
-                        style={styles.wideField}
+                        style={dateStyle}
                     />
                 )}
             />
