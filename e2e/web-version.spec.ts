@@ -1,7 +1,7 @@
 import { expect } from "@playwright/test";
 
 import { addBookWithCover, countStoredCovers } from "./support/account-actions";
-import { completeOnboarding } from "./support/app-actions";
+import { clickButton, completeOnboarding } from "./support/app-actions";
 import { test } from "./support/fixtures";
 import { listRoutePaths } from "./support/routes";
 
@@ -22,6 +22,14 @@ test("every route loads from its own URL", async ({ page }) => {
             await expect(page.getByText(/This page is missing|Your library didn't open|another tab/)).toBeHidden();
         });
     }
+});
+
+test("scrollbars follow the app's dark mode", async ({ page }) => {
+    await completeOnboarding(page);
+
+    await clickButton(page, "Switch to dark mode");
+
+    await expect(page.locator("html")).toHaveCSS("color-scheme", "dark");
 });
 
 test("a cover is still in IndexedDB after a reload", async ({ page }) => {

@@ -5,6 +5,7 @@ import { type ReactNode, useEffect } from "react";
 
 import { useTheme } from "@/context/theme-context";
 
+import { DocumentStyle } from "./DocumentStyle";
 import { STACK_OPTIONS } from "./stack-options";
 
 /** The root navigator in the current theme. Screens draw their own headers with `Screen`. */
@@ -27,6 +28,7 @@ export function RootStack(): ReactNode {
 
     return (
         <NavigationThemeProvider value={navigationTheme}>
+            <DocumentStyle />
             <Stack screenOptions={STACK_OPTIONS} />
         </NavigationThemeProvider>
     );
