@@ -4,12 +4,13 @@ import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { IconButton } from "@/components/controls/IconButton";
 import { useAnnouncement } from "@/components/form/use-announcement";
 import { AppText } from "@/components/ui/AppText";
 import { useCloseSheet } from "@/context/sheet-context";
 import { createStylesHook } from "@/hooks/theme/create-styles-hook";
 import { useIsWideLayout } from "@/hooks/theme/use-is-wide-layout";
-import { RADII, SCREEN_MARGIN, SPACING } from "@/styles/layout";
+import { MIN_TOUCH_SIZE, RADII, SCREEN_MARGIN, SPACING } from "@/styles/layout";
 
 import { ModalLayer } from "./ModalLayer";
 import { SheetScrollView } from "./SheetScrollView";
@@ -41,9 +42,18 @@ const useStyles = createStylesHook((colors) => ({
         borderTopRightRadius: RADII.sheet,
         backgroundColor: colors.background,
     },
-    dialogPanel: { width: 460, maxHeight: 760, borderRadius: RADII.sheet, paddingTop: SPACING.md },
+    dialogPanel: {
+        width: 460,
+        maxHeight: 760,
+        paddingTop: SPACING.md,
+        borderRadius: RADII.sheet,
+        borderWidth: 1,
+        borderColor: colors.border,
+    },
     fill: { flex: 1 },
     header: { padding: SCREEN_MARGIN, paddingVertical: SPACING.sm, gap: SPACING.md },
+    dialogHeader: { paddingRight: MIN_TOUCH_SIZE + SPACING.md },
+    closeButton: { position: "absolute", top: 0, right: SPACING.xs },
     handle: { width: 36, height: 5, alignSelf: "center", borderRadius: RADII.round, backgroundColor: colors.border },
     content: { paddingHorizontal: SCREEN_MARGIN, paddingVertical: SPACING.xs, gap: SPACING.md },
     footer: { paddingHorizontal: SCREEN_MARGIN, paddingTop: SPACING.sm, gap: SPACING.sm },
@@ -83,6 +93,8 @@ export function Sheet({ title, header, footer, isScrollable = true, onDismiss, c
                     <Pressable
                         role="button"
                         aria-label="Close"
+                        aria-hidden={isDialog}
+                        tabIndex={isDialog ? -1 : 0}
                         onPress={dismissSheet}
                         style={StyleSheet.absoluteFill}
                     />
@@ -98,12 +110,22 @@ export function Sheet({ title, header, footer, isScrollable = true, onDismiss, c
                         ]}
                     >
                         <GestureDetector gesture={swipeGesture}>
-                            <View style={styles.header}>
+                            <View style={[styles.header, isDialog && styles.dialogHeader]}>
                                 {!isDialog && <View style={styles.handle} />}
                                 {header ?? (
                                     <AppText role="heading" aria-level={2} variant="heading" numberOfLines={3}>
                                         {title}
                                     </AppText>
+                                )}
+                                {isDialog && (
+                                    <View style={styles.closeButton}>
+                                        <IconButton
+                                            icon="close"
+                                            label="Close"
+                                            color="textMuted"
+                                            onPress={dismissSheet}
+                                        />
+                                    </View>
                                 )}
                             </View>
                         </GestureDetector>

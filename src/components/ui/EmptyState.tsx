@@ -21,7 +21,7 @@ const useStyles = createStylesHook((colors) => ({
     container: { width: "100%", maxWidth: 420, alignSelf: "center", paddingVertical: SPACING.xl, gap: SPACING.sm },
     picture: { alignSelf: "center", marginBottom: SPACING.sm },
     iconBadge: { padding: SPACING.xl - 2, borderRadius: RADII.round, backgroundColor: colors.accentMuted },
-    message: { paddingHorizontal: SPACING.lg },
+    message: { maxWidth: 360, alignSelf: "center", paddingHorizontal: SPACING.lg },
     actions: { marginTop: SPACING.sm, gap: SPACING.md },
 }));
 
