@@ -1,8 +1,9 @@
-import { type ReactNode, useDeferredValue } from "react";
+import type { ReactNode } from "react";
 
 import { MonthPickerSheet } from "@/components/date/MonthPickerSheet";
 import { CardsSkeleton } from "@/components/insights/CardsSkeleton";
 import { PeriodHeader } from "@/components/insights/PeriodHeader";
+import { DeferredContent } from "@/components/ui/DeferredContent";
 import { QueryView } from "@/components/ui/QueryView";
 import { TwoColumns } from "@/components/ui/TwoColumns";
 import { useOpenSheet } from "@/context/sheet-context";
@@ -26,8 +27,6 @@ export function CalendarTab({ month, onSelectMonth }: CalendarTabProps): ReactNo
     const today = useToday();
     const openSheet = useOpenSheet();
     const query = useCalendarMonth(month);
-    // The grid fills most of a phone's screen, so it is drawn first.
-    const summarizedMonth = useDeferredValue(query.data ?? null, null);
     const previousMonth = addCalendarMonths(month, -1);
     usePrefetchOnFocus([getCalendarMonthQuery(previousMonth)]);
 
@@ -56,7 +55,11 @@ export function CalendarTab({ month, onSelectMonth }: CalendarTabProps): ReactNo
                 {(calendarMonth) => (
                     <TwoColumns
                         left={<MonthGrid calendarMonth={calendarMonth} />}
-                        right={summarizedMonth && <MonthSummary calendarMonth={summarizedMonth} />}
+                        right={
+                            <DeferredContent>
+                                <MonthSummary calendarMonth={calendarMonth} />
+                            </DeferredContent>
+                        }
                     />
                 )}
             </QueryView>

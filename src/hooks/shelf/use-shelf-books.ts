@@ -55,6 +55,8 @@ export function getShelfQueryOptions(connection: Connection, query: ShelfQuery):
         initialPageParam: 0,
         getNextPageParam: (page, _pages, offset) => (page.isComplete ? null : offset + page.books.length),
         select: mergePages,
+        // Comparing every loaded book with its previous value would stall a scroll on each new page.
+        structuralSharing: false,
         meta: { scopes: ["book", "read"] },
     };
 }

@@ -16,6 +16,7 @@ import { AddReviewCopySection } from "@/components/review-copy/AddReviewCopySect
 import { ReviewCopyPanel } from "@/components/review-copy/ReviewCopyPanel";
 import { BookShelvesSection } from "@/components/shelf/BookShelvesSection";
 import { BookDetailSkeleton } from "@/components/skeletons/BookDetailSkeleton";
+import { DeferredContent } from "@/components/ui/DeferredContent";
 import { Screen } from "@/components/ui/Screen";
 import { ScrollBody } from "@/components/ui/ScrollBody";
 import { TwoColumns } from "@/components/ui/TwoColumns";
@@ -43,12 +44,12 @@ export default function BookDetailScreen(): ReactNode {
                                 </>
                             }
                             right={
-                                <>
+                                <DeferredContent>
                                     <BookJournalSection book={detail.book} />
                                     <BookShelvesSection book={detail.book} />
                                     <AddReviewCopySection book={detail.book} />
                                     <BookFacts book={detail.book} />
-                                </>
+                                </DeferredContent>
                             }
                         />
                     </ScrollBody>

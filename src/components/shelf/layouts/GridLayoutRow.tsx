@@ -8,7 +8,7 @@ import { formatAuthors } from "@/models/book-labels";
 import { COVER_ASPECT_RATIO } from "@/styles/cover-design";
 import { SPACING } from "@/styles/layout";
 
-import { describeBook, getBookPressProps, type LayoutRowProps } from "./row-props";
+import { describeBook, type LayoutRowProps } from "./row-props";
 import { SELECTION_MARK_SIZE, SelectionMark } from "./SelectionMark";
 
 export const GRID_GAP = 14;
@@ -29,9 +29,8 @@ export function getGridColumns(width: number): { columnCount: number; coverWidth
 }
 
 /** A row of covers, each above its title and authors. */
-export function GridLayoutRow({ books, width, selection }: LayoutRowProps): ReactNode {
+export function GridLayoutRow({ books, width, selectedIds, getPressProps }: LayoutRowProps): ReactNode {
     const { coverWidth } = getGridColumns(width);
-    const { selectedIds } = selection;
     const markStyle = [styles.mark, { top: coverWidth / COVER_ASPECT_RATIO - SELECTION_MARK_SIZE - SPACING.xs }];
 
     return (
@@ -42,7 +41,7 @@ export function GridLayoutRow({ books, width, selection }: LayoutRowProps): Reac
                     key={columnIndex}
                     label={describeBook(book)}
                     style={{ width: coverWidth }}
-                    {...getBookPressProps(book.id, selection)}
+                    {...getPressProps(book.id)}
                 >
                     <BookCover book={book} width={coverWidth} />
                     <AppText variant="smallTitle" numberOfLines={1} style={styles.title}>

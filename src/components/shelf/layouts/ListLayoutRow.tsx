@@ -11,7 +11,7 @@ import type { ShelfBook } from "@/models/shelf-query";
 import { SPACING } from "@/styles/layout";
 import { formatNumber } from "@/utils/number-format";
 
-import { getBookPressProps, type LayoutRowProps } from "./row-props";
+import type { LayoutRowProps } from "./row-props";
 import { SelectionMark } from "./SelectionMark";
 
 const useStyles = createStylesHook((colors) => ({
@@ -19,11 +19,10 @@ const useStyles = createStylesHook((colors) => ({
     rating: { flexDirection: "row", alignItems: "center", gap: SPACING.xs },
 }));
 
-type ListedBookProps = Pick<LayoutRowProps, "source" | "selection"> & { book: ShelfBook };
+type ListedBookProps = Omit<LayoutRowProps, "books"> & { book: ShelfBook };
 
-function ListedBook({ book, source, selection }: ListedBookProps): ReactNode {
+function ListedBook({ book, source, selectedIds, getPressProps }: ListedBookProps): ReactNode {
     const styles = useStyles();
-    const { selectedIds } = selection;
     const rating = book.rating !== null && (
         <View style={styles.rating}>
             <Icon name="star" size={14} color="star" />
@@ -38,12 +37,12 @@ function ListedBook({ book, source, selection }: ListedBookProps): ReactNode {
             trailing={selectedIds ? <SelectionMark isSelected={selectedIds.has(book.id)} /> : rating}
             accessibilityHint={book.rating === null ? undefined : describeRating(book.rating)}
             style={styles.row}
-            {...getBookPressProps(book.id, selection)}
+            {...getPressProps(book.id)}
         />
     );
 }
 
 /** A few books of the list layout, one under another. */
-export function ListLayoutRow({ books, source, selection }: LayoutRowProps): ReactNode {
-    return books.map((book, index) => <ListedBook key={index} book={book} source={source} selection={selection} />);
+export function ListLayoutRow({ books, ...props }: LayoutRowProps): ReactNode {
+    return books.map((book, index) => <ListedBook key={index} book={book} {...props} />);
 }

@@ -5,12 +5,11 @@ import { Touchable } from "@/components/controls/Touchable";
 import { BookCover } from "@/components/cover/BookCover";
 import { getSpineStyle, MAX_SPINE_HEIGHT, SpineContent } from "@/components/shelf/BookSpine";
 import { ShelfBoard } from "@/components/shelf/ShelfBoard";
-import type { BookSelection } from "@/hooks/shelf/use-book-selection";
 import type { ShelfBook } from "@/models/shelf-query";
 import { FACE_OUT_WIDTH, findFaceOutBook, measureSpineRow, SPINE_GAP } from "@/models/spine-packing";
 import { SPACING } from "@/styles/layout";
 
-import { describeBook, getBookPressProps, type LayoutRowProps } from "./row-props";
+import { describeBook, type LayoutRowProps } from "./row-props";
 import { SelectionMark } from "./SelectionMark";
 
 /** The length of board that stays free at each end. */
@@ -34,15 +33,14 @@ const styles = StyleSheet.create({
     mark: { position: "absolute", bottom: 2 - SPACING.md, alignSelf: "center" },
 });
 
-interface ShelvedBookProps {
+interface ShelvedBookProps extends Pick<LayoutRowProps, "getPressProps"> {
     book: ShelfBook;
     isFaceOut: boolean;
     isTilted: boolean;
-    selection: BookSelection;
+    isSelected: boolean;
 }
 
-function ShelvedBook({ book, isFaceOut, isTilted, selection }: ShelvedBookProps): ReactNode {
-    const isSelected = selection.selectedIds?.has(book.id);
+function ShelvedBook({ book, isFaceOut, isTilted, isSelected, getPressProps }: ShelvedBookProps): ReactNode {
     return (
         <Touchable
             label={describeBook(book)}
@@ -51,7 +49,7 @@ function ShelvedBook({ book, isFaceOut, isTilted, selection }: ShelvedBookProps)
                 isTilted && styles.tiltedSpine,
                 isSelected && styles.selectedBook,
             ]}
-            {...getBookPressProps(book.id, selection)}
+            {...getPressProps(book.id)}
         >
             {isFaceOut ? (
                 <BookCover book={book} width={FACE_OUT_WIDTH - 2 * FACE_OUT_MARGIN} />
@@ -64,7 +62,7 @@ function ShelvedBook({ book, isFaceOut, isTilted, selection }: ShelvedBookProps)
 }
 
 /** A board of spines. The last one leans on its neighbor where the board has room. */
-export function SpinesLayoutRow({ books, width, selection }: LayoutRowProps): ReactNode {
+export function SpinesLayoutRow({ books, width, selectedIds, getPressProps }: LayoutRowProps): ReactNode {
     const faceOutBook = findFaceOutBook(books);
     const freeWidth = width - 2 * BOARD_INSET - measureSpineRow(books);
     const canTilt = books.length > 2 && freeWidth >= 2 * TILT_OFFSET && books.at(-1) !== faceOutBook;
@@ -78,7 +76,8 @@ export function SpinesLayoutRow({ books, width, selection }: LayoutRowProps): Re
                         book={book}
                         isFaceOut={book === faceOutBook}
                         isTilted={canTilt && index === books.length - 1}
-                        selection={selection}
+                        isSelected={selectedIds?.has(book.id) ?? false}
+                        getPressProps={getPressProps}
                     />
                 ))}
             </View>

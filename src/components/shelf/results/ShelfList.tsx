@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { LAYOUT_DEFINITIONS } from "@/components/shelf/layouts/shelf-layouts";
+import { useBookPressProps } from "@/components/shelf/layouts/use-book-press-props";
 import { Section } from "@/components/ui/Section";
 import type { BookSelection } from "@/hooks/shelf/use-book-selection";
 import { useBottomInset } from "@/hooks/shelf/use-bottom-inset";
@@ -36,6 +37,7 @@ const styles = StyleSheet.create({ block: { paddingTop: SPACING.sm } });
 export function ShelfList(props: ShelfListProps): ReactNode {
     const { query, layout, selection, headingAction, footer, results, width } = props;
     const searchListProps = useSearchListProps<ShelfItem>(JSON.stringify(query));
+    const getPressProps = useBookPressProps(selection);
     const paddingBottom = useBottomInset() + SPACING.xl;
 
     const { Row, splitIntoRows } = LAYOUT_DEFINITIONS[layout];
@@ -43,7 +45,13 @@ export function ShelfList(props: ShelfListProps): ReactNode {
 
     function renderItem({ item, index }: ListRenderItemInfo<ShelfItem>): ReactElement {
         return item.type === "row" ? (
-            <Row books={item.books} source={query.source} width={width} selection={selection} />
+            <Row
+                books={item.books}
+                source={query.source}
+                width={width}
+                selectedIds={selection.selectedIds}
+                getPressProps={getPressProps}
+            />
         ) : (
             <View style={styles.block}>
                 <Section title={item.text} action={index === 0 && headingAction} />
