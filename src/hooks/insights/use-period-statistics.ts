@@ -1,3 +1,4 @@
+import { useIsFocused } from "@react-navigation/native";
 import type { UseQueryResult } from "@tanstack/react-query";
 
 import { useToday } from "@/context/today-context";
@@ -29,12 +30,13 @@ export function usePeriodOverview(selectedPeriod: Period | null): UseQueryResult
     return useLibraryQuery(getPeriodOverviewQuery(selectedPeriod, useToday()));
 }
 
-/** Loads the rankings and distributions of `period`. */
+/** Loads the rankings and distributions of `period` once the screen is focused, so a prefetched tab stays small. */
 export function usePeriodBreakdown(period: Period): UseQueryResult<PeriodBreakdown> {
     return useLibraryQuery({
         queryKey: ["periodBreakdown", period],
         scopes: STATISTICS_SCOPES,
         loadData: (connection) => getPeriodBreakdown(connection, period),
+        isEnabled: useIsFocused(),
     });
 }
 

@@ -17,6 +17,8 @@ export interface LibraryQueryOptions<Data> {
     loadData: (connection: Connection) => Promise<Data>;
     /** Keeps the previous key's result on screen while the new one loads, as a search does. */
     keepsPreviousData?: boolean;
+    /** False postpones the first load too. */
+    isEnabled?: boolean;
 }
 
 /**
@@ -39,9 +41,10 @@ export function getFetchOptions<Data>(
 /** Reads from the database. A screen that is not focused keeps its result, and reloads when it is focused again. */
 export function useLibraryQuery<Data>(options: LibraryQueryOptions<Data>): UseQueryResult<Data> {
     const { database } = useLibrary();
+    const isQueryEnabled = useIsQueryEnabled();
     return useQuery({
         ...getFetchOptions(database.connection, options),
-        enabled: useIsQueryEnabled(),
+        enabled: options.isEnabled === false ? false : isQueryEnabled,
         placeholderData: options.keepsPreviousData ? keepPreviousData : undefined,
     });
 }
