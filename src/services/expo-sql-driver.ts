@@ -60,5 +60,7 @@ export async function openExpoSqlDriver(): Promise<SqlDriver> {
     await database.execAsync("pragma page_size = 32768");
     // The web file system has no shared memory, so it supports WAL only under an exclusive lock.
     await database.execAsync("pragma locking_mode = exclusive; pragma journal_mode = wal; pragma cache_size = -32000");
+    // Otherwise each bulk statement writes its statement journal and intermediate tables to a file.
+    await database.execAsync("pragma temp_store = memory");
     return createExpoSqlDriver(database);
 }
