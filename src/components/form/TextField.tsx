@@ -22,6 +22,7 @@ export interface TextFieldProps extends Omit<TextInputProps, "style">, Pick<Fiel
 
 const styles = StyleSheet.create({
     icon: { paddingLeft: SPACING.md, marginRight: -SPACING.xs },
+    multilineIcon: { alignSelf: "flex-start", paddingTop: SPACING.md + 1 },
     // Safari zooms in on an input whose text is smaller than 16.
     input: { padding: SPACING.md, fontSize: 16 },
     multilineInput: { minHeight: 104, textAlignVertical: "top" },
@@ -37,7 +38,7 @@ export function TextField(props: TextFieldProps): ReactNode {
         <Field label={isLabelHidden ? undefined : label} hint={hint} error={error} style={style}>
             <Input isInvalid={Boolean(error)}>
                 {icon && (
-                    <View style={styles.icon}>
+                    <View style={[styles.icon, inputProps.multiline && styles.multilineIcon]}>
                         <Icon name={icon} size={19} color="textMuted" />
                     </View>
                 )}

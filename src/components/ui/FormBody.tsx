@@ -8,7 +8,8 @@ import { SCREEN_MARGIN, SPACING } from "@/styles/layout";
 import { ActionFooter } from "./ActionFooter";
 
 // The height of KeyboardToolbar, which the library does not export.
-const KEYBOARD_TOOLBAR_HEIGHT = 42;
+// From iOS 26, keyboard-controller floats its 42 pt toolbar 11 pt above the keyboard.
+const KEYBOARD_TOOLBAR_HEIGHT = Platform.OS === "ios" && parseInt(Platform.Version, 10) >= 26 ? 53 : 42;
 
 const styles = StyleSheet.create({
     content: { padding: SCREEN_MARGIN, paddingTop: SPACING.xs, paddingBottom: SPACING.xl, gap: SPACING.lg },
