@@ -1,13 +1,23 @@
-import type { Page } from "@playwright/test";
+import type { Locator, Page } from "@playwright/test";
 
-/** Clicks the button whose accessible name is exactly `name`, or matches it. */
+/** Returns the button whose accessible name is exactly `name`, or matches it. */
+export function getButton(page: Page, name: string | RegExp): Locator {
+    return page.getByRole("button", { name, exact: true });
+}
+
+/** Returns the bottom tab `name`. */
+export function getTab(page: Page, name: string): Locator {
+    return page.getByRole("tab", { name, exact: true });
+}
+
+/** Clicks the button `name`. */
 export async function clickButton(page: Page, name: string | RegExp): Promise<void> {
-    await page.getByRole("button", { name, exact: true }).click();
+    await getButton(page, name).click();
 }
 
 /** Switches to the bottom tab `name`. */
 export async function openTab(page: Page, name: string): Promise<void> {
-    await page.getByRole("tab", { name, exact: true }).click();
+    await getTab(page, name).click();
 }
 
 /** Opens a fresh install and accepts onboarding's defaults, ending on the empty Home. */
