@@ -143,6 +143,14 @@ test("Escape closes a sheet and returns the focus to its button", async ({ page 
     await expect(page.getByRole("button", { name: "Log progress in Emma" })).toBeFocused();
 });
 
+test("Tab skips the cover slots that the carousel hides", async ({ page }) => {
+    await page.goto("/reader-card");
+
+    await page.getByRole("button", { name: "Middle cover: empty" }).press("Tab");
+
+    await expect(page.getByRole("button", { name: "Previous cover" })).toBeFocused();
+});
+
 test("Space selects a radio", async ({ page }) => {
     await page.goto("/");
     const radio = page.getByRole("radio", { name: /^With a backup file/ });
@@ -163,14 +171,14 @@ test("Space toggles a checkbox", async ({ page }) => {
     await expect(checkbox).toBeChecked();
 });
 
-test("a rating stays beside its clear button at a width of 320", async ({ page }) => {
+test("the stars stay beside their clear button at a width of 320", async ({ page }) => {
     await page.setViewportSize({ width: 320, height: 640 });
     await restoreRecords(page, RECORDS);
     await openRoute(page, "/book/emma/finish");
 
     await page.getByRole("slider", { name: "Rating" }).press("ArrowRight");
 
-    const valueBox = await page.getByText("0.25", { exact: true }).boundingBox();
+    const starsBox = await page.getByRole("slider", { name: "Rating" }).boundingBox();
     const buttonBox = await page.getByRole("button", { name: "Clear rating" }).boundingBox();
-    expect(valueBox.y + valueBox.height / 2).toBeCloseTo(buttonBox.y + buttonBox.height / 2, 0);
+    expect(starsBox.y + starsBox.height / 2).toBeCloseTo(buttonBox.y + buttonBox.height / 2, 0);
 });

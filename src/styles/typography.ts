@@ -26,3 +26,15 @@ export type TextVariant = keyof typeof TEXT_VARIANTS;
 
 /** The largest system text scale that layouts are built for. */
 export const MAX_FONT_SCALE = 2;
+
+/** Titles and headings start large, so they scale less. This keeps a long word on one line. */
+export const MAX_TITLE_FONT_SCALE = 1.5;
+const TITLE_VARIANTS: readonly TextVariant[] = ["hero", "display", "heading", "title"];
+
+/** From this system text scale, texts that share a row are stacked. */
+export const LARGE_TEXT_MIN_SCALE = 1.5;
+
+/** Returns the largest system text scale that applies to `variant`. */
+export function getMaxFontScale(variant: TextVariant): number {
+    return TITLE_VARIANTS.includes(variant) ? MAX_TITLE_FONT_SCALE : MAX_FONT_SCALE;
+}

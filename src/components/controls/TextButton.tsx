@@ -4,6 +4,7 @@ import { StyleSheet } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { Icon, type IconName } from "@/components/ui/Icon";
 import { MIN_TOUCH_SIZE, SPACING } from "@/styles/layout";
+import { MAX_TITLE_FONT_SCALE } from "@/styles/typography";
 
 import { Touchable } from "./Touchable";
 
@@ -32,7 +33,12 @@ export function TextButton({ label, accessibilityLabel, icon, onPress }: TextBut
     return (
         <Touchable label={accessibilityLabel ?? label} onPress={onPress} style={styles.button}>
             {icon && <Icon name={icon} size={18} color="accent" />}
-            <AppText variant="bodyStrong" color="accent" style={styles.label}>
+            <AppText
+                variant="bodyStrong"
+                color="accent"
+                maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+                style={styles.label}
+            >
                 {label}
             </AppText>
         </Touchable>

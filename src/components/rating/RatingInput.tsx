@@ -3,7 +3,6 @@ import { type GestureResponderEvent, Platform, StyleSheet, View } from "react-na
 
 import { IconButton } from "@/components/controls/IconButton";
 import { Field } from "@/components/form/Field";
-import { AppText } from "@/components/ui/AppText";
 import { describeRating, MAX_RATING, RATING_STEP, roundRating } from "@/models/rating";
 import { playHaptic } from "@/services/haptics";
 import { MIN_TOUCH_SIZE } from "@/styles/layout";
@@ -25,10 +24,9 @@ const SCROLL_THRESHOLD = 16;
 const STEP_COUNT_BY_KEY: Record<string, number> = { ArrowRight: 1, ArrowUp: 1, ArrowLeft: -1, ArrowDown: -1 };
 
 const styles = StyleSheet.create({
-    row: { flexDirection: "row", flexWrap: "wrap", alignItems: "center" },
+    row: { flexDirection: "row", alignItems: "center", justifyContent: "space-between" },
     // "box-only" makes this view the touch target, so that locationX is measured from its left edge.
     slider: { minHeight: MIN_TOUCH_SIZE, justifyContent: "center", pointerEvents: "box-only", cursor: "pointer" },
-    value: { flexGrow: 1, flexDirection: "row", alignItems: "center", justifyContent: "flex-end" },
 });
 
 /** Rates from a quarter star to five. A tap sets halves, and a drag sets quarters. */
@@ -80,7 +78,7 @@ export function RatingInput({ label, value, onChange }: RatingInputProps): React
     };
 
     return (
-        <Field label={label}>
+        <Field label={rating === null ? label : `${label} · ${formatNumber(rating)}`}>
             <View style={styles.row}>
                 <View
                     accessible
@@ -108,15 +106,12 @@ export function RatingInput({ label, value, onChange }: RatingInputProps): React
                     </View>
                 </View>
                 {rating !== null && (
-                    <View style={styles.value}>
-                        <AppText variant="title">{formatNumber(rating)}</AppText>
-                        <IconButton
-                            icon="close-circle"
-                            color="textMuted"
-                            label={`Clear ${label.toLowerCase()}`}
-                            onPress={() => onChange(null)}
-                        />
-                    </View>
+                    <IconButton
+                        icon="close-circle"
+                        color="textMuted"
+                        label={`Clear ${label.toLowerCase()}`}
+                        onPress={() => onChange(null)}
+                    />
                 )}
             </View>
         </Field>

@@ -3,7 +3,7 @@ import { StyleSheet, Text, type TextProps } from "react-native";
 
 import { createStylesHook } from "@/hooks/theme/create-styles-hook";
 import type { ColorName } from "@/styles/colors";
-import { MAX_FONT_SCALE, TEXT_VARIANTS, type TextVariant } from "@/styles/typography";
+import { getMaxFontScale, TEXT_VARIANTS, type TextVariant } from "@/styles/typography";
 
 interface AppTextProps extends TextProps {
     variant?: TextVariant;
@@ -22,7 +22,7 @@ export function AppText({ variant = "body", color = "text", isCentered, style, .
     const colorStyles = useColorStyles();
     return (
         <Text
-            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            maxFontSizeMultiplier={getMaxFontScale(variant)}
             style={[styles[variant], isCentered && styles.centered, colorStyles[color], style]}
             {...props}
         />

@@ -1,9 +1,9 @@
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { PixelRatio, StyleSheet, View } from "react-native";
 
 import { Touchable } from "@/components/controls/Touchable";
 import { SPACING } from "@/styles/layout";
-import type { TextVariant } from "@/styles/typography";
+import { LARGE_TEXT_MIN_SCALE, type TextVariant } from "@/styles/typography";
 
 import { AppText } from "./AppText";
 import { Icon, type IconName } from "./Icon";
@@ -12,7 +12,7 @@ interface ListRowProps {
     title: string;
     titleVariant?: TextVariant;
     subtitle?: string;
-    /** Short text at the end of the row. */
+    /** Short text at the end of the row, or under the title with large text. */
     value?: string;
     icon?: IconName;
     leading?: ReactNode;
@@ -33,6 +33,12 @@ const styles = StyleSheet.create({
 /** A row for a RowGroup. With `onPress`, the whole row is the target. */
 export function ListRow(props: ListRowProps): ReactNode {
     const { title, subtitle, value, icon, isDestructive, onPress, hasChevron = true } = props;
+    const hasLargeText = PixelRatio.getFontScale() >= LARGE_TEXT_MIN_SCALE;
+    const valueText = Boolean(value) && (
+        <AppText variant="secondary" color="textMuted" style={!hasLargeText && styles.value}>
+            {value}
+        </AppText>
+    );
     const content = (
         <>
             {icon && <Icon name={icon} color={isDestructive ? "danger" : "accent"} />}
@@ -46,12 +52,9 @@ export function ListRow(props: ListRowProps): ReactNode {
                         {subtitle}
                     </AppText>
                 )}
+                {hasLargeText && valueText}
             </View>
-            {Boolean(value) && (
-                <AppText variant="secondary" color="textMuted" style={styles.value}>
-                    {value}
-                </AppText>
-            )}
+            {!hasLargeText && valueText}
             {props.trailing}
         </>
     );
