@@ -32,6 +32,26 @@ test("scrollbars follow the app's dark mode", async ({ page }) => {
     await expect(page.locator("html")).toHaveCSS("color-scheme", "dark");
 });
 
+test.describe("on a desktop", () => {
+    test.use({ viewport: { width: 1280, height: 800 } });
+
+    test("every genre of Discover is in view", async ({ page }) => {
+        await page.goto("/discover");
+
+        await expect(page.getByRole("radio").last()).toBeInViewport({ ratio: 1 });
+    });
+
+    test("a dialog closes with its own button", async ({ page }) => {
+        await page.goto("/discover");
+        await clickButton(page, "Press: all");
+        const dialog = page.getByRole("dialog");
+
+        await dialog.getByRole("button", { name: "Close" }).click();
+
+        await expect(dialog).toBeHidden();
+    });
+});
+
 test("a cover is still in IndexedDB after a reload", async ({ page }) => {
     await completeOnboarding(page);
     await addBookWithCover(page, "Piranesi");
