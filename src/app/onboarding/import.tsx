@@ -20,7 +20,7 @@ export default function OnboardingImportScreen(): ReactNode {
     const finishOnboarding = useFinishOnboarding();
     return (
         <Screen>
-            <ScrollBody>
+            <ScrollBody contentContainerStyle={{ justifyContent: "center" }}>
                 <EmptyState
                     icon="download-outline"
                     title="Bring your books with you"

@@ -60,7 +60,7 @@ export default function OnboardingScreen(): ReactNode {
 
     return (
         <Screen headerLeft={null}>
-            <ScrollBody style={{ marginTop: -SPACING.xl }}>
+            <ScrollBody style={{ marginTop: -SPACING.xl }} contentContainerStyle={{ justifyContent: "center" }}>
                 <EmptyState
                     illustration={<CoverFan coverWidth={coverWidth} />}
                     title={"Your reading life,\nkept your way"}

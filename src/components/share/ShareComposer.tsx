@@ -6,8 +6,8 @@ import { TextField } from "@/components/form/TextField";
 import { useDiscardGuard } from "@/components/sheet/use-discard-guard";
 import { FormBody } from "@/components/ui/FormBody";
 import { TwoColumns } from "@/components/ui/TwoColumns";
+import { usePreviewSize } from "@/hooks/share/use-preview-size";
 import type { ShareCard } from "@/hooks/share/use-share-card";
-import { useIsWideLayout } from "@/hooks/theme/use-is-wide-layout";
 import { CARD_FORMAT_LABELS, CARD_FORMATS, CARD_IMAGE_SIZES } from "@/models/card-options";
 import { createCaption } from "@/models/card-text";
 import { getCaptureWidth } from "@/services/view-capture";
@@ -22,15 +22,15 @@ const FORMAT_OPTIONS = CARD_FORMATS.map((value) => ({ value, label: CARD_FORMAT_
 
 const styles = StyleSheet.create({
     offscreen: { position: "absolute", bottom: 0, left: -10_000 },
-    controls: { gap: SPACING.md },
-    wideControls: { flex: 1, justifyContent: "center", gap: SPACING.xl },
+    controls: { width: "100%", maxWidth: 560, alignSelf: "center", gap: SPACING.md },
+    sideControls: { flex: 1, justifyContent: "center", gap: SPACING.xl },
     caption: { minHeight: 84 },
-    wideCaption: { minHeight: 160 },
+    sideCaption: { minHeight: 160 },
 });
 
 /** Chooses a card's format, style and caption, and exports it. */
 export function ShareComposer({ content, handle, initialOptions }: ShareCard): ReactNode {
-    const isWideLayout = useIsWideLayout();
+    const { isBesideControls } = usePreviewSize();
     const surfaceRef = useRef<View>(null);
     const [format, setFormat] = useState(initialOptions.format);
     const [cardStyle, setCardStyle] = useState(initialOptions.cardStyle);
@@ -47,6 +47,19 @@ export function ShareComposer({ content, handle, initialOptions }: ShareCard): R
     const surfaceWidth = getCaptureWidth(CARD_IMAGE_SIZES[format].width);
     const formatControl = (
         <SegmentedControl label="Format" options={FORMAT_OPTIONS} value={format} onChange={setFormat} />
+    );
+    const preview = <StyleCarousel {...card} showsNeighbors={!isFirstRender} onChange={setCardStyle} />;
+    const styleAndCaption = (
+        <>
+            <StyleSwatches value={cardStyle} onChange={setCardStyle} />
+            <TextField
+                label="Caption"
+                multiline
+                inputStyle={isBesideControls ? styles.sideCaption : styles.caption}
+                value={caption}
+                onChangeText={setEditedCaption}
+            />
+        </>
     );
 
     return (
@@ -68,23 +81,23 @@ export function ShareComposer({ content, handle, initialOptions }: ShareCard): R
                     />
                 }
             >
-                {!isWideLayout && formatControl}
-                <TwoColumns
-                    left={<StyleCarousel {...card} showsNeighbors={!isFirstRender} onChange={setCardStyle} />}
-                    right={
-                        <View style={isWideLayout ? styles.wideControls : styles.controls}>
-                            {isWideLayout && formatControl}
-                            <StyleSwatches value={cardStyle} onChange={setCardStyle} />
-                            <TextField
-                                label="Caption"
-                                multiline
-                                inputStyle={isWideLayout ? styles.wideCaption : styles.caption}
-                                value={caption}
-                                onChangeText={setEditedCaption}
-                            />
-                        </View>
-                    }
-                />
+                {isBesideControls ? (
+                    <TwoColumns
+                        left={preview}
+                        right={
+                            <View style={styles.sideControls}>
+                                {formatControl}
+                                {styleAndCaption}
+                            </View>
+                        }
+                    />
+                ) : (
+                    <>
+                        <View style={styles.controls}>{formatControl}</View>
+                        {preview}
+                        <View style={styles.controls}>{styleAndCaption}</View>
+                    </>
+                )}
             </FormBody>
         </>
     );

@@ -5,7 +5,6 @@ import { StyleSheet, View } from "react-native";
 import { Chip } from "@/components/controls/Chip";
 import { useIsStyleLocked } from "@/hooks/share/use-is-style-locked";
 import { usePreviewSize } from "@/hooks/share/use-preview-size";
-import { useIsWideLayout } from "@/hooks/theme/use-is-wide-layout";
 import { CARD_FORMAT_LABELS, type CardOptions, getCardAspectRatio } from "@/models/card-options";
 import { createCaption } from "@/models/card-text";
 import { PALETTE_LABELS, PALETTE_NAMES, type PaletteName } from "@/models/settings";
@@ -39,12 +38,12 @@ const styles = StyleSheet.create({
 /** Previews the card, one style a page. A locked style has a button that opens Support. */
 export function StyleCarousel(props: StyleCarouselProps): ReactNode {
     const { content, handle, format, cardStyle, showsNeighbors, onChange } = props;
-    const { width, height } = usePreviewSize();
+    const { width, height, isBesideControls } = usePreviewSize();
     const isLocked = useIsStyleLocked(cardStyle);
     const aspectRatio = getCardAspectRatio(format);
     const cardWidth = Math.floor(Math.min(width * MAX_CARD_WIDTH_RATIO, (height - SHADOW_CLEARANCE) * aspectRatio));
-    // In a wide layout the carousel ends in the middle of the screen, so the neighbors stay out of view.
-    const itemWidth = useIsWideLayout() ? width : cardWidth;
+    // Beside the controls, the carousel ends in the middle of the screen, so the neighbors stay out of view.
+    const itemWidth = isBesideControls ? width : cardWidth;
     const appearance = `${PALETTE_LABELS[cardStyle]} ${CARD_FORMAT_LABELS[format]}${isLocked ? ", watermarked" : ""}`;
 
     const renderCard = (itemStyle: PaletteName): ReactNode =>
