@@ -20,7 +20,7 @@ interface PositionFieldProps extends Pick<FieldProps, "hint" | "error" | "style"
 const styles = StyleSheet.create({
     row: { flexDirection: "row", gap: SPACING.sm },
     part: { flex: 1 },
-    suffix: { paddingRight: SPACING.md },
+    suffix: { paddingRight: SPACING.sm },
 });
 
 /** A page number, or hours and minutes. Parse its value with `parsePositionText`. */
