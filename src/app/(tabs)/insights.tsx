@@ -11,7 +11,6 @@ import { StatsTab } from "@/components/insights/StatsTab";
 import { ScrollBody } from "@/components/ui/ScrollBody";
 import { TabScreen } from "@/components/ui/TabScreen";
 import { useToday } from "@/context/today-context";
-import { getCalendarMonthQuery } from "@/hooks/insights/use-calendar-month";
 import { getHabitsQuery } from "@/hooks/insights/use-habits";
 import { usePrefetchOnFocus } from "@/hooks/library/use-library-prefetch";
 import { getMonthPeriod, type Period } from "@/models/period";
@@ -35,7 +34,7 @@ export default function InsightsScreen(): ReactNode {
     const [selectedPeriod, setSelectedPeriod] = useState<Period | null>(null);
     const [selectedMonth, setSelectedMonth] = useState<Period | null>(null);
     const month = selectedMonth ?? getMonthPeriod(today);
-    usePrefetchOnFocus([getCalendarMonthQuery(month), getHabitsQuery(today)]);
+    usePrefetchOnFocus(getHabitsQuery(today));
     const shareButton = (
         <IconButton
             icon="share-outline"
@@ -57,11 +56,17 @@ export default function InsightsScreen(): ReactNode {
             <View style={styles.tabs}>
                 <SegmentedControl label="Insights section" options={TABS} value={tab} onChange={selectTab} />
             </View>
-            <ScrollBody key={tab}>
-                {tab === "stats" && <StatsTab selectedPeriod={selectedPeriod} onSelectPeriod={setSelectedPeriod} />}
-                {tab === "calendar" && <CalendarTab month={month} onSelectMonth={setSelectedMonth} />}
-                {tab === "habits" && <HabitsTab />}
-            </ScrollBody>
+            {tab === "stats" && (
+                <ScrollBody>
+                    <StatsTab selectedPeriod={selectedPeriod} onSelectPeriod={setSelectedPeriod} />
+                </ScrollBody>
+            )}
+            <CalendarTab isVisible={tab === "calendar"} month={month} onSelectMonth={setSelectedMonth} />
+            {tab === "habits" && (
+                <ScrollBody>
+                    <HabitsTab />
+                </ScrollBody>
+            )}
         </TabScreen>
     );
 }

@@ -4,7 +4,6 @@ import { View } from "react-native";
 import { Touchable } from "@/components/controls/Touchable";
 import { BookCover } from "@/components/cover/BookCover";
 import { AppText } from "@/components/ui/AppText";
-import { Icon } from "@/components/ui/Icon";
 import { useOpenSheet } from "@/context/sheet-context";
 import { useToday } from "@/context/today-context";
 import { createStylesHook } from "@/hooks/theme/create-styles-hook";
@@ -32,11 +31,23 @@ const useStyles = createStylesHook((colors) => ({
         position: "absolute",
         top: -3,
         right: -1,
-        padding: 2,
+        width: 18,
+        height: 18,
+        alignItems: "center",
         borderRadius: RADII.round,
         borderWidth: 1.5,
         borderColor: colors.background,
         backgroundColor: colors.accent,
+    },
+    // Two borders of a rotated box, because a month of font icons takes much longer to mount.
+    checkMark: {
+        width: 4.5,
+        height: 8,
+        marginTop: 2.5,
+        borderRightWidth: 1.5,
+        borderBottomWidth: 1.5,
+        borderColor: colors.onAccent,
+        transform: [{ rotate: "45deg" }],
     },
     dayNumber: { minWidth: 26, overflow: "hidden", borderRadius: 8 },
     todayNumber: { fontWeight: "600", backgroundColor: colors.accent },
@@ -84,7 +95,7 @@ export function DayCell(props: DayCellProps): ReactNode {
             </AppText>
             {isFinishDate && (
                 <View style={styles.badge}>
-                    <Icon name="checkmark-sharp" size={11} color="onAccent" />
+                    <View style={styles.checkMark} />
                 </View>
             )}
         </Touchable>

@@ -37,7 +37,7 @@ export function StatsTab({ selectedPeriod, onSelectPeriod }: StatsTabProps): Rea
     const query = usePeriodOverview(selectedPeriod);
     const prefetchQuery = usePrefetchLibraryQuery();
     const previousYear = query.data?.activeYears.findLast((year) => year < query.data.period);
-    usePrefetchOnFocus(previousYear ? [getPeriodOverviewQuery(previousYear, today)] : []);
+    usePrefetchOnFocus(previousYear ? getPeriodOverviewQuery(previousYear, today) : null);
 
     function findGoal(period: Period): Goal | undefined {
         return goals?.find((goal) => String(goal.year) === period);

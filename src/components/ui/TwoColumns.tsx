@@ -1,8 +1,14 @@
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
-import { useIsWideLayout } from "@/hooks/theme/use-is-wide-layout";
-import { SPACING } from "@/styles/layout";
+import { SPACING, WIDE_LAYOUT_MIN_WIDTH } from "@/styles/layout";
+
+interface TwoColumnsProps {
+    left: ReactNode;
+    right: ReactNode;
+    /** The window width, in points, from which the columns are side by side. */
+    minWidth?: number;
+}
 
 const styles = StyleSheet.create({
     stack: { gap: SPACING.md },
@@ -11,8 +17,8 @@ const styles = StyleSheet.create({
 });
 
 /** Places `left` and `right` side by side in wide layouts, and one above the other on phones. */
-export function TwoColumns({ left, right }: { left: ReactNode; right: ReactNode }): ReactNode {
-    const isWideLayout = useIsWideLayout();
+export function TwoColumns({ left, right, minWidth = WIDE_LAYOUT_MIN_WIDTH }: TwoColumnsProps): ReactNode {
+    const isWideLayout = useWindowDimensions().width >= minWidth;
     const columnStyle = isWideLayout ? styles.column : styles.stack;
     return (
         <View style={isWideLayout ? styles.row : styles.stack}>

@@ -1,7 +1,7 @@
-import { useIsFocused } from "@react-navigation/native";
 import type { UseQueryResult } from "@tanstack/react-query";
 
 import { useToday } from "@/context/today-context";
+import { useDeferredFocus } from "@/hooks/library/use-deferred-focus";
 import { type LibraryQueryOptions, useLibraryQuery } from "@/hooks/library/use-library-query";
 import type { Period } from "@/models/period";
 import type { FilteredReadList, ReadFilter } from "@/models/read-filter";
@@ -36,7 +36,7 @@ export function usePeriodBreakdown(period: Period): UseQueryResult<PeriodBreakdo
         queryKey: ["periodBreakdown", period],
         scopes: STATISTICS_SCOPES,
         loadData: (connection) => getPeriodBreakdown(connection, period),
-        isEnabled: useIsFocused(),
+        isEnabled: useDeferredFocus(),
     });
 }
 

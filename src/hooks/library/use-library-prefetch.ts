@@ -1,9 +1,9 @@
 import { useQueryClient } from "@tanstack/react-query";
-import { useFocusEffect } from "expo-router";
-import { useCallback } from "react";
+import { useCallback, useDeferredValue, useEffect } from "react";
 
 import { useLibrary } from "@/context/library-context";
 
+import { useDeferredFocus } from "./use-deferred-focus";
 import { getFetchOptions, type LibraryQueryOptions } from "./use-library-query";
 
 /** Returns a function that loads `query` into the cache, unless a current result is already there. */
@@ -16,8 +16,15 @@ export function usePrefetchLibraryQuery(): (query: LibraryQueryOptions<unknown>)
     );
 }
 
-/** While the screen is focused, loads the `queries` of views that are one tap away, so they open with no skeleton. */
-export function usePrefetchOnFocus(queries: readonly LibraryQueryOptions<unknown>[]): void {
+/** Once the focused screen is drawn, loads the `query` of a view that is one tap away. Null loads nothing. */
+export function usePrefetchOnFocus(query: LibraryQueryOptions<unknown> | null): void {
     const prefetchQuery = usePrefetchLibraryQuery();
-    useFocusEffect(useCallback(() => queries.forEach(prefetchQuery), [queries, prefetchQuery]));
+    const isFocused = useDeferredFocus();
+    const deferredQuery = useDeferredValue(query);
+
+    useEffect(() => {
+        if (isFocused && deferredQuery) {
+            prefetchQuery(deferredQuery);
+        }
+    }, [isFocused, deferredQuery, prefetchQuery]);
 }
