@@ -20,15 +20,20 @@ export class ImportCancelledError extends Error {
 }
 
 const TIME_SLICE_MS = 80;
+const PROGRESS_INTERVAL_MS = 300;
 const BATCH_SIZE = 100;
 
-/** Returns a task that `signal` cancels. It calls `onProgress` at most once per time slice. */
+/** Returns a task that `signal` cancels. It calls `onProgress` at most once per PROGRESS_INTERVAL_MS. */
 export function createImportTask(signal?: AbortSignal, onProgress?: (progress: ImportProgress) => void): ImportTask {
     let sliceStartTime = Date.now();
+    let progressTime = 0;
     return {
         reportProgress: async (step, fraction) => {
             if (Date.now() - sliceStartTime >= TIME_SLICE_MS) {
-                onProgress?.({ step, fraction });
+                if (Date.now() - progressTime >= PROGRESS_INTERVAL_MS) {
+                    progressTime = Date.now();
+                    onProgress?.({ step, fraction });
+                }
                 await new Promise((resolve) => setTimeout(resolve, 0));
                 sliceStartTime = Date.now();
             }

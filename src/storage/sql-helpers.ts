@@ -19,9 +19,27 @@ export function matchSearchText(column: SQLWrapper, query: string): SQL | undefi
 }
 
 /**
- * Inserts `tuples`, each with one value per entry of `fields`, and updates those fields of the rows that exist.
- * Each batch is one JSON parameter, which avoids building and binding a placeholder per cell.
+ * Returns a SELECT of `tuples`. They are bound as JSON, which is faster than a placeholder per cell, and a column that
+ * has the same value in every tuple is bound once.
  */
+function selectTuples(tuples: readonly unknown[][]): SQL {
+    const [firstTuple = []] = tuples;
+    const varyingIndexes = [...firstTuple.keys()].filter((index) =>
+        tuples.some((tuple) => tuple[index] !== firstTuple[index]),
+    );
+    const json = JSON.stringify(tuples.map((tuple) => varyingIndexes.map((index) => tuple[index])));
+    const columns = firstTuple.map((value, index) =>
+        varyingIndexes.includes(index)
+            ? sql.raw(`value ->> ${varyingIndexes.indexOf(index)}`)
+            : sql`${JSON.stringify([value])} ->> 0`,
+    );
+    // Materializing parses each tuple once, not once per column.
+    return sql`
+        with batch as materialized (select jsonb(value) as value from json_each(${json}))
+        select ${sql.join(columns, sql`, `)} from batch`;
+}
+
+/** Inserts `tuples`, each with one value per entry of `fields`, and updates those fields of the rows that exist. */
 export async function upsertTuples(
     connection: Connection,
     table: SQLiteTable,
@@ -31,15 +49,12 @@ export async function upsertTuples(
     const columns = getTableColumns(table);
     const names = fields.map((field) => `"${columns[field]?.name}"`);
     const nameList = sql.raw(names.join(", "));
-    const valueList = sql.raw(names.map((_, index) => `value ->> ${index}`).join(", "));
     const assignments = sql.raw(names.map((name) => `${name} = excluded.${name}`).join(", "));
 
     for (const batch of splitIntoBatches(tuples, UPSERT_BATCH_SIZE)) {
-        // Materializing parses each row once, not once per column.
         // SQLite's parser needs a WHERE clause between SELECT and ON CONFLICT.
         await connection.run(sql`
-            with batch as materialized (select jsonb(value) as value from json_each(${JSON.stringify(batch)}))
-            insert into ${table} (${nameList}) select ${valueList} from batch where true
+            insert into ${table} (${nameList}) ${selectTuples(batch)} where true
             on conflict do update set ${assignments}`);
     }
 }

@@ -1,3 +1,5 @@
+import { z } from "zod";
+
 import { bookSchema } from "@/models/book";
 import { labelListSchema, labelSchema } from "@/models/fields";
 import { quoteSchema } from "@/models/quote";
@@ -9,19 +11,20 @@ import { type ImportTask, processItems } from "../import-task";
 
 // Parsers keep dates and positions in range, and long quotes and notes are split, so only these values can be invalid.
 const OPTIONAL_VALUE_SCHEMAS = {
-    pageCount: bookSchema.shape.pageCount,
-    runtimeMinutes: bookSchema.shape.runtimeMinutes,
-    publicationYear: bookSchema.shape.publicationYear,
-    asin: bookSchema.shape.asin,
-    coverUrl: bookSchema.shape.coverUrl,
-    seriesName: bookSchema.shape.seriesName,
-    publisher: bookSchema.shape.publisher,
-    rating: readSchema.shape.rating,
-    narrationRating: readSchema.shape.narrationRating,
-    review: readSchema.shape.review,
-    comment: quoteSchema.shape.comment,
-    location: quoteSchema.shape.location,
+    pageCount: z.compile(bookSchema.shape.pageCount),
+    runtimeMinutes: z.compile(bookSchema.shape.runtimeMinutes),
+    publicationYear: z.compile(bookSchema.shape.publicationYear),
+    asin: z.compile(bookSchema.shape.asin),
+    coverUrl: z.compile(bookSchema.shape.coverUrl),
+    seriesName: z.compile(bookSchema.shape.seriesName),
+    publisher: z.compile(bookSchema.shape.publisher),
+    rating: z.compile(readSchema.shape.rating),
+    narrationRating: z.compile(readSchema.shape.narrationRating),
+    review: z.compile(readSchema.shape.review),
+    comment: z.compile(quoteSchema.shape.comment),
+    location: z.compile(quoteSchema.shape.location),
 };
+const compiledLabelListSchema = z.compile(labelListSchema);
 
 type ValueField = keyof typeof OPTIONAL_VALUE_SCHEMAS;
 type LabelListField = "authors" | "narrators" | "genres" | "moods";
@@ -49,7 +52,7 @@ function omitInvalidValues(candidate: Candidate, onOmit: (field: OptionalField) 
     }
 
     function validateLabels(field: LabelListField, labels: string[]): string[] {
-        if (labels.length === 0 || labelListSchema.safeParse(labels).success) {
+        if (labels.length === 0 || compiledLabelListSchema.safeParse(labels).success) {
             return labels;
         }
         onOmit(field);

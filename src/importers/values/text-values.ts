@@ -18,7 +18,7 @@ const GOODREADS_LINK_PATTERN = /\[(?:a|b|author|book):([^|[\]]*)(?:\|[^[\]]*)?\]
 
 /** Trims `text`, and replaces each run of whitespace by one space. */
 export function collapseWhitespace(text: string): string {
-    return text.replace(/\s+/g, " ").trim();
+    return text.replace(/\s{2,}|[^\S ]/g, " ").trim();
 }
 
 /** Returns `labels` with whitespace collapsed, and without empty or repeated ones. */
