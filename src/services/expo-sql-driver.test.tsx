@@ -1,4 +1,5 @@
 import { openDatabaseAsync } from "expo-sqlite";
+import { Platform } from "react-native";
 
 import { createExpoSqlDriver, openExpoSqlDriver } from "./expo-sql-driver";
 
@@ -40,12 +41,21 @@ test("prepares a repeated statement once", async () => {
     expect(database.prepareAsync).toHaveBeenCalledTimes(1);
 });
 
-test("finalizes one of two statements that ran the same SQL concurrently", async () => {
-    const driver = createExpoSqlDriver(database);
+describe("two concurrent calls with the same SQL", () => {
+    beforeEach(() => {
+        const driver = createExpoSqlDriver(database);
+        return Promise.all([driver.executeSql("select 1", []), driver.executeSql("select 1", [])]);
+    });
 
-    await Promise.all([driver.executeSql("select 1", []), driver.executeSql("select 1", [])]);
-
-    expect(statement.finalizeAsync).toHaveBeenCalledTimes(1);
+    if (Platform.OS === "android") {
+        test("run in turn on one statement", () => {
+            expect(database.prepareAsync).toHaveBeenCalledTimes(1);
+        });
+    } else {
+        test("finalize one of their two statements", () => {
+            expect(statement.finalizeAsync).toHaveBeenCalledTimes(1);
+        });
+    }
 });
 
 test("finalizes a statement once 100 newer ones are cached", async () => {

@@ -1,4 +1,6 @@
+import { Mutex } from "async-mutex";
 import { openDatabaseAsync, type SQLiteDatabase, type SQLiteStatement } from "expo-sqlite";
+import { Platform } from "react-native";
 
 import type { SqlDriver, SqlValue } from "./sql-driver";
 
@@ -49,8 +51,13 @@ export function createExpoSqlDriver(database: SQLiteDatabase): SqlDriver {
         return rows;
     }
 
+    // Android's registry of native statements is read without a lock, so concurrent calls can lose a live statement.
+    const mutex = new Mutex();
+    const executeSerially: SqlDriver["executeSql"] = (source, parameters) =>
+        mutex.runExclusive(() => executeSql(source, parameters));
+
     // closeAsync finalizes the cached statements.
-    return { executeSql, close: () => database.closeAsync() };
+    return { executeSql: Platform.OS === "android" ? executeSerially : executeSql, close: () => database.closeAsync() };
 }
 
 /** Opens the library's database file, creating it on first launch. */

@@ -33,6 +33,17 @@ test("does not begin a transaction while a query is running", async () => {
     expect(executeSql.mock.calls).toEqual([["select 1", []]]);
 });
 
+test("does not start an exclusive operation while a query is running", async () => {
+    const { database } = await createBlockedDevice();
+    const operation = jest.fn();
+
+    void database.connection.values(sql`select 1`).execute();
+    void database.runExclusive(operation);
+    await waitForPendingTasks();
+
+    expect(operation).not.toHaveBeenCalled();
+});
+
 test("hides the rows of an open transaction from a concurrent query", async () => {
     const { database } = await createTestDevice();
     let concurrentQuery;

@@ -17,6 +17,8 @@ export interface Database {
     connection: Connection;
     /** The one write path: runs `operation` in a transaction, and rolls everything back when it throws. */
     write: <Result>(operation: (transaction: Transaction) => Promise<Result>) => Promise<Result>;
+    /** Runs `operation` outside a transaction while no other statement is open, as VACUUM requires. */
+    runExclusive: (operation: (connection: Connection) => Promise<void>) => Promise<void>;
     /** Calls `listener` after each commit. Returns the function that unsubscribes it. */
     subscribe: (listener: CommitListener) => () => void;
 }
@@ -40,18 +42,18 @@ export function createDatabase({ driver, clock, createId }: DatabaseDependencies
     // Statements on one SQLite connection join whichever transaction is open, so a write takes every permit.
     const semaphore = new Semaphore(MAX_CONCURRENT_READ_COUNT);
     const listeners = new Set<CommitListener>();
-    const transactionConnection = createConnection(driver.executeSql);
+    const exclusiveConnection = createConnection(driver.executeSql);
 
     async function runTransaction<Result>(operation: (transaction: Transaction) => Promise<Result>): Promise<Result> {
         const transaction: Transaction = {
-            connection: transactionConnection,
+            connection: exclusiveConnection,
             now: clock.getTime(),
             createId,
             changedScopes: new Set(),
             changedBookIds: new Set(),
             hasLocalChanges: false,
         };
-        const result = await transactionConnection.transaction(async () => {
+        const result = await exclusiveConnection.transaction(async () => {
             const operationResult = await operation(transaction);
             await recomputeDerivedProgress(transaction);
             return operationResult;
@@ -65,6 +67,8 @@ export function createDatabase({ driver, clock, createId }: DatabaseDependencies
             semaphore.runExclusive(() => driver.executeSql(statement, parameters)),
         ),
         write: (operation) => semaphore.runExclusive(() => runTransaction(operation), MAX_CONCURRENT_READ_COUNT),
+        runExclusive: (operation) =>
+            semaphore.runExclusive(() => operation(exclusiveConnection), MAX_CONCURRENT_READ_COUNT),
         subscribe: (listener) => {
             listeners.add(listener);
             return () => listeners.delete(listener);

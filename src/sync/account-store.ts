@@ -103,7 +103,7 @@ export function createAccountStore(dependencies: AccountStoreDependencies): Acco
         await tokenStore.deleteToken();
         await settingsStore.updateSettings({ storageMode: "device", lastSyncAt: null });
         if (action === "remove") {
-            await purgeLibraryFiles(database.connection, coverStore);
+            await purgeLibraryFiles(database, coverStore);
         }
     }
 

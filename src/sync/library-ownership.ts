@@ -5,6 +5,7 @@ import { BOOK_CHILD_TYPES } from "@/models/records";
 import type { CoverStore } from "@/services/cover-store";
 import { clearLibrary } from "@/storage/clear-library";
 import { deleteUnusedCovers } from "@/storage/cover-storage";
+import type { Database } from "@/storage/database";
 import { deleteLocalValues, getLocalValue, setLocalValue } from "@/storage/local-value-storage";
 import { RECORD_TABLES } from "@/storage/record-tables";
 import { books } from "@/storage/schema/books";
@@ -63,8 +64,10 @@ export async function removeLocalLibrary(transaction: Transaction): Promise<void
 }
 
 /** Erases what `removeLocalLibrary` leaves on disk: cover files, and text in SQLite's free pages and write-ahead log. */
-export async function purgeLibraryFiles(connection: Connection, coverStore: CoverStore): Promise<void> {
-    await deleteUnusedCovers(connection, coverStore, await coverStore.listCoverPaths());
-    await connection.run(sql`vacuum`);
-    await connection.run(sql`pragma wal_checkpoint(truncate)`);
+export async function purgeLibraryFiles(database: Database, coverStore: CoverStore): Promise<void> {
+    await deleteUnusedCovers(database.connection, coverStore, await coverStore.listCoverPaths());
+    await database.runExclusive(async (connection) => {
+        await connection.run(sql`vacuum`);
+        await connection.run(sql`pragma wal_checkpoint(truncate)`);
+    });
 }
