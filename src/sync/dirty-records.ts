@@ -11,7 +11,7 @@ import { groupByKey } from "@/utils/collections";
 
 import { encodeRecord } from "./record-codec";
 
-type VersionKey = Pick<SyncRecord, "type" | "id" | "changeId">;
+export type VersionKey = Pick<SyncRecord, "type" | "id" | "changeId">;
 
 interface VersionChanges {
     isDirty?: boolean;

@@ -6,26 +6,34 @@ import type { Connection, Transaction } from "@/storage/transaction";
 
 import { type Conflict, getWrittenText } from "./overwritten-text";
 
-/** The `changeId` of each version with written text that this device has held and a pull may still return. */
-const KNOWN_CHANGE_IDS: LocalValue<string[]> = { key: "knownChangeIds", schema: z.array(z.string()) };
+/**
+ * The key of each version with written text that this device has held and a pull may still return.
+ * An entry stored by release 1.0.0 is a bare `changeId`.
+ */
+const KNOWN_VERSION_KEYS: LocalValue<string[]> = { key: "knownChangeIds", schema: z.array(z.string()) };
 
-async function getKnownChangeIds(connection: Connection): Promise<string[]> {
-    return (await getLocalValue(connection, KNOWN_CHANGE_IDS)) ?? [];
+// The records of one write share a `changeId`.
+function getVersionKey({ id, changeId }: Pick<SyncRecord, "id" | "changeId">): string {
+    return `${id} ${changeId}`;
+}
+
+async function getKnownKeys(connection: Connection): Promise<string[]> {
+    return (await getLocalValue(connection, KNOWN_VERSION_KEYS)) ?? [];
 }
 
 /** Empties the known versions. Call it when the cursor has passed all of them, or no longer applies. */
 export function clearKnownVersions(transaction: Transaction): Promise<void> {
-    return setLocalValue(transaction, KNOWN_CHANGE_IDS, null);
+    return setLocalValue(transaction, KNOWN_VERSION_KEYS, null);
 }
 
-/** Adds the versions in `syncRecords`, which a push is about to send or has returned. */
+/** Adds the versions in `syncRecords`, which this device is about to push or has received. */
 export async function markVersionsKnown(transaction: Transaction, syncRecords: readonly SyncRecord[]): Promise<void> {
-    const changeIds = syncRecords.filter(({ data }) => getWrittenText(data)).map(({ changeId }) => changeId);
-    if (changeIds.length === 0) {
+    const keys = syncRecords.filter(({ data }) => getWrittenText(data)).map(getVersionKey);
+    if (keys.length === 0) {
         return;
     }
-    const knownChangeIds = await getKnownChangeIds(transaction.connection);
-    await setLocalValue(transaction, KNOWN_CHANGE_IDS, [...new Set([...knownChangeIds, ...changeIds])]);
+    const knownKeys = await getKnownKeys(transaction.connection);
+    await setLocalValue(transaction, KNOWN_VERSION_KEYS, [...new Set([...knownKeys, ...keys])]);
 }
 
 /** Returns the `conflicts` whose loser is not a known version, so that the local edit may have been made without it. */
@@ -36,6 +44,6 @@ export async function filterConcurrentConflicts(
     if (conflicts.length === 0) {
         return [];
     }
-    const knownChangeIds = new Set(await getKnownChangeIds(connection));
-    return conflicts.filter(({ loser }) => !knownChangeIds.has(loser.changeId));
+    const knownKeys = new Set(await getKnownKeys(connection));
+    return conflicts.filter(({ loser }) => !knownKeys.has(getVersionKey(loser)) && !knownKeys.has(loser.changeId));
 }

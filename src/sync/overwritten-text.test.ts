@@ -1,5 +1,5 @@
 import { eraseBooks } from "@/storage/deleted-book-storage";
-import { deleteRecords } from "@/storage/record-writes";
+import { deleteRecords, insertRecords, updateRecords } from "@/storage/record-writes";
 import { updateSyncState } from "@/storage/sync-state-storage";
 import { exportDevice, restoreDevice } from "@tests/support/backups";
 import { createRecord, listLiveRecords } from "@tests/support/factories";
@@ -111,6 +111,22 @@ describe("synced text that an unsynced edit replaces", () => {
         expect(await listNoteTexts(phone)).toEqual(["Earlier", "Later"]);
     });
 
+    test("is kept as a Note when the device received only another record of the same write", async () => {
+        const first = await createSharedRecord([phone, tablet], "read", { outcome: "finished" });
+        const second = await createSharedRecord([phone, tablet], "read", { outcome: "finished" });
+        await editRecord(tablet, "read", { id: first.id, rating: 3 });
+        server.clock.advanceTime(HOUR_MS);
+        const reviews = [first, second].map(({ id }) => ({ id, review: "Wise and funny." }));
+        await phone.database.write((transaction) => updateRecords(transaction, "read", reviews));
+        server.clock.advanceTime(HOUR_MS);
+        await editRecord(tablet, "read", { id: second.id, rating: 4 });
+        interceptResponse(tablet, "/sync/pull", () => syncDevices(phone));
+
+        await syncDevices(tablet, phone);
+
+        expect(await listNoteTexts(phone)).toEqual(["Wise and funny."]);
+    });
+
     test("is discarded when the edit was made while the device was pushing it", async () => {
         const { id } = await createRecord(phone.database, "note", { text: "Earlier" });
         interceptResponse(phone, "/sync/push", () => editRecord(phone, "note", { id, text: "Later" }));
@@ -215,5 +231,50 @@ describe("an edit made while signed out", () => {
         await editReviewAndSignIn(phone);
 
         expect(await listNoteTexts(phone)).toEqual([]);
+    });
+});
+
+describe("an interrupted sync after an unknown checkpoint", () => {
+    let id;
+
+    beforeEach(async () => {
+        ({ id } = await createSharedRecord([phone, tablet], "note", { text: "Earlier" }));
+        await tablet.database.write((transaction) => updateSyncState(transaction, { checkpoint: "expired" }));
+    });
+
+    async function syncTabletWithFailure(failingUrlPattern) {
+        tablet.transport.fetch.mockImplementation((request) =>
+            failingUrlPattern.test(request.url) && !request.url.includes("expired")
+                ? Promise.reject(new TypeError("Network request failed"))
+                : server.fetch(request),
+        );
+        await syncDevices(tablet);
+        tablet.transport.fetch.mockImplementation(server.fetch);
+    }
+
+    test("does not bring back a note that another device then deletes", async () => {
+        await syncTabletWithFailure(/sync\/push/);
+        await phone.database.write((transaction) => deleteRecords(transaction, "note", [id]));
+
+        await syncDevices(phone, tablet, phone);
+
+        expect(await listNoteTexts(phone)).toEqual([]);
+    });
+
+    test("keeps replaced text once when the pull is repeated", async () => {
+        await phone.database.write((transaction) =>
+            insertRecords(
+                transaction,
+                "book",
+                Array.from({ length: 1200 }, (_, index) => ({ title: `Volume ${index}` })),
+            ),
+        );
+        await syncDevices(phone);
+        await editRecord(tablet, "note", { id, text: "Later" });
+
+        await syncTabletWithFailure(/since=[1-9]/);
+        await syncDevices(tablet);
+
+        expect(await listNoteTexts(tablet)).toEqual(["Earlier", "Later"]);
     });
 });

@@ -1,6 +1,7 @@
 import { getSyncState, type SyncState, updateSyncState } from "@/storage/sync-state-storage";
 
-import { clearKnownVersions } from "./known-versions";
+import type { VersionKey } from "./dirty-records";
+import { clearKnownVersions, markVersionsKnown } from "./known-versions";
 import { applyRemoteRecords } from "./remote-records";
 import { saveServerTime } from "./server-clock";
 import type { SyncRun } from "./sync-run";
@@ -29,15 +30,24 @@ export async function pullChanges({ database, api, reportProgress }: SyncRun): P
     }
 }
 
-/** Pulls every record from the start. Returns the last page's cursor and checkpoint without storing them. */
-export async function pullAllRecords({ database, api }: SyncRun): Promise<SyncPosition> {
+/** Pulls every record from the start. Returns their versions, and the last page's position without storing it. */
+export async function pullAllRecords({
+    database,
+    api,
+}: SyncRun): Promise<{ position: SyncPosition; versions: VersionKey[] }> {
     let position: SyncPosition = { cursor: 0, checkpoint: null };
+    const versions: VersionKey[] = [];
     while (true) {
         const page = await api.pullRecords(position.cursor, position.checkpoint);
-        await database.write((transaction) => applyRemoteRecords(transaction, page.records));
+        await database.write(async (transaction) => {
+            await applyRemoteRecords(transaction, page.records);
+            // A retry starts from the first page again, and must not keep the same text as another Note.
+            await markVersionsKnown(transaction, page.records);
+        });
+        versions.push(...page.records.map(({ type, id, changeId }) => ({ type, id, changeId })));
         position = { cursor: page.cursor, checkpoint: page.checkpoint };
         if (!page.hasMore) {
-            return position;
+            return { position, versions };
         }
     }
 }

@@ -2,6 +2,7 @@ import { hasErrorCode } from "@/api/api-error";
 import { eraseExpiredBooks } from "@/storage/deleted-book-storage";
 import { markLibraryDirty, updateSyncState } from "@/storage/sync-state-storage";
 
+import { markVersionsSynced } from "./dirty-records";
 import { mergeDuplicates } from "./merge/merge-duplicates";
 import { pullAllRecords, pullChanges } from "./pull-changes";
 import { pushChanges } from "./push-changes";
@@ -22,12 +23,13 @@ async function runSyncSteps(run: SyncRun): Promise<void> {
     await transferCovers(run);
 }
 
-/** Queues the whole library, because a server that was restored from a backup may lack anything that it once accepted. */
+/** Queues every version that the server lacks. Restored from a backup, it may lack any that it once accepted. */
 async function queueFullUpload(run: SyncRun): Promise<void> {
     // Outdated rows are replaced first: once dirty, they would count as unsynced edits and be kept as Notes.
-    const position = await pullAllRecords(run);
+    const { position, versions } = await pullAllRecords(run);
     await run.database.write(async (transaction) => {
         await markLibraryDirty(transaction);
+        await markVersionsSynced(transaction.connection, versions);
         await updateSyncState(transaction, position);
     });
 }
