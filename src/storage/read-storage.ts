@@ -1,4 +1,5 @@
 import type { BookStatus } from "@/models/book";
+import { getBookLength, getPositionUnit } from "@/models/position";
 import type { Read, ReadFields } from "@/models/read";
 import { findOpenRead } from "@/models/read-order";
 import type { Session } from "@/models/session";
@@ -28,8 +29,8 @@ export interface ReadReopening {
     status: "reading" | "paused";
 }
 
-/** What `deleteRead` removed, in the form that `restoreRead` takes. */
-export interface DeletedRead {
+/** A Read, its deleted Sessions and its book's status, as they were before `deleteRead` or `reopenRead`. */
+export interface ReadSnapshot {
     read: Read;
     sessions: Session[];
     bookStatus: BookStatus;
@@ -85,16 +86,27 @@ export async function finishRead(transaction: Transaction, entry: FinishEntry): 
     await reconcileBookWithReads(transaction, bookId, fields.outcome === "dnf" ? "dnf" : "finished");
 }
 
-/** Reopens the Read with `readId`, keeping its Sessions, ratings and review, and moves its book to `status`. */
-export async function reopenRead(transaction: Transaction, { readId, status }: ReadReopening): Promise<void> {
+/**
+ * Reopens the Read with `readId`, and moves its book to `status`. It keeps the ratings, the review and every Session
+ * except an untimed one that reaches the end, which is what finishing logs.
+ */
+export async function reopenRead(transaction: Transaction, { readId, status }: ReadReopening): Promise<ReadSnapshot> {
     const read = await getRecord(transaction.connection, "read", readId);
+    const book = await getRecord(transaction.connection, "book", read.bookId);
+    const length = getBookLength(book, getPositionUnit(read.format));
+    const finalSessionIds = (await listBookChildren(transaction.connection, "session", [book.id]))
+        .filter((session) => session.readId === readId && session.toPos === length && session.minutes === null)
+        .map((session) => session.id);
+
+    const sessions = await deleteRecords(transaction, "session", finalSessionIds);
     const fields: ReadFields = { ...read, outcome: "in_progress", finishedAt: null };
-    await writeRead(transaction, { bookId: read.bookId, readId, fields });
-    await reconcileBookWithReads(transaction, read.bookId, status);
+    await writeRead(transaction, { bookId: book.id, readId, fields });
+    await reconcileBookWithReads(transaction, book.id, status);
+    return { read, sessions, bookStatus: book.status };
 }
 
 /** Deletes a Read with its Sessions. */
-export async function deleteRead(transaction: Transaction, readId: string): Promise<DeletedRead> {
+export async function deleteRead(transaction: Transaction, readId: string): Promise<ReadSnapshot> {
     const read = await getRecord(transaction.connection, "read", readId);
     const book = await getRecord(transaction.connection, "book", read.bookId);
     const bookSessions = await listBookChildren(transaction.connection, "session", [book.id]);
@@ -106,10 +118,10 @@ export async function deleteRead(transaction: Transaction, readId: string): Prom
     return { read, sessions, bookStatus: book.status };
 }
 
-/** Undoes `deleteRead`. */
+/** Undoes `deleteRead` or `reopenRead`. */
 export async function restoreRead(
     transaction: Transaction,
-    { read, sessions, bookStatus }: DeletedRead,
+    { read, sessions, bookStatus }: ReadSnapshot,
 ): Promise<void> {
     await writeRead(transaction, { bookId: read.bookId, readId: read.id, fields: read });
     await updateRecords(transaction, "session", sessions);

@@ -123,3 +123,12 @@ test("lists recent dates back to the first gap before this week", async () => {
         "2026-06-10",
     ]);
 });
+
+test("keeps the minutes of an entry that sets the starting point, and credits no pages", async () => {
+    const { book } = await createReadingBook(database);
+    const entry = { bookId: book.id, position: 310, date: TODAY, minutes: 20, isStartPosition: true };
+
+    await database.write((transaction) => saveProgress(transaction, entry));
+
+    expect(await listLiveRecords(database, "session")).toMatchObject([{ fromPos: 310, toPos: 310, minutes: 20 }]);
+});

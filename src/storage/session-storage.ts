@@ -28,6 +28,8 @@ export interface ProgressEntry {
     corrections?: { id: string; toPos: number }[];
     /** True when `minutes` came from the book's timer, which is then cleared. */
     isFromTimer?: boolean;
+    /** Makes `position` the Read's `startPos`, so nothing before it is credited. Only `minutes` then need a Session. */
+    isStartPosition?: boolean;
 }
 
 async function findEntryRead(connection: Connection, entry: ProgressEntry): Promise<Read | undefined> {
@@ -63,10 +65,13 @@ export async function saveProgress(transaction: Transaction, entry: ProgressEntr
     }
 
     await updateRecords(transaction, "session", entry.corrections ?? []);
-    if (sessionId === undefined) {
-        await insertRecord(transaction, "session", { bookId, readId: read.id, date, toPos: position, minutes });
-    } else {
+    if (entry.isStartPosition) {
+        await updateRecord(transaction, "read", { id: read.id, startPos: position });
+    }
+    if (sessionId !== undefined) {
         await updateRecord(transaction, "session", { id: sessionId, date, toPos: position, minutes });
+    } else if (!entry.isStartPosition || minutes !== null) {
+        await insertRecord(transaction, "session", { bookId, readId: read.id, date, toPos: position, minutes });
     }
     if (read.startedAt !== null && isDateBefore(date, read.startedAt)) {
         await updateRecord(transaction, "read", { id: read.id, startedAt: date });

@@ -2,7 +2,7 @@ import { screen } from "@testing-library/react-native";
 import { AccessibilityInfo } from "react-native";
 
 import { createReadingBook, createRecord, listLiveRecords } from "@tests/support/factories";
-import { enterText, pickDate, pressButton, pressControl } from "@tests/support/interactions";
+import { chooseAction, enterText, pickDate, pressButton, pressControl } from "@tests/support/interactions";
 import { advanceTimers, renderApp, restartApp } from "@tests/support/render-app";
 import { createTestDevice, failStatements, TODAY } from "@tests/support/test-device";
 
@@ -85,6 +85,18 @@ describe("Log Progress", () => {
 
         expect(await screen.findByText("Page 300 of 400")).toBeOnTheScreen();
         expect(await listSessions()).toEqual([]);
+    });
+
+    test("offers to move a starting point that is past the entry", async () => {
+        await openLogProgress();
+        await enterText("Page number", "310");
+        await pressButton("Start counting from here instead");
+
+        await pressButton("Log progress in Middlemarch");
+        await savePage("130");
+        await chooseAction("Start counting from here");
+
+        expect(await listLiveRecords(device.database, "read")).toMatchObject([{ startPos: 130 }]);
     });
 
     test("converts time left to an audio position", async () => {

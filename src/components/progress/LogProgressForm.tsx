@@ -18,7 +18,6 @@ import { splitSessions } from "@/models/session-order";
 import { BookLengthSheet } from "./BookLengthSheet";
 import { PositionEntry } from "./PositionEntry";
 import { SessionDetailFields } from "./SessionDetailFields";
-import { StartPositionButton } from "./StartPositionButton";
 import { useSubmitProgress } from "./use-submit-progress";
 
 const ENTRY_MODES = {
@@ -46,7 +45,7 @@ export function LogProgressForm({ detail, options }: { detail: BookDetail; optio
     // An edited Session starts from its stored position, which a percentage would round.
     const { mode, changeMode } = useEntryMode((read ?? book).format, session && "absolute");
     const entry = useProgressEntry(progress, options, mode);
-    const submitProgress = useSubmitProgress(progress, !read || read.outcome === "in_progress");
+    const submitProgress = useSubmitProgress(progress, read);
     const deleteSession = useUndoableDelete("session", "Session deleted");
     const [isSubmitted, setIsSubmitted] = useState(false);
 
@@ -58,7 +57,10 @@ export function LogProgressForm({ detail, options }: { detail: BookDetail; optio
     const hasThought = noteText.trim() !== "";
     // An imported Read was begun in another app, so its first entry would credit everything read there to one day.
     const isUntrackedRead =
-        read?.outcome === "in_progress" && read.startedAt === null && progress.sessions.length === 0;
+        read?.outcome === "in_progress" &&
+        read.startedAt === null &&
+        read.startPos === 0 &&
+        progress.sessions.length === 0;
 
     function openLengthSheet(onSaved?: () => void): void {
         openSheet(<BookLengthSheet bookId={book.id} progress={progress} onSaved={onSaved} />);
@@ -77,7 +79,7 @@ export function LogProgressForm({ detail, options }: { detail: BookDetail; optio
         }
     }
 
-    function handleSave(): void {
+    function submitEntry({ isStartPosition = false } = {}): void {
         if (position === null || entry.minutesError || entry.noteError) {
             setIsSubmitted(true);
             return;
@@ -91,6 +93,7 @@ export function LogProgressForm({ detail, options }: { detail: BookDetail; optio
             minutes: entry.minutes,
             noteText,
             isFromTimer: timerMinutes !== undefined,
+            isStartPosition,
         });
     }
 
@@ -127,9 +130,13 @@ export function LogProgressForm({ detail, options }: { detail: BookDetail; optio
             }
             footer={
                 <>
-                    <Button label="Save" onPress={handleSave} />
-                    {isUntrackedRead && !hasThought && entry.minutes === null && (
-                        <StartPositionButton read={read} position={position} />
+                    <Button label="Save" onPress={() => submitEntry()} />
+                    {isUntrackedRead && (
+                        <Button
+                            label="Start counting from here instead"
+                            variant="plain"
+                            onPress={() => submitEntry({ isStartPosition: true })}
+                        />
                     )}
                     {session && (
                         <Button label="Delete session" variant="danger" onPress={() => handleDelete(session.id)} />
@@ -145,7 +152,7 @@ export function LogProgressForm({ detail, options }: { detail: BookDetail; optio
                     entry.position.error ?? (isSubmitted && position === null ? "Enter where you are now." : undefined)
                 }
                 onEditLength={() => openLengthSheet()}
-                onSubmit={handleSave}
+                onSubmit={() => submitEntry()}
             />
             <SessionDetailFields entry={entry} />
         </FormSheet>

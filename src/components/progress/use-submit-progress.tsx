@@ -1,10 +1,12 @@
 import { router } from "expo-router";
 
+import { ActionSheet } from "@/components/sheet/ActionSheet";
 import { ConfirmSheet } from "@/components/sheet/ConfirmSheet";
 import { useCloseSheet, useOpenSheet } from "@/context/sheet-context";
 import { useSaveProgress } from "@/hooks/progress/use-sessions";
 import type { ReadProgress } from "@/models/book-detail";
 import { formatPosition } from "@/models/position";
+import type { Read } from "@/models/read";
 import type { Session } from "@/models/session";
 import { listSessionsPastPosition, splitSessions } from "@/models/session-order";
 import { playHaptic } from "@/services/haptics";
@@ -29,11 +31,12 @@ function applyCorrections(entry: ProgressEntry, correctedSessions: Session[]): P
  */
 export function useSubmitProgress(
     { sessions, unit, length }: ReadProgress,
-    isReadOpen: boolean,
+    read: Read | undefined,
 ): (entry: ProgressEntry) => void {
     const openSheet = useOpenSheet();
     const closeSheet = useCloseSheet();
     const { run: saveProgress } = useSaveProgress();
+    const isReadOpen = !read || read.outcome === "in_progress";
 
     function saveEntry(entry: ProgressEntry): void {
         saveProgress(entry, () => {
@@ -78,6 +81,14 @@ export function useSubmitProgress(
                     cancelLabel="Change this entry"
                     onConfirm={() => saveEntry(entry)}
                 />,
+            );
+        } else if (read && sessions.length === 0 && entry.position < read.startPos) {
+            const actions = [
+                { label: "Start counting from here", onPress: () => saveEntry({ ...entry, isStartPosition: true }) },
+                { label: "I went back", onPress: () => saveEntry(entry) },
+            ];
+            openSheet(
+                <ActionSheet title={`You started at ${formatPosition(read.startPos, unit)}`} actions={actions} />,
             );
         } else {
             saveEntry(entry);

@@ -27,9 +27,16 @@ export function useFinishRead(): Action<FinishEntry> {
     return useLibraryMutation(finishRead);
 }
 
-/** Returns the action that reopens a finished or stopped Read. */
-export function useReopenRead(): Action<ReadReopening> {
-    return useLibraryMutation(reopenRead);
+/** Returns a function that reopens a finished or stopped Read and offers Undo. */
+export function useReopenRead(): (reopening: ReadReopening) => void {
+    const showToast = useShowToast();
+    const mutation = useLibraryMutation(reopenRead);
+    const undo = useLibraryMutation(restoreRead);
+
+    return (reopening) =>
+        mutation.run(reopening, (snapshot) =>
+            showToast({ message: "Read reopened", onUndo: () => undo.run(snapshot) }),
+        );
 }
 
 /** Returns the action that edits a Read or adds a past one. */
