@@ -35,7 +35,7 @@ export async function runImport(
     optionOverrides: Partial<ImportOptions> = {},
     task = createImportTask(),
 ): Promise<ImportResult> {
-    const file = await openImportFile(pickedFile, createSqlJsDriver, task);
+    const file = await openImportFile(pickedFile, { openSqliteFile: createSqlJsDriver, freeByteCount: Infinity }, task);
     const options = { ...getDefaultOptions(file.source), ...optionOverrides };
     const preview = await previewImport(library, file, options, task);
     return commitImport(library, preview, task);

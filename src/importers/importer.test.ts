@@ -92,7 +92,7 @@ test("imports a book without a cover that cannot be decoded", async () => {
 
 test("merges into a book that was added after the preview", async () => {
     const task = createImportTask();
-    const file = await openImportFile(createGoodreadsFile({}), jest.fn(), task);
+    const file = await openImportFile(createGoodreadsFile({}), {}, task);
     const preview = await previewImport(library.dependencies, file, getDefaultOptions(file.source), task);
     await createRecord(device.database, "book");
 

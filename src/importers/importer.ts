@@ -99,7 +99,8 @@ export async function commitImport(
             const plan = isPlanCurrent ? preview.plan : await planImport(transaction, preview.request, task);
             const unreadableCoverCount = await saveCovers(dependencies, plan, coverByBookId, task);
             await writeImportPlan(transaction, plan, coverByBookId, task);
-            return { ...summarizeImport(preview.request, plan), coverCount: coverByBookId.size, unreadableCoverCount };
+            const summary = isPlanCurrent ? preview.summary : summarizeImport(preview.request, plan);
+            return { ...summary, coverCount: coverByBookId.size, unreadableCoverCount };
         });
     } catch (error) {
         const savedPaths = [...coverByBookId.values()].map((cover) => cover.coverLocalPath);

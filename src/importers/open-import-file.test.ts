@@ -14,12 +14,16 @@ import {
 } from "@tests/support/import-files";
 import { importIntoEmptyLibrary } from "@tests/support/import-library";
 
+import { createImportTask } from "./import-task";
+import { openImportFile } from "./open-import-file";
+
 const HEADER = "Title,Exclusive Shelf\n";
 const BACKUP_BYTES = readFileSync(getFixturePath("bookmory_backup.bookmory"));
 
 describe("refusals", () => {
     test.each([
         ["an empty file", "empty", () => createFile("\ufeff\r\n")],
+        ["an archive over 500 MB", "archive_too_large", () => ({ name: "Database.bookmory", size: 501 * 2 ** 20 })],
         ["a header without rows", "no_rows", () => createFile(HEADER)],
         ["an unrelated table", "unrecognized", () => createFile("Date,Amount\n2026-01-01,5")],
         ["an export without its Title column", "no_title_column", () => createFile("Author,Exclusive Shelf\nA,read")],
@@ -158,6 +162,12 @@ describe("damaged rows", () => {
         expect(result.omittedFields).toMatchObject([{ field: "rating" }]);
     });
 
+    test("adds no read for a rating above 5 on a book to read", async () => {
+        const file = createGoodreadsFile({ "Exclusive Shelf": "to-read", "Date Read": "", "My Rating": 8 });
+
+        expect((await importIntoEmptyLibrary(file)).books).toMatchObject([{ reads: [] }]);
+    });
+
     test("omits only the invalid name from a list of authors", async () => {
         const file = createGoodreadsFile({ "Additional Authors": "a".repeat(201) });
 
@@ -190,4 +200,12 @@ describe("damaged rows", () => {
 
         expect(result).toMatchObject({ newBookCount: 1, skippedRows: [{ reason: "invalid_record" }] });
     });
+});
+
+test("refuses a Bookmory backup that unpacks to more than the free space", async () => {
+    const options = { openSqliteFile: jest.fn(), freeByteCount: 100 };
+
+    const opening = openImportFile(loadFixture("bookmory_backup.bookmory"), options, createImportTask());
+
+    await expect(opening).rejects.toThrow("free on this device");
 });

@@ -1,7 +1,6 @@
 import type { PickedFile } from "@/services/file-picker";
 
-import type { OpenSqliteFile } from "./bookmory/sembast-records";
-import { openArchiveFile } from "./detection/archive-file";
+import { type ArchiveOptions, openArchiveFile } from "./detection/archive-file";
 import { decodeText, openTextFile } from "./detection/text-file";
 import { assertFileSize, ImportRefusedError } from "./import-errors";
 import type { ImportFile } from "./import-file";
@@ -18,7 +17,7 @@ function hasSignature(bytes: Uint8Array, signature: readonly number[]): boolean 
 /** Reads `file` and recognizes its source by content. Throws a UserFacingError when it cannot be imported. */
 export async function openImportFile(
     file: PickedFile,
-    openSqliteFile: OpenSqliteFile,
+    archiveOptions: ArchiveOptions,
     task: ImportTask,
 ): Promise<ImportFile> {
     // The name is used only to refuse an oversized file without loading it.
@@ -27,7 +26,7 @@ export async function openImportFile(
     await task.reportProgress("reading", 0);
 
     if (hasSignature(bytes, ZIP_SIGNATURE)) {
-        return openArchiveFile(bytes, openSqliteFile, task);
+        return openArchiveFile(bytes, archiveOptions, task);
     }
     if (hasSignature(bytes, LEGACY_EXCEL_SIGNATURE)) {
         throw new ImportRefusedError("spreadsheet");

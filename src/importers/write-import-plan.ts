@@ -1,6 +1,12 @@
 import type { RecordInput, RecordType } from "@/models/records";
 import type { StoredCover } from "@/services/cover-store";
-import { insertRecords, type RecordChanges, updateRecords } from "@/storage/record-writes";
+import {
+    getServerTime,
+    type PreparedWrite,
+    prepareInsert,
+    type RecordChanges,
+    updateRecords,
+} from "@/storage/record-writes";
 import type { Transaction } from "@/storage/transaction";
 import { splitIntoBatches } from "@/utils/collections";
 
@@ -9,16 +15,25 @@ import type { ImportPlan } from "./plan/plan-import";
 
 const WRITE_BATCH_SIZE = 1000;
 
-type BatchWrite = (transaction: Transaction) => Promise<unknown>;
+type PrepareBatch = () => PreparedWrite;
 
-function batchInserts<Type extends RecordType>(type: Type, inputs: RecordInput<Type>[]): BatchWrite[] {
-    const batches = splitIntoBatches(inputs, WRITE_BATCH_SIZE);
-    return batches.map((batch) => (transaction) => insertRecords(transaction, type, batch));
-}
-
-function batchUpdates<Type extends RecordType>(type: Type, changesList: RecordChanges<Type>[]): BatchWrite[] {
-    const batches = splitIntoBatches(changesList, WRITE_BATCH_SIZE);
-    return batches.map((batch) => (transaction) => updateRecords(transaction, type, batch));
+/** Writes `batches` in order, preparing each while SQLite's thread stores the previous one. */
+async function writeBatches(batches: readonly PrepareBatch[], task: ImportTask): Promise<void> {
+    let runningWrite = Promise.resolve();
+    try {
+        for (const [index, prepareBatch] of batches.entries()) {
+            const writeBatch = prepareBatch();
+            await runningWrite;
+            await task.reportProgress("saving", index / batches.length);
+            runningWrite = writeBatch();
+            // Its first statement is sent within the current task.
+            await Promise.race([runningWrite, new Promise((resolve) => setTimeout(resolve, 0))]);
+        }
+    } finally {
+        // A rollback must not start while a write is running.
+        await runningWrite;
+    }
+    await task.reportProgress("saving", 1);
 }
 
 /** Writes the records of `plan` in `transaction`, giving each book its cover from `coverByBookId`. */
@@ -28,6 +43,19 @@ export async function writeImportPlan(
     coverByBookId: ReadonlyMap<string, StoredCover>,
     task: ImportTask,
 ): Promise<void> {
+    const serverTime = await getServerTime(transaction);
+
+    function batchInserts<Type extends RecordType>(type: Type, inputs: RecordInput<Type>[]): PrepareBatch[] {
+        const inputBatches = splitIntoBatches(inputs, WRITE_BATCH_SIZE);
+        return inputBatches.map((batch) => () => prepareInsert(transaction, type, batch, serverTime));
+    }
+
+    // An update reads its records first, so nothing of it can be prepared.
+    function batchUpdates<Type extends RecordType>(type: Type, changesList: RecordChanges<Type>[]): PrepareBatch[] {
+        const changeBatches = splitIntoBatches(changesList, WRITE_BATCH_SIZE);
+        return changeBatches.map((batch) => () => () => updateRecords(transaction, type, batch));
+    }
+
     const addCover = <Fields extends { id: string }>(book: Fields): Fields =>
         coverByBookId.has(book.id) ? { ...book, ...coverByBookId.get(book.id) } : book;
     const newBooks = bookChanges.flatMap((changes) => changes.newBook ?? []).map(addCover);
@@ -41,7 +69,7 @@ export async function writeImportPlan(
     const newNotes = bookChanges.flatMap((changes) => changes.newNotes);
     const changedNotes = bookChanges.flatMap((changes) => changes.changedNotes);
 
-    const writes = [
+    const batches = [
         ...batchInserts("shelf", newShelves),
         ...batchInserts("book", newBooks),
         ...batchUpdates("book", changedBooks),
@@ -54,8 +82,5 @@ export async function writeImportPlan(
         ...batchInserts("note", newNotes),
         ...batchUpdates("note", changedNotes),
     ];
-    for (const [index, writeBatch] of writes.entries()) {
-        await writeBatch(transaction);
-        await task.reportProgress("saving", (index + 1) / writes.length);
-    }
+    await writeBatches(batches, task);
 }

@@ -1,9 +1,10 @@
+import { type SQL, sql } from "drizzle-orm";
+
 import { type Book, TAG_KINDS, type TagKind } from "@/models/book";
 import { normalizeText } from "@/utils/text";
 
 import { bookTags } from "./schema/books";
-import { isInList, upsertTuples } from "./sql-helpers";
-import type { Connection } from "./transaction";
+import { buildUpserts, isInList } from "./sql-helpers";
 
 const TAG_FIELDS = ["bookId", "kind", "key", "label"] satisfies (keyof typeof bookTags.$inferInsert)[];
 
@@ -33,9 +34,12 @@ function listTagTuples(books: readonly Book[]): string[][] {
     return tuples;
 }
 
-/** Rebuilds the `book_tags` rows of `changedBooks`. A deleted book has none. */
-export async function replaceBookTags(connection: Connection, changedBooks: readonly Book[]): Promise<void> {
+/** Returns the statements that rebuild the `book_tags` rows of `changedBooks`. A deleted book has none. */
+export function buildTagStatements(changedBooks: readonly Book[]): SQL[] {
     const bookIds = changedBooks.map((book) => book.id);
-    await connection.delete(bookTags).where(isInList(bookTags.bookId, bookIds));
-    await upsertTuples(connection, bookTags, TAG_FIELDS, listTagTuples(changedBooks.filter((book) => !book.deleted)));
+    const tuples = listTagTuples(changedBooks.filter((book) => !book.deleted));
+    return [
+        sql`delete from ${bookTags} where ${isInList(bookTags.bookId, bookIds)}`,
+        ...buildUpserts(bookTags, TAG_FIELDS, tuples),
+    ];
 }

@@ -1,16 +1,13 @@
 import { z } from "zod";
 
-import type { Book } from "@/models/book";
 import type { RecordMetadata } from "@/models/fields";
-import { parseRecords, RECORD_SCHEMAS, type RecordByType, type RecordInput, type RecordType } from "@/models/records";
+import { parseRecords, type RecordByType, type RecordInput, type RecordType } from "@/models/records";
 import { getTombstoneFields } from "@/models/tombstones";
 
-import { deriveColumns } from "./derived-columns";
-import { replaceBookTags } from "./derived-tags";
 import { getLocalValue, type LocalValue } from "./local-value-storage";
 import { listRecordsById } from "./record-queries";
-import { RECORD_TABLES } from "./record-tables";
-import { upsertTuples } from "./sql-helpers";
+import { buildRecordStatements, type RecordOrigin } from "./record-statements";
+import { runStatements } from "./sql-helpers";
 import type { Transaction } from "./transaction";
 
 /** Server time minus device time, in milliseconds. Sync sets it; it is absent in Device mode. */
@@ -18,61 +15,54 @@ export const SERVER_CLOCK_OFFSET: LocalValue<number> = { key: "serverClockOffset
 
 export type RecordChanges<Type extends RecordType> = Partial<RecordByType[Type]> & { id: string };
 
-const SYNC_STATE_BY_ORIGIN = {
-    local: { isDirty: true, syncError: null },
-    server: { isDirty: false, syncError: null, hasSynced: true },
-};
+/** Runs statements that are already built. */
+export type PreparedWrite = () => Promise<void>;
 
-/**
- * Stores validated `records` with the versions that they carry, as a restore or a pull does.
- * An `origin` of "local" marks them dirty.
- */
+function prepareWrite<Type extends RecordType>(
+    transaction: Transaction,
+    type: Type,
+    records: readonly RecordByType[Type][],
+    origin: RecordOrigin,
+): PreparedWrite {
+    const statements = buildRecordStatements(type, records, origin);
+    return async () => {
+        await runStatements(transaction.connection, statements);
+        transaction.changedScopes.add(type);
+        transaction.hasLocalChanges ||= origin === "local";
+        for (const record of records) {
+            if ("bookId" in record) {
+                transaction.changedBookIds.add(record.bookId);
+            } else if (type === "book") {
+                transaction.changedBookIds.add(record.id);
+            }
+        }
+    };
+}
+
+/** Stores validated `records` with the versions that they carry, as a restore or a pull does. */
 export async function putRecords<Type extends RecordType>(
     transaction: Transaction,
     type: Type,
     records: readonly RecordByType[Type][],
-    origin: keyof typeof SYNC_STATE_BY_ORIGIN,
+    origin: RecordOrigin,
 ): Promise<void> {
-    const [firstRecord] = records;
-    if (!firstRecord) {
-        return;
-    }
-    const syncState = SYNC_STATE_BY_ORIGIN[origin];
-    const syncValues = Object.values(syncState);
-    const recordFields = Object.keys(RECORD_SCHEMAS[type].shape) as (keyof RecordByType[Type] & string)[];
-    const fields = [...recordFields, ...Object.keys(deriveColumns(type, firstRecord)), ...Object.keys(syncState)];
-    // Merging the three parts of each row into one object would take longer than the insert.
-    const tuples = records.map((record) =>
-        recordFields
-            .map((field): unknown => record[field])
-            .concat(Object.values(deriveColumns(type, record)), syncValues),
-    );
-    await upsertTuples(transaction.connection, RECORD_TABLES[type], fields, tuples);
-    if (type === "book") {
-        await replaceBookTags(transaction.connection, records as readonly Book[]);
-    }
-
-    transaction.changedScopes.add(type);
-    transaction.hasLocalChanges ||= syncState.isDirty;
-    for (const record of records) {
-        if ("bookId" in record) {
-            transaction.changedBookIds.add(record.bookId);
-        } else if (type === "book") {
-            transaction.changedBookIds.add(record.id);
-        }
+    if (records.length > 0) {
+        await prepareWrite(transaction, type, records, origin)();
     }
 }
 
-/** Validates `drafts` and stores each as a version that wins over the `updatedAt` it carries, whatever the clock says. */
-async function writeNewVersions<Type extends RecordType>(
+/** Returns the start of `transaction` on the server's clock, in epoch milliseconds. */
+export async function getServerTime({ connection, now }: Transaction): Promise<number> {
+    return now + ((await getLocalValue(connection, SERVER_CLOCK_OFFSET)) ?? 0);
+}
+
+/** Validates `drafts`, and gives each a version that wins over the `updatedAt` it carries, whatever `serverTime` is. */
+function createVersions<Type extends RecordType>(
     transaction: Transaction,
     type: Type,
     drafts: readonly Partial<RecordMetadata>[],
-): Promise<RecordByType[Type][]> {
-    if (drafts.length === 0) {
-        return [];
-    }
-    const serverTime = transaction.now + ((await getLocalValue(transaction.connection, SERVER_CLOCK_OFFSET)) ?? 0);
+    serverTime: number,
+): RecordByType[Type][] {
     const changeId = transaction.createId();
     const versions = drafts.map((draft) => ({
         ...draft,
@@ -81,9 +71,30 @@ async function writeNewVersions<Type extends RecordType>(
         updatedAt: Math.max(serverTime, (draft.updatedAt ?? 0) + 1),
         changeId,
     }));
-    const records = parseRecords(type, versions);
+    return parseRecords(type, versions);
+}
+
+async function writeNewVersions<Type extends RecordType>(
+    transaction: Transaction,
+    type: Type,
+    drafts: readonly Partial<RecordMetadata>[],
+): Promise<RecordByType[Type][]> {
+    if (drafts.length === 0) {
+        return [];
+    }
+    const records = createVersions(transaction, type, drafts, await getServerTime(transaction));
     await putRecords(transaction, type, records, "local");
     return records;
+}
+
+/** Does the part of `insertRecords` that needs no database, so that it can overlap with another write. */
+export function prepareInsert<Type extends RecordType>(
+    transaction: Transaction,
+    type: Type,
+    inputs: readonly RecordInput<Type>[],
+    serverTime: number,
+): PreparedWrite {
+    return prepareWrite(transaction, type, createVersions(transaction, type, inputs, serverTime), "local");
 }
 
 /** Creates a record from each of `inputs`, and returns them in the same order. */

@@ -18,6 +18,10 @@ export function matchSearchText(column: SQLWrapper, query: string): SQL | undefi
     return and(...parseSearchWords(query).map((word) => sql`instr(${column}, ${word}) > 0`));
 }
 
+function isSameCell(first: unknown, second: unknown): boolean {
+    return first === second || (Array.isArray(first) && Array.isArray(second) && first.length + second.length === 0);
+}
+
 /**
  * Returns a SELECT of `tuples`. They are bound as JSON, which is faster than a placeholder per cell, and a column that
  * has the same value in every tuple is bound once.
@@ -25,7 +29,7 @@ export function matchSearchText(column: SQLWrapper, query: string): SQL | undefi
 function selectTuples(tuples: readonly unknown[][]): SQL {
     const [firstTuple = []] = tuples;
     const varyingIndexes = [...firstTuple.keys()].filter((index) =>
-        tuples.some((tuple) => tuple[index] !== firstTuple[index]),
+        tuples.some((tuple) => !isSameCell(tuple[index], firstTuple[index])),
     );
     const json = JSON.stringify(tuples.map((tuple) => varyingIndexes.map((index) => tuple[index])));
     const columns = firstTuple.map((value, index) =>
@@ -39,27 +43,29 @@ function selectTuples(tuples: readonly unknown[][]): SQL {
         select ${sql.join(columns, sql`, `)} from batch`;
 }
 
-/** Inserts `tuples`, each with one value per entry of `fields`, and updates those fields of the rows that exist. */
-export async function upsertTuples(
-    connection: Connection,
-    table: SQLiteTable,
-    fields: readonly string[],
-    tuples: readonly unknown[][],
-): Promise<void> {
+/** Returns the statements that insert or update `tuples`, each of which has one value per entry of `fields`. */
+export function buildUpserts(table: SQLiteTable, fields: readonly string[], tuples: readonly unknown[][]): SQL[] {
     const columns = getTableColumns(table);
     const names = fields.map((field) => `"${columns[field]?.name}"`);
     const nameList = sql.raw(names.join(", "));
     const assignments = sql.raw(names.map((name) => `${name} = excluded.${name}`).join(", "));
 
-    for (const batch of splitIntoBatches(tuples, UPSERT_BATCH_SIZE)) {
-        // SQLite's parser needs a WHERE clause between SELECT and ON CONFLICT.
-        await connection.run(sql`
+    // SQLite's parser needs a WHERE clause between SELECT and ON CONFLICT.
+    return splitIntoBatches(tuples, UPSERT_BATCH_SIZE).map(
+        (batch) => sql`
             insert into ${table} (${nameList}) ${selectTuples(batch)} where true
-            on conflict do update set ${assignments}`);
+            on conflict do update set ${assignments}`,
+    );
+}
+
+/** Runs `statements` one at a time, so that none runs after a failure has ended the transaction. */
+export async function runStatements(connection: Connection, statements: readonly SQL[]): Promise<void> {
+    for (const statement of statements) {
+        await connection.run(statement);
     }
 }
 
-/** Like `upsertTuples`, for `rows` that all have the same fields. A field that is not a column is ignored. */
+/** Inserts or updates `rows`, which all have the same fields. A field that is not a column is ignored. */
 export function upsertRows(
     connection: Connection,
     table: SQLiteTable,
@@ -67,5 +73,5 @@ export function upsertRows(
 ): Promise<void> {
     const fields = Object.keys(getTableColumns(table)).filter((field) => field in (rows[0] ?? {}));
     const tuples = rows.map((row) => fields.map((field) => row[field]));
-    return upsertTuples(connection, table, fields, tuples);
+    return runStatements(connection, buildUpserts(table, fields, tuples));
 }

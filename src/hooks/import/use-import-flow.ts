@@ -12,6 +12,7 @@ import { openImportFile } from "@/importers/open-import-file";
 import { UserFacingError } from "@/models/user-facing-error";
 import { createCoverJpeg } from "@/services/cover-image";
 import { type PickedFile, pickFile } from "@/services/file-picker";
+import { getFreeByteCount } from "@/services/free-space";
 import { playHaptic } from "@/services/haptics";
 import { openSqliteFile } from "@/services/sqlite-file";
 
@@ -74,7 +75,8 @@ export function useImportFlow(): ImportFlow {
 
     async function readFile(pickedFile: PickedFile): Promise<PreviewState> {
         const task = startTask();
-        const file = await openImportFile(pickedFile, openSqliteFile, task);
+        const freeByteCount = await getFreeByteCount();
+        const file = await openImportFile(pickedFile, { openSqliteFile, freeByteCount }, task);
         const options = getDefaultOptions(file.source);
         return { stage: "preview", file, options, preview: await previewImport(dependencies, file, options, task) };
     }

@@ -3,7 +3,7 @@ import { buildReads } from "../candidate-reads";
 import type { ParseContext, ParsedFile } from "../import-file";
 import { parseTable, type Table, type TableRow } from "../table/table";
 import type { DateParser } from "../values/date-values";
-import { parseBoolean, parseDecimal, toBookLength, toRating } from "../values/number-values";
+import { isStorableRating, parseBoolean, parseDecimal, toBookLength, toRating } from "../values/number-values";
 import { cleanLabels, collapseWhitespace, splitNames } from "../values/text-values";
 import { findAudibleExporter, type GetAudibleValue, getAudibleValue } from "./audible-columns";
 import { parseProgress, parseRuntime } from "./audible-progress";
@@ -66,7 +66,7 @@ function parseRow(row: TableRow, dateParser: DateParser, genreSeparator: string)
     const rating = toRating(parseDecimal(getValue("rating")));
     const narrationRating = toRating(parseDecimal(getValue("narrationRating")));
     // A rating needs a Read to hold it.
-    const closedReadCount = status === "want" && (rating ?? narrationRating) !== null ? 1 : 0;
+    const closedReadCount = status === "want" && [rating, narrationRating].some(isStorableRating) ? 1 : 0;
     const releaseDate = dateParser.parseCell(getValue("releaseDate"));
 
     return createCandidate({

@@ -33,29 +33,31 @@ const readSchema = z.object({
     read_timer_list: z.array(timedSchema.extend({ elapsed_sec: numberSchema })).nullish(),
 });
 
-export const bookmoryBookSchema = z.object({
-    title: textSchema,
-    author: textSchema,
-    authors: textListSchema,
-    narrators: textListSchema,
-    isbn: textSchema,
-    publisher: textSchema,
-    publication_date: textSchema,
-    book_type: textSchema,
-    page_type: textSchema,
-    real_total_page: numberSchema,
-    total_page: numberSchema,
-    image: textSchema,
-    tags: textSchema,
-    collection_keys: textListSchema,
-    series_key: keySchema,
-    series_number: numberSchema,
-    series_number_decimal: numberSchema,
-    owned: z.boolean().nullish().catch(null),
-    purchases: z.array(z.unknown()).default([]).catch([]),
-    reads: z.array(readSchema).nullish(),
-    created_at: instantSchema,
-});
+export const bookmoryBookSchema = z.compile(
+    z.object({
+        title: textSchema,
+        author: textSchema,
+        authors: textListSchema,
+        narrators: textListSchema,
+        isbn: textSchema,
+        publisher: textSchema,
+        publication_date: textSchema,
+        book_type: textSchema,
+        page_type: textSchema,
+        real_total_page: numberSchema,
+        total_page: numberSchema,
+        image: textSchema,
+        tags: textSchema,
+        collection_keys: textListSchema,
+        series_key: keySchema,
+        series_number: numberSchema,
+        series_number_decimal: numberSchema,
+        owned: z.boolean().nullish().catch(null),
+        purchases: z.array(z.unknown()).default([]).catch([]),
+        reads: z.array(readSchema).nullish(),
+        created_at: instantSchema,
+    }),
+);
 
 export const bookmoryNoteSchema = pageLogSchema.extend({ bid: keySchema, type: textSchema, content_quill: z.string() });
 

@@ -1,5 +1,10 @@
 import { BACKUP_FORMAT_NAME } from "@/storage/backup/backup-format";
-import { openZipArchive, selectParentDirectory, type ZipArchive } from "@/storage/backup/zip-archive";
+import {
+    limitUnpackedSize,
+    openZipArchive,
+    selectParentDirectory,
+    type ZipArchive,
+} from "@/storage/backup/zip-archive";
 
 import { type BookmoryBackup, parseBookmory } from "../bookmory/bookmory-parser";
 import { type OpenSqliteFile, readJsonLineRecords, readSqliteRecords } from "../bookmory/sembast-records";
@@ -7,6 +12,12 @@ import { ImportRefusedError, type RefusalReason } from "../import-errors";
 import type { ImportFile } from "../import-file";
 import type { ImportTask } from "../import-task";
 import { decodeText } from "./text-file";
+
+export interface ArchiveOptions {
+    openSqliteFile: OpenSqliteFile;
+    /** The device's free space. */
+    freeByteCount: number;
+}
 
 /** Returns the first entry whose base name matches `pattern`, ignoring the metadata files that macOS adds. */
 function findEntry(archive: ZipArchive, pattern: RegExp): string | undefined {
@@ -58,17 +69,18 @@ async function readBookmoryBackup(
 /** Opens the Bookmory backup that is, or is zipped inside, the zip file in `bytes`. Refuses any other archive. */
 export async function openArchiveFile(
     bytes: Uint8Array,
-    openSqliteFile: OpenSqliteFile,
+    { openSqliteFile, freeByteCount }: ArchiveOptions,
     task: ImportTask,
 ): Promise<ImportFile> {
-    const archive = await openZipArchive(bytes);
+    const archive = limitUnpackedSize(await openZipArchive(bytes), freeByteCount);
 
     async function readNestedBackup(): Promise<BookmoryBackup | null> {
         const name = findEntry(archive, /\.(bookmory|zip)$/i);
         if (name === undefined) {
             return null;
         }
-        return readBookmoryBackup(await openZipArchive(await archive.readEntry(name)), openSqliteFile, task);
+        const nestedArchive = await openZipArchive(await archive.readEntry(name));
+        return readBookmoryBackup(limitUnpackedSize(nestedArchive, freeByteCount), openSqliteFile, task);
     }
 
     const backup = (await readBookmoryBackup(archive, openSqliteFile, task)) ?? (await readNestedBackup());

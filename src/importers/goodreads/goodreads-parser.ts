@@ -7,7 +7,7 @@ import type { ImportOptions, ParseContext, ParsedFile } from "../import-file";
 import { parseTable, type Table, type TableRow } from "../table/table";
 import type { DateParser } from "../values/date-values";
 import { parseIdentifiers } from "../values/identifier-values";
-import { parseDecimal, parseInteger, parsePublicationYear, toRating } from "../values/number-values";
+import { isStorableRating, parseDecimal, parseInteger, parsePublicationYear, toRating } from "../values/number-values";
 import { isBuiltInShelf, parseStatusShelf } from "../values/status-values";
 import {
     cleanLabels,
@@ -66,7 +66,7 @@ function parseRow(row: TableRow, dateParser: DateParser, options: ImportOptions)
         .filter((name) => name && !isBuiltInShelf(name) && name.trim().toLowerCase() !== exclusiveShelf.toLowerCase());
 
     const startedCount = parseInteger(getCell("readcount")) ?? 0;
-    const closedReadCount = countClosedReads(status, startedCount, finishedAt !== null || rating !== null);
+    const closedReadCount = countClosedReads(status, startedCount, finishedAt !== null || isStorableRating(rating));
     const datedReads = finishedAt === null ? [] : [{ startedAt: null, finishedAt }];
     const reads = buildReads({ status, format, closedReadCount, datedReads, rating, review });
 

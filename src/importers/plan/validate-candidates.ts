@@ -24,6 +24,7 @@ const OPTIONAL_VALUE_SCHEMAS = {
     comment: z.compile(quoteSchema.shape.comment),
     location: z.compile(quoteSchema.shape.location),
 };
+const compiledTitleSchema = z.compile(bookSchema.shape.title);
 const compiledLabelListSchema = z.compile(labelListSchema);
 
 type ValueField = keyof typeof OPTIONAL_VALUE_SCHEMAS;
@@ -97,7 +98,7 @@ export async function validateCandidates(parsedFile: ParsedFile, task: ImportTas
     const omittedFields: OmittedField[] = [];
     await processItems(task, "validating", parsedFile.candidates, (candidate) => {
         const row = { rowNumber: candidate.rowNumber, title: candidate.fields.title };
-        const { data: title, error } = bookSchema.shape.title.safeParse(row.title);
+        const { data: title, error } = compiledTitleSchema.safeParse(row.title);
         if (title) {
             candidates.push(omitInvalidValues(candidate, (field) => omittedFields.push({ ...row, field })));
         } else {

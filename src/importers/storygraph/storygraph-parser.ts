@@ -10,7 +10,7 @@ import type { ImportOptions, ParseContext, ParsedFile } from "../import-file";
 import { parseTable, type Table, type TableRow } from "../table/table";
 import type { DateParser } from "../values/date-values";
 import { parseIdentifiers } from "../values/identifier-values";
-import { parseBoolean, parseDecimal, parseInteger, toRating } from "../values/number-values";
+import { isStorableRating, parseBoolean, parseDecimal, parseInteger, toRating } from "../values/number-values";
 import { parseStatusShelf } from "../values/status-values";
 import { cleanLabels, convertHtmlToText, parseSeriesTitle, splitNames } from "../values/text-values";
 
@@ -69,7 +69,7 @@ function parseRow(row: TableRow, dateParser: DateParser, options: ImportOptions)
     const statusName = getCell("readstatus");
     const { status, statusShelfName, customShelfNames } = parseStatusShelf(statusName, datedReads.length > 0, options);
     // A rating needs a Read to hold it.
-    const minClosedCount = status === "want" && rating !== null ? 1 : 0;
+    const minClosedCount = status === "want" && isStorableRating(rating) ? 1 : 0;
     const closedReadCount = Math.max(parseInteger(getCell("readcount")) ?? 0, minClosedCount);
     const reads = buildReads({ status, format, closedReadCount, datedReads, rating, review });
 

@@ -1,5 +1,7 @@
+import { z } from "zod";
+
 import { bookLengthSchema, bookSchema } from "@/models/book";
-import { RATING_STEP } from "@/models/rating";
+import { MAX_RATING, RATING_STEP } from "@/models/rating";
 
 const DECIMAL_PATTERN = /^(\d{1,15}|\d{0,15}[.,]\d+)(e[+-]?\d{1,2})?$/i;
 const FULLWIDTH_PATTERN = /[０-９．，]/;
@@ -7,6 +9,8 @@ const GROUPED_INTEGER_PATTERN = /^(\d{1,3}(?:[.,'’\s]\d{3})+)(?:[.,]0{1,2})?$/
 
 // A spreadsheet writes booleans in its own language.
 const TRUE_PATTERN = /^(true|yes|y|1|wahr|vrai|verdadero|verdadeiro|vero|waar)$/i;
+
+const compiledYearSchema = z.compile(bookSchema.shape.publicationYear);
 
 /** Parses a non-negative number with a decimal point or comma. Returns null for any other text. */
 export function parseDecimal(text: string): number | null {
@@ -37,10 +41,15 @@ function parseYear(text: string): number {
 /** Returns the first valid year in `texts`, else the first out-of-range one for validation to report, else null. */
 export function parsePublicationYear(...texts: string[]): number | null {
     const years = texts.map(parseYear).filter((year) => year !== 0);
-    return years.find((year) => bookSchema.shape.publicationYear.safeParse(year).success) ?? years[0] ?? null;
+    return years.find((year) => compiledYearSchema.safeParse(year).success) ?? years[0] ?? null;
 }
 
 /** Rounds `starCount` to the nearest quarter. Returns null for 0, which every source uses for unrated. */
 export function toRating(starCount: number | null): number | null {
     return Math.round((starCount ?? 0) / RATING_STEP) * RATING_STEP || null;
+}
+
+/** Returns true when `rating`, a result of `toRating`, is set and will not be omitted as out of range. */
+export function isStorableRating(rating: number | null): boolean {
+    return rating !== null && rating <= MAX_RATING;
 }
