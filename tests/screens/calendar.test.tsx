@@ -2,7 +2,7 @@ import { screen } from "@testing-library/react-native";
 import { getCalendars } from "expo-localization";
 
 import { createFinishedBook, createReadingBook, listLiveRecords } from "@tests/support/factories";
-import { enterText, pressButton } from "@tests/support/interactions";
+import { enterText, pressButton, pressControl } from "@tests/support/interactions";
 import { renderApp } from "@tests/support/render-app";
 import { createSessions } from "@tests/support/sessions";
 import { createTestDevice } from "@tests/support/test-device";
@@ -117,6 +117,46 @@ describe("Calendar", () => {
 
         expect(await findButton("30 pages")).toBeOnTheScreen();
         expect(await findButton("400 pages in books finished without a log")).toBeOnTheScreen();
+    });
+
+    test("opens the month picker on the month shown", async () => {
+        await renderApp(device, "/insights?tab=calendar");
+
+        await pressButton("June 2026, change month");
+
+        expect(await screen.findByRole("checkbox", { name: "Jun" })).toBeChecked();
+    });
+
+    test("goes to the month chosen in the picker", async () => {
+        await renderApp(device, "/insights?tab=calendar");
+
+        await pressButton("June 2026, change month");
+        await pressControl("checkbox", "Mar");
+        await pressButton("Done");
+
+        expect(await findButton("Sunday, March 1")).toBeOnTheScreen();
+    });
+
+    test("hides the prerendered month from screen readers", async () => {
+        await renderApp(device, "/insights?tab=calendar");
+
+        await screen.findByLabelText("Tuesday, May 12", { includeHiddenElements: true });
+
+        expect(screen.queryByLabelText("Tuesday, May 12")).toBeNull();
+    });
+
+    test("shows a month's own totals after stepping away and back", async () => {
+        await createReadingBook(device.database);
+        await renderApp(device, "/insights?tab=calendar");
+        await pressButton("Previous month");
+        await chooseBookForDay("Tuesday, May 12");
+        await savePage("42");
+        await pressButton("Close");
+
+        await pressButton("Next month");
+        await pressButton("Previous month");
+
+        expect(await findButton("42 pages")).toBeOnTheScreen();
     });
 
     test("shares the month shown", async () => {

@@ -8,6 +8,7 @@ import { DeferredContent } from "@/components/ui/DeferredContent";
 import { PrerenderedView } from "@/components/ui/PrerenderedView";
 import { QueryView } from "@/components/ui/QueryView";
 import { ScrollBody } from "@/components/ui/ScrollBody";
+import { StaleView } from "@/components/ui/StaleView";
 import { TwoColumns } from "@/components/ui/TwoColumns";
 import { useOpenSheet } from "@/context/sheet-context";
 import { useToday } from "@/context/today-context";
@@ -31,7 +32,7 @@ const MIN_WIDTH_FOR_TWO_COLUMNS = 900;
 
 const styles = StyleSheet.create({ tab: { flex: 1 } });
 
-/** The reading calendar for `month`. A month of covers is slow to mount, so the next one to be shown is prerendered. */
+/** The reading calendar for `month`. It is prerendered while another tab is shown. */
 export function CalendarTab({ isVisible, month, onSelectMonth }: CalendarTabProps): ReactNode {
     const today = useToday();
     const openSheet = useOpenSheet();
@@ -43,7 +44,7 @@ export function CalendarTab({ isVisible, month, onSelectMonth }: CalendarTabProp
         openSheet(
             <MonthPickerSheet
                 title="Go to a month"
-                initialDate={`${month}-01`}
+                initialDate={month}
                 maxDate={today}
                 onSelect={(date) => onSelectMonth(getDatePrecision(date) === "year" ? `${date}-01` : date)}
             />,
@@ -51,17 +52,18 @@ export function CalendarTab({ isVisible, month, onSelectMonth }: CalendarTabProp
     }
 
     function renderMonth(calendarMonth: CalendarMonth): ReactNode {
-        const hiddenMonths =
-            previousQuery.data && previousQuery.data.month !== calendarMonth.month ? [previousQuery.data] : [];
-        const grids = [calendarMonth, ...hiddenMonths].map((gridMonth) => (
-            <PrerenderedView key={gridMonth.month} isVisible={gridMonth === calendarMonth}>
-                <MonthGrid calendarMonth={gridMonth} />
-            </PrerenderedView>
-        ));
+        const grid = <MonthGrid calendarMonth={calendarMonth} prerenderedMonth={previousQuery.data} />;
+        // The key keeps one month's totals from staying beside the next month's grid.
         const summary = (
-            <DeferredContent>{isVisible && <MonthSummary calendarMonth={calendarMonth} />}</DeferredContent>
+            <DeferredContent key={calendarMonth.month}>
+                {isVisible && <MonthSummary calendarMonth={calendarMonth} />}
+            </DeferredContent>
         );
-        return <TwoColumns minWidth={MIN_WIDTH_FOR_TWO_COLUMNS} left={grids} right={summary} />;
+        return (
+            <StaleView isStale={query.isPlaceholderData}>
+                <TwoColumns minWidth={MIN_WIDTH_FOR_TWO_COLUMNS} left={grid} right={summary} />
+            </StaleView>
+        );
     }
 
     return (

@@ -1,4 +1,5 @@
 import type { ReactNode } from "react";
+import { View } from "react-native";
 import Svg, { Path } from "react-native-svg";
 
 import type { CoverDesign, CoverPatternName } from "@/styles/cover-design";
@@ -22,10 +23,12 @@ const PATTERN_PATHS: Record<CoverPatternName, { front: string; back?: string }> 
 export function CoverPattern({ design, width }: { design: CoverDesign; width: number }): ReactNode {
     const { front, back } = PATTERN_PATHS[design.pattern];
     return (
-        // The viewBox holds the offset, because view-shot's web capture draws a positioned <svg> blank.
-        <Svg width={width} height={width * 1.28} viewBox="0 -68 100 128" fill={design.patternColor}>
-            {back !== undefined && <Path d={back} fillOpacity={0.6} />}
-            <Path d={front} />
-        </Svg>
+        // The View holds the offset, because view-shot's web capture draws a positioned <svg> blank.
+        <View style={{ top: width * 0.68 }}>
+            <Svg width={width} height={width * 0.6} viewBox="0 0 100 60" fill={design.patternColor}>
+                {back !== undefined && <Path d={back} fillOpacity={0.6} />}
+                <Path d={front} />
+            </Svg>
+        </View>
     );
 }

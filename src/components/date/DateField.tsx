@@ -44,7 +44,7 @@ export function DateField({ value, maxDate, onChange, onClear, ...fieldProps }: 
             {...fieldProps}
             icon="calendar-outline"
             valueText={value && formatRelativeDate(value, today)}
-            placeholder="Choose a date"
+            placeholder={onClear ? "Optional" : "Choose a date"}
             onPress={handlePress}
         />
     );

@@ -12,7 +12,8 @@ import { type CalendarDate, isDateBefore, type PartialDate } from "@/utils/dates
 
 interface MonthPickerSheetProps {
     title: string;
-    initialDate: CalendarDate;
+    /** Its month is selected too, unless it is only a year. */
+    initialDate: PartialDate;
     maxDate: CalendarDate;
     onSelect: (date: PartialDate) => void;
 }
@@ -30,7 +31,7 @@ function findDateError(date: PartialDate, maxDate: CalendarDate): string | undef
 export function MonthPickerSheet({ title, initialDate, maxDate, onSelect }: MonthPickerSheetProps): ReactNode {
     const closeSheet = useCloseSheet();
     const [year, setYear] = useState(initialDate.slice(0, 4));
-    const [month, setMonth] = useState<string | null>(null);
+    const [month, setMonth] = useState(initialDate.slice(5, 7) || null);
     const [isSubmitted, setIsSubmitted] = useState(false);
     const date = month ? `${year}-${month}` : year;
     const error = findDateError(date, maxDate);

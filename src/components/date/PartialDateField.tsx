@@ -5,7 +5,7 @@ import { ActionSheet, type SheetAction } from "@/components/sheet/ActionSheet";
 import { useOpenSheet } from "@/context/sheet-context";
 import { useToday } from "@/context/today-context";
 import { formatDate } from "@/utils/date-format";
-import { parseDate, type PartialDate, toCalendarDate } from "@/utils/dates";
+import { getDatePrecision, parseDate, type PartialDate, toCalendarDate } from "@/utils/dates";
 
 import { DatePickerSheet } from "./DatePickerSheet";
 import { MonthPickerSheet } from "./MonthPickerSheet";
@@ -26,6 +26,7 @@ export function PartialDateField({ value, onChange, ...fieldProps }: PartialDate
         maxDate: today,
         onSelect: onChange,
     };
+    const initialMonthOrYear = value && getDatePrecision(value) === "month" ? value : (value ?? today).slice(0, 4);
     const actions: SheetAction[] = [
         { label: "Today", icon: "today-outline", onPress: () => onChange(today) },
         {
@@ -36,7 +37,7 @@ export function PartialDateField({ value, onChange, ...fieldProps }: PartialDate
         {
             label: "Only the month or year",
             icon: "calendar-clear-outline",
-            onPress: () => openSheet(<MonthPickerSheet {...pickerProps} />),
+            onPress: () => openSheet(<MonthPickerSheet {...pickerProps} initialDate={initialMonthOrYear} />),
         },
         { label: "I don't remember", icon: "help-circle-outline", onPress: () => onChange(null) },
     ];

@@ -1,8 +1,8 @@
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
 
 import { ActionSheet } from "@/components/sheet/ActionSheet";
 import { QueryView } from "@/components/ui/QueryView";
+import { StaleView } from "@/components/ui/StaleView";
 import { useOpenSheet } from "@/context/sheet-context";
 import { useToday } from "@/context/today-context";
 import { useGoals } from "@/hooks/insights/use-goal";
@@ -12,7 +12,6 @@ import type { Goal } from "@/models/goal";
 import { findRecapYear, hasReadingHistory } from "@/models/overview";
 import { ALL_TIME, formatPeriod, getYearPeriod, listPeriods, type Period } from "@/models/period";
 import type { PeriodOverview } from "@/models/statistics";
-import { DISABLED_OPACITY } from "@/styles/layout";
 
 import { BreakdownSections } from "./BreakdownSections";
 import { CardsSkeleton } from "./CardsSkeleton";
@@ -26,8 +25,6 @@ interface StatsTabProps {
     selectedPeriod: Period | null;
     onSelectPeriod: (period: Period) => void;
 }
-
-const styles = StyleSheet.create({ stale: { opacity: DISABLED_OPACITY } });
 
 /** The statistics of one year or of All time. */
 export function StatsTab({ selectedPeriod, onSelectPeriod }: StatsTabProps): ReactNode {
@@ -73,14 +70,14 @@ export function StatsTab({ selectedPeriod, onSelectPeriod }: StatsTabProps): Rea
                     onChange={onSelectPeriod}
                     onOpenPicker={() => openPicker(periods, period)}
                 />
-                <View aria-busy={query.isPlaceholderData} style={query.isPlaceholderData && styles.stale}>
+                <StaleView isStale={query.isPlaceholderData}>
                     <BreakdownSections period={overview.period}>
                         {recapYear !== null && (
                             <RecapBanner year={recapYear} onPress={() => onSelectPeriod(recapYear)} />
                         )}
                         <OverviewSections overview={overview} goal={findGoal(overview.period)} />
                     </BreakdownSections>
-                </View>
+                </StaleView>
             </>
         );
     }

@@ -9,7 +9,7 @@ interface PrerenderedViewProps {
 
 const styles = StyleSheet.create({ hidden: { display: "none" } });
 
-/** While `isVisible` is false, renders `children` hidden and at low priority, so that showing them mounts nothing. */
+/** While `isVisible` is false, renders `children` hidden and at low priority, so showing them needs no React render. */
 export function PrerenderedView({ isVisible, style, children }: PrerenderedViewProps): ReactNode {
     const deferredChildren = useDeferredValue(children, null);
     return <View style={[style, !isVisible && styles.hidden]}>{isVisible ? children : deferredChildren}</View>;

@@ -36,6 +36,7 @@ export function getHabitsQuery(today: CalendarDate): LibraryQueryOptions<Habits>
         queryKey: ["habits", today],
         scopes: STATISTICS_SCOPES,
         loadData: (connection) => loadHabits(connection, today),
+        keepsPreviousData: true,
     };
 }
 

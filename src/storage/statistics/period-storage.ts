@@ -31,9 +31,10 @@ export async function getPeriodOverview(
     selectedPeriod: Period | null,
     today: CalendarDate,
 ): Promise<PeriodOverview> {
-    const activeYears = await listActiveYears(connection);
-    const period = selectedPeriod ?? selectInitialPeriod(activeYears, today);
-    const [genreCounts, totals, finishedCountByPeriod, undatedCount, topRatedBooks] = await Promise.all([
+    const activeYearsQuery = listActiveYears(connection);
+    const period = selectedPeriod ?? selectInitialPeriod(await activeYearsQuery, today);
+    const [activeYears, genreCounts, totals, finishedCountByPeriod, undatedCount, topRatedBooks] = await Promise.all([
+        activeYearsQuery,
         getGenreCounts(connection, period),
         getPeriodTotals(connection, period),
         countFinishedByPeriod(connection, period),
