@@ -68,6 +68,10 @@ function createAppConfig({ repositoryRoot, variant }) {
             "expo-sqlite",
             "expo-localization",
             "@react-native-community/datetimepicker",
+            [
+                `${repositoryRoot}/scripts/with-android-accent`,
+                { light: parchment.light.accent, dark: parchment.dark.accent },
+            ],
         ],
         experiments: { typedRoutes: true, reactCompiler: true },
     };

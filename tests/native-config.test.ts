@@ -4,6 +4,7 @@ import { tmpdir } from "node:os";
 import path from "node:path";
 
 let androidManifest;
+let androidStyles;
 let infoPlist;
 
 // Prebuild edits package.json, so it runs on a copy of the project.
@@ -23,6 +24,7 @@ beforeAll(() => {
     });
 
     androidManifest = readFileSync(path.join(projectDirectory, "android/app/src/main/AndroidManifest.xml"), "utf8");
+    androidStyles = readFileSync(path.join(projectDirectory, "android/app/src/main/res/values/styles.xml"), "utf8");
     infoPlist = readFileSync(path.join(projectDirectory, "ios/Deckle/Info.plist"), "utf8");
     rmSync(projectDirectory, { recursive: true });
 });
@@ -53,6 +55,10 @@ test("removes the microphone, overlay and photo-reading permissions that librari
 
 test("turns off Android's cloud backup", () => {
     expect(androidManifest).toContain('android:allowBackup="false"');
+});
+
+test("gives Android's dialogs the app's accent color", () => {
+    expect(androidStyles).toContain('<item name="colorAccent">@color/colorAccent</item>');
 });
 
 test("has iOS usage texts only for the camera, Photos and the dev launcher", () => {

@@ -18,7 +18,16 @@ export async function pickPhoto(source: PhotoSource): Promise<PhotoPickResult> {
         return { status: "denied" };
     }
     const launchPicker = source === "camera" ? launchCameraAsync : launchImageLibraryAsync;
-    const result = await launchPicker({ mediaTypes: ["images"] });
+    const result = await launchPicker({ mediaTypes: ["images"] }).catch((error: { code?: string }) => {
+        // Up to Android 9, the camera also asks for storage access, and rejects when that is refused.
+        if (error.code === "ERR_USER_REJECTED_PERMISSIONS") {
+            return null;
+        }
+        throw error;
+    });
+    if (!result) {
+        return { status: "denied" };
+    }
     const asset = result.assets?.[0];
     if (!asset) {
         return { status: "cancelled" };
