@@ -31,7 +31,7 @@ const PRIVACY_FACTS = [
         icon: "sync-outline",
         title: "If you sign in",
         subtitle:
-            "Your email address, library and covers are stored on the sync server. Deleting your account removes them and keeps your own copy.",
+            "Your email address, library and covers are stored on the sync server, and your book searches go to it. Deleting your account removes your data there and keeps your own copy.",
     },
 ] as const;
 
