@@ -2,7 +2,7 @@ import { z } from "zod";
 
 import { timestampSchema } from "./fields";
 
-export const THEME_MODES = ["system", "light", "dark"] as const;
+const THEME_MODES = ["system", "light", "dark"] as const;
 export const PALETTE_NAMES = ["parchment", "midnight", "evergreen", "terracotta", "plum"] as const;
 
 export type ThemeMode = (typeof THEME_MODES)[number];

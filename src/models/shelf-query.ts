@@ -4,7 +4,7 @@ import type { BookStatus, BookSummary, TagKind } from "./book";
 
 export const ALL_BOOKS_SHELF_ID = "all";
 export const SHELF_LAYOUTS = ["list", "grid", "spines"] as const;
-export const SORT_KEYS = ["series", "added", "finished", "title", "author", "rating", "length"] as const;
+const SORT_KEYS = ["series", "added", "finished", "title", "author", "rating", "length"] as const;
 export const FILTER_KINDS = ["trope", "heat", "format", "genre"] as const;
 
 export type ShelfLayout = (typeof SHELF_LAYOUTS)[number];

@@ -4,7 +4,7 @@ import { hashText } from "@/utils/text";
 import coverColors from "./cover-colors.json";
 
 export const COVER_ASPECT_RATIO = 2 / 3;
-export const COVER_PATTERNS = ["moon", "arch", "leaves", "circles", "peaks", "diamond", "sunset", "waves"] as const;
+const COVER_PATTERNS = ["moon", "arch", "leaves", "circles", "peaks", "diamond", "sunset", "waves"] as const;
 export const COVER_COLOR_SETS = coverColors;
 
 /** The shade and the highlight along a cover's bound edge. */

@@ -28,67 +28,69 @@ beforeEach(async () => {
     await renderApp(device, "/add/manual");
 });
 
-test("is stored from Photos", async () => {
-    await enterText("Title", "Piranesi");
+describe("a cover", () => {
+    test("is stored from Photos", async () => {
+        await enterText("Title", "Piranesi");
 
-    await pressButton("Choose from Photos");
-    await pressButton("Save");
+        await pressButton("Choose from Photos");
+        await pressButton("Save");
 
-    const [{ coverLocalPath }] = await listBooks();
-    expect(await device.services.coverStore.readCover(coverLocalPath)).toEqual(JPEG_BYTES);
-});
+        const [{ coverLocalPath }] = await listBooks();
+        expect(await device.services.coverStore.readCover(coverLocalPath)).toEqual(JPEG_BYTES);
+    });
 
-test("disables Save until it is stored", async () => {
-    jest.mocked(createCoverJpeg).mockReturnValue(new Promise(jest.fn()));
+    test("disables Save until it is stored", async () => {
+        jest.mocked(createCoverJpeg).mockReturnValue(new Promise(jest.fn()));
 
-    await pressButton("Choose from Photos");
+        await pressButton("Choose from Photos");
 
-    expect(screen.getByRole("button", { name: "Save" })).toBeDisabled();
-});
+        expect(screen.getByRole("button", { name: "Save" })).toBeDisabled();
+    });
 
-test("can be removed", async () => {
-    await enterText("Title", "Piranesi");
-    await pressButton("Choose from Photos");
+    test("can be removed", async () => {
+        await enterText("Title", "Piranesi");
+        await pressButton("Choose from Photos");
 
-    await pressButton("Remove cover");
-    await pressButton("Save");
+        await pressButton("Remove cover");
+        await pressButton("Save");
 
-    expect(await listBooks()).toMatchObject([{ coverHash: null, coverLocalPath: null }]);
-});
+        expect(await listBooks()).toMatchObject([{ coverHash: null, coverLocalPath: null }]);
+    });
 
-test("offers its recognized lines for the title and the authors", async () => {
-    await pressButton("Photograph the cover");
+    test("offers its recognized lines for the title and the authors", async () => {
+        await pressButton("Photograph the cover");
 
-    await pressButton("THE MILL");
-    await pressButton("ON THE FLOSS");
-    await pressControl("radio", "Into Authors");
-    await pressButton("GEORGE ELIOT");
+        await pressButton("THE MILL");
+        await pressButton("ON THE FLOSS");
+        await pressControl("radio", "Into Authors");
+        await pressButton("GEORGE ELIOT");
 
-    expect(screen.getByLabelText("Title")).toHaveDisplayValue("The Mill on the Floss");
-    expect(screen.getByLabelText("Authors")).toHaveDisplayValue("George Eliot");
-});
+        expect(screen.getByLabelText("Title")).toHaveDisplayValue("The Mill on the Floss");
+        expect(screen.getByLabelText("Authors")).toHaveDisplayValue("George Eliot");
+    });
 
-test("leaves no temporary photo behind", async () => {
-    await pressButton("Photograph the cover");
+    test("leaves no temporary photo behind", async () => {
+        await pressButton("Photograph the cover");
 
-    expect(deletePhoto).toHaveBeenCalledWith(PHOTO.uri);
-});
+        expect(deletePhoto).toHaveBeenCalledWith(PHOTO.uri);
+    });
 
-test("with no text says to try more light", async () => {
-    jest.mocked(recognizeTextLines).mockResolvedValue([]);
+    test("with no text says to try more light", async () => {
+        jest.mocked(recognizeTextLines).mockResolvedValue([]);
 
-    await pressButton("Photograph the cover");
+        await pressButton("Photograph the cover");
 
-    expect(screen.getByText("No text found, try more light.")).toBeOnTheScreen();
-});
+        expect(screen.getByText("No text found, try more light.")).toBeOnTheScreen();
+    });
 
-test("stays set when recognition fails", async () => {
-    jest.mocked(recognizeTextLines).mockRejectedValue(new Error("Recognizer unavailable"));
+    test("stays set when recognition fails", async () => {
+        jest.mocked(recognizeTextLines).mockRejectedValue(new Error("Recognizer unavailable"));
 
-    await pressButton("Photograph the cover");
+        await pressButton("Photograph the cover");
 
-    expect(await screen.findByText("The cover is set, but its text couldn't be read.")).toBeOnTheScreen();
-    expect(screen.getByRole("button", { name: "Remove cover" })).toBeOnTheScreen();
+        expect(await screen.findByText("The cover is set, but its text couldn't be read.")).toBeOnTheScreen();
+        expect(screen.getByRole("button", { name: "Remove cover" })).toBeOnTheScreen();
+    });
 });
 
 test("offers Settings when the camera is denied", async () => {
