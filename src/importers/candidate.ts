@@ -74,6 +74,11 @@ const EMPTY_FIELDS: CandidateFields = {
     isOwned: false,
 };
 
+/** The fields that a book can lack. */
+export const OPTIONAL_CANDIDATE_FIELDS = Object.keys(EMPTY_FIELDS).filter(
+    (field) => field !== "title" && field !== "format",
+);
+
 type CandidateValues = Partial<Omit<Candidate, "fields">> & { rowNumber: number; fields: Partial<CandidateFields> };
 
 /** Returns a Candidate in which everything absent from `values` is empty. */

@@ -13,7 +13,7 @@ import { splitIntoBatches } from "@/utils/collections";
 import type { ImportTask } from "./import-task";
 import type { ImportPlan } from "./plan/plan-import";
 
-const WRITE_BATCH_SIZE = 1000;
+const WRITE_BATCH_SIZE = 500;
 
 type PrepareBatch = () => PreparedWrite;
 
@@ -70,7 +70,6 @@ export async function writeImportPlan(
     const changedNotes = bookChanges.flatMap((changes) => changes.changedNotes);
 
     const batches = [
-        ...batchInserts("shelf", newShelves),
         ...batchInserts("book", newBooks),
         ...batchUpdates("book", changedBooks),
         ...batchInserts("read", newReads),
@@ -81,6 +80,7 @@ export async function writeImportPlan(
         ...batchUpdates("quote", changedQuotes),
         ...batchInserts("note", newNotes),
         ...batchUpdates("note", changedNotes),
+        ...batchInserts("shelf", newShelves),
     ];
     await writeBatches(batches, task);
 }

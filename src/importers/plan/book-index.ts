@@ -33,7 +33,11 @@ const ANY_POSITION = "*";
 
 // Buckets are split by series position, because every volume of a long series can have the same title.
 function listBucketKeys(titleKeys: readonly string[], positions: readonly (number | string | null)[]): string[] {
-    return positions.flatMap((position) => titleKeys.map((key) => `${key}\n${position}`));
+    const bucketKeys: string[] = [];
+    for (const position of positions) {
+        titleKeys.forEach((key) => bucketKeys.push(`${key}\n${position}`));
+    }
+    return bucketKeys;
 }
 
 function getShortTitle(title: string): string {

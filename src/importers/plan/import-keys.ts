@@ -51,11 +51,9 @@ function getFieldKey(scope: string, field: string): string {
     return `${scope}:${field}`;
 }
 
-/** Returns the keys that record which of `fields` an import has supplied for the record in `scope`. */
-export function listFieldKeys(scope: string, fields: Record<string, unknown>): string[] {
-    return Object.keys(fields)
-        .filter((field) => !isEmpty(fields[field]))
-        .map((field) => getFieldKey(scope, field));
+/** Returns the keys that record which of the `fields` in `values` an import has supplied for the record in `scope`. */
+export function listFieldKeys(scope: string, values: Record<string, unknown>, fields = Object.keys(values)): string[] {
+    return fields.filter((field) => !isEmpty(values[field])).map((field) => getFieldKey(scope, field));
 }
 
 /**

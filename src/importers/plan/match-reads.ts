@@ -47,6 +47,10 @@ export function matchLibraryReads(
     incomingReads: readonly KeyedRead[],
     importedStatus: BookStatus | null,
 ): Map<KeyedRead, Read> {
+    if (libraryReads.length === 0) {
+        return new Map();
+    }
+
     // A tracker's format is often just the shelved edition, but Audible's is certain, and positions need their unit.
     const hasCompatibleFormat: LibraryRule = (read, incoming) =>
         getPositionUnit(read.format) === getPositionUnit(incoming.format) ||

@@ -1,6 +1,6 @@
 import type { Book } from "@/models/book";
 
-import type { Candidate, CandidateFields } from "../candidate";
+import { type Candidate, OPTIONAL_CANDIDATE_FIELDS } from "../candidate";
 import { buildReads } from "../candidate-reads";
 import type { BookChanges, BookState, PlanContext } from "./book-changes";
 import type { BookGroup } from "./book-index";
@@ -9,15 +9,10 @@ import { BOOK_SCOPE, COVER_KEY, getContentKeys, getShelfKey, listFieldKeys, pick
 import { planNotes, planQuotes } from "./plan-annotations";
 import { planReads } from "./plan-reads";
 
-function getOptionalFields({ fields }: Candidate): Omit<CandidateFields, "title" | "format"> {
-    const { title: _title, format: _format, ...optionalFields } = fields;
-    return optionalFields;
-}
-
 /** Returns the keys of the Book fields, shelves and cover that `candidate` supplies. */
 function listSuppliedKeys(candidate: Candidate): string[] {
     return [
-        ...listFieldKeys(BOOK_SCOPE, getOptionalFields(candidate)),
+        ...listFieldKeys(BOOK_SCOPE, candidate.fields, OPTIONAL_CANDIDATE_FIELDS),
         ...candidate.shelfNames.map(getShelfKey),
         ...(candidate.readCover ? [COVER_KEY] : []),
     ];

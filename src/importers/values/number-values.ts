@@ -20,6 +20,9 @@ export function parseDecimal(text: string): number | null {
 
 /** Parses a count, in which "1,088" and "1.088" both mean 1088. Returns null when `text` is not a number. */
 export function parseInteger(text: string): number | null {
+    if (/^\d{1,15}$/.test(text)) {
+        return Number(text);
+    }
     const value = parseDecimal(GROUPED_INTEGER_PATTERN.exec(text)?.[1]?.replace(/\D/g, "") ?? text);
     return value === null ? null : Math.round(value);
 }
