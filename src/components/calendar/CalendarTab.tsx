@@ -1,4 +1,4 @@
-import { type ReactNode, useDeferredValue } from "react";
+import { type ReactNode, useDeferredValue, useState } from "react";
 import { StyleSheet } from "react-native";
 
 import { MonthPickerSheet } from "@/components/date/MonthPickerSheet";
@@ -16,7 +16,7 @@ import { useCalendarMonth } from "@/hooks/insights/use-calendar-month";
 import { useDeferredFocus } from "@/hooks/library/use-deferred-focus";
 import { addCalendarMonths, type CalendarMonth } from "@/models/calendar";
 import { getMonthPeriod, type Period } from "@/models/period";
-import { getDatePrecision } from "@/utils/dates";
+import { getDatePrecision, type PartialDate } from "@/utils/dates";
 
 import { MonthGrid } from "./MonthGrid";
 import { MonthSummary } from "./MonthSummary";
@@ -32,13 +32,21 @@ const MIN_WIDTH_FOR_TWO_COLUMNS = 900;
 
 const styles = StyleSheet.create({ tab: { flex: 1 } });
 
+/** Returns `date` when it is a month, and its January when it is a year. */
+function toMonth(date: PartialDate): Period {
+    return getDatePrecision(date) === "year" ? `${date}-01` : date;
+}
+
 /** The reading calendar for `month`. It is prerendered while another tab is shown. */
 export function CalendarTab({ isVisible, month, onSelectMonth }: CalendarTabProps): ReactNode {
     const today = useToday();
     const openSheet = useOpenSheet();
-    const query = useCalendarMonth(month, useDeferredFocus());
+    const isFocused = useDeferredFocus();
+    const [draftDate, setDraftDate] = useState<PartialDate | null>(null);
+    const query = useCalendarMonth(month, isFocused);
     const previousMonth = addCalendarMonths(month, -1);
-    const previousQuery = useCalendarMonth(useDeferredValue(previousMonth), useDeferredValue(isVisible));
+    const likelyNextMonth = draftDate && draftDate !== month ? toMonth(draftDate) : previousMonth;
+    const likelyNextQuery = useCalendarMonth(useDeferredValue(likelyNextMonth), isFocused);
 
     function openPicker(): void {
         openSheet(
@@ -46,13 +54,14 @@ export function CalendarTab({ isVisible, month, onSelectMonth }: CalendarTabProp
                 title="Go to a month"
                 initialDate={month}
                 maxDate={today}
-                onSelect={(date) => onSelectMonth(getDatePrecision(date) === "year" ? `${date}-01` : date)}
+                onDraftChange={setDraftDate}
+                onSelect={(date) => onSelectMonth(toMonth(date))}
             />,
         );
     }
 
     function renderMonth(calendarMonth: CalendarMonth): ReactNode {
-        const grid = <MonthGrid calendarMonth={calendarMonth} prerenderedMonth={previousQuery.data} />;
+        const grid = <MonthGrid calendarMonth={calendarMonth} prerenderedMonth={likelyNextQuery.data} />;
         // The key keeps one month's totals from staying beside the next month's grid.
         const summary = (
             <DeferredContent key={calendarMonth.month}>

@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from "react";
+import { type ReactNode, useEffect, useState } from "react";
 
 import { Button } from "@/components/controls/Button";
 import { Chip } from "@/components/controls/Chip";
@@ -15,6 +15,8 @@ interface MonthPickerSheetProps {
     /** Its month is selected too, unless it is only a year. */
     initialDate: PartialDate;
     maxDate: CalendarDate;
+    /** Called with each valid choice before it is confirmed, and with null once that choice ends. */
+    onDraftChange?: (date: PartialDate | null) => void;
     onSelect: (date: PartialDate) => void;
 }
 
@@ -28,13 +30,24 @@ function findDateError(date: PartialDate, maxDate: CalendarDate): string | undef
 }
 
 /** Picks a year, and optionally a month in it. */
-export function MonthPickerSheet({ title, initialDate, maxDate, onSelect }: MonthPickerSheetProps): ReactNode {
+export function MonthPickerSheet({
+    title,
+    initialDate,
+    maxDate,
+    onDraftChange,
+    onSelect,
+}: MonthPickerSheetProps): ReactNode {
     const closeSheet = useCloseSheet();
     const [year, setYear] = useState(initialDate.slice(0, 4));
     const [month, setMonth] = useState(initialDate.slice(5, 7) || null);
     const [isSubmitted, setIsSubmitted] = useState(false);
     const date = month ? `${year}-${month}` : year;
     const error = findDateError(date, maxDate);
+
+    useEffect(() => {
+        onDraftChange?.(error ? null : date);
+        return () => onDraftChange?.(null);
+    }, [date, error, onDraftChange]);
 
     function handleDone(): void {
         setIsSubmitted(true);
