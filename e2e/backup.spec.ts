@@ -47,7 +47,7 @@ test("acceptance 8: a backup restored after a reinstall returns all records and 
     await restoreOnFreshInstall(reinstalledPage, backupPath);
 
     await expect(reinstalledPage.getByText("Page 180 of 240")).toBeVisible();
-    await expect(reinstalledPage.locator('img[src^="blob:"]')).toHaveJSProperty("naturalWidth", 120);
+    await expect(reinstalledPage.locator('img[src^="blob:"]:visible')).toHaveJSProperty("naturalWidth", 120);
     await openBackupScreen(reinstalledPage);
     expect(await readEntries(await downloadBackup(reinstalledPage))).toEqual(await readEntries(backupPath));
     expect(problems).toEqual([]);
