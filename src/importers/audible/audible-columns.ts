@@ -67,6 +67,9 @@ export function findAudibleExporter(columnKeys: ReadonlySet<string>): AudibleExp
 export function getAudibleValue(row: TableRow, field: AudibleField): string {
     for (const columnKey of COLUMN_ALIASES[field]) {
         const cell = row.getCell(columnKey);
+        if (cell === "") {
+            continue;
+        }
         const value = APOSTROPHE_FIELDS.has(field) ? cell.replace(/^'/, "") : cell;
         if (!EMPTY_VALUE_PATTERN.test(value)) {
             return HYPERLINK_PATTERN.exec(value)?.[1]?.replace(/""/g, '"') ?? value;

@@ -107,7 +107,10 @@ export async function readCsvTable(text: string, header: CsvHeader, task: Import
 
     cellRows.forEach((cells, index) => {
         const rowNumber = index + 1;
-        const getCell = (columnKey: string): string => unescapeCell(cells[indexByKey.get(columnKey) ?? -1] ?? "");
+        const getCell = (columnKey: string): string => {
+            const columnIndex = indexByKey.get(columnKey);
+            return columnIndex === undefined ? "" : unescapeCell(cells[columnIndex] ?? "");
+        };
         if (cells.length >= columnKeys.length && cells.slice(columnKeys.length).every(isBlank)) {
             table.rows.push({ rowNumber, getCell });
         } else {
