@@ -32,7 +32,7 @@ test("shows a resized cover from a file after a reload", async ({ page }) => {
     await page.reload();
 
     await page.getByRole("heading", { name: "Piranesi" }).waitFor();
-    await expect(page.locator('img[src^="blob:"]')).toHaveJSProperty("naturalWidth", 600);
+    await expect(page.locator('img[src^="blob:"]:visible')).toHaveJSProperty("naturalWidth", 600);
 });
 
 test("does not return to the saved form with the browser's Back button", async ({ page }) => {

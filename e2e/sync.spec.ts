@@ -103,7 +103,7 @@ test("a book and its cover that were added offline reach the other device on rec
 
     await deviceA.context().setOffline(false);
 
-    await expect(deviceB.locator('img[src^="blob:"]')).toHaveJSProperty("naturalWidth", 600);
+    await expect(deviceB.locator('img[src^="blob:"]:visible')).toHaveJSProperty("naturalWidth", 600);
 });
 
 test("a reload stays signed in", async ({ deviceA }) => {

@@ -57,7 +57,7 @@ test("a cover is still in IndexedDB after a reload", async ({ page }) => {
     await addBookWithCover(page, "Piranesi");
 
     await page.reload();
-    await page.locator('img[src^="blob:"]').waitFor();
+    await page.locator('img[src^="blob:"]:visible').waitFor();
 
     expect(await countStoredCovers(page)).toBe(1);
 });
