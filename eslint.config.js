@@ -50,6 +50,7 @@ function createLayerConfig(directory, layerIndex) {
 module.exports = defineConfig([
     {
         ignores: [
+            "test-results",
             "dist",
             "server",
             "android",
