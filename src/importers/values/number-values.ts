@@ -4,7 +4,7 @@ import { bookLengthSchema, bookSchema } from "@/models/book";
 import { MAX_RATING, RATING_STEP } from "@/models/rating";
 
 const DECIMAL_PATTERN = /^(\d{1,15}|\d{0,15}[.,]\d+)(e[+-]?\d{1,2})?$/i;
-const FULLWIDTH_PATTERN = /[０-９．，]/;
+const FULLWIDTH_PATTERN = /[０-９．，]+/g;
 const GROUPED_INTEGER_PATTERN = /^(\d{1,3}(?:[.,'’\s]\d{3})+)(?:[.,]0{1,2})?$/;
 
 // A spreadsheet writes booleans in its own language.
@@ -14,7 +14,7 @@ const compiledYearSchema = z.compile(bookSchema.shape.publicationYear);
 
 /** Parses a non-negative number with a decimal point or comma. Returns null for any other text. */
 export function parseDecimal(text: string): number | null {
-    const asciiText = FULLWIDTH_PATTERN.test(text) ? text.normalize("NFKC") : text;
+    const asciiText = text.replace(FULLWIDTH_PATTERN, (characters) => characters.normalize("NFKC"));
     return DECIMAL_PATTERN.test(asciiText) ? Number(asciiText.replace(",", ".")) : null;
 }
 
