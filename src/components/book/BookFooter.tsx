@@ -16,14 +16,14 @@ import type { BookDetail } from "@/models/book-detail";
 import { STATUS_LABELS } from "@/models/book-labels";
 import { isInProgress } from "@/models/book-status";
 import { findOpenRead } from "@/models/read-order";
-import { SPACING } from "@/styles/layout";
+import { FOOTER_BUTTON_MAX_WIDTH, SPACING } from "@/styles/layout";
 
 import { STATUS_ICONS } from "./status-icons";
 
 const styles = StyleSheet.create({
     footer: { flexDirection: "row", flexWrap: "wrap", justifyContent: "center" },
     statusButton: { paddingHorizontal: SPACING.md },
-    mainButton: { flexGrow: 1, maxWidth: 420, paddingHorizontal: SPACING.sm },
+    mainButton: { flexGrow: 1, maxWidth: FOOTER_BUTTON_MAX_WIDTH, paddingHorizontal: SPACING.sm },
 });
 
 /** Book Detail's pinned actions: change the status, and log progress or start a Read. */

@@ -16,6 +16,7 @@ import { useCalendarMonth } from "@/hooks/insights/use-calendar-month";
 import { useDeferredFocus } from "@/hooks/library/use-deferred-focus";
 import { addCalendarMonths, type CalendarMonth } from "@/models/calendar";
 import { getMonthPeriod, type Period } from "@/models/period";
+import { SIDE_COLUMN_MIN_WIDTH } from "@/styles/layout";
 import { getDatePrecision, type PartialDate } from "@/utils/dates";
 
 import { MonthGrid } from "./MonthGrid";
@@ -26,9 +27,6 @@ interface CalendarTabProps {
     month: Period;
     onSelectMonth: (month: Period) => void;
 }
-
-// On a portrait tablet, half the width would leave the month as small as on a phone.
-const MIN_WIDTH_FOR_TWO_COLUMNS = 900;
 
 const styles = StyleSheet.create({ tab: { flex: 1 } });
 
@@ -70,7 +68,7 @@ export function CalendarTab({ isVisible, month, onSelectMonth }: CalendarTabProp
         );
         return (
             <StaleView isStale={query.isPlaceholderData}>
-                <TwoColumns minWidth={MIN_WIDTH_FOR_TWO_COLUMNS} left={grid} right={summary} />
+                <TwoColumns minWidth={SIDE_COLUMN_MIN_WIDTH} left={grid} right={summary} />
             </StaleView>
         );
     }

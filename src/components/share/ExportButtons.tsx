@@ -8,7 +8,7 @@ import { useShowToast } from "@/context/toast-context";
 import { type CardExport, type ExportResult, useExportCard } from "@/hooks/share/use-export-card";
 import { playHaptic } from "@/services/haptics";
 import { HAS_PHOTO_LIBRARY } from "@/services/photo-library";
-import { SPACING } from "@/styles/layout";
+import { FOOTER_BUTTON_MAX_WIDTH, SPACING } from "@/styles/layout";
 
 import { PhotosDeniedSheet } from "./PhotosDeniedSheet";
 
@@ -16,7 +16,7 @@ const SAVED_MESSAGE = HAS_PHOTO_LIBRARY ? "Saved to Photos" : "Image downloaded"
 
 const styles = StyleSheet.create({
     row: { flexDirection: "row", justifyContent: "center", gap: SPACING.sm },
-    saveButton: { flex: 1, maxWidth: 420 },
+    saveButton: { flex: 1, maxWidth: FOOTER_BUTTON_MAX_WIDTH },
 });
 
 /** Saves the card or opens the system share sheet with it. Both copy the caption. */

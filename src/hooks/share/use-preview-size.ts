@@ -2,15 +2,12 @@ import { useWindowDimensions } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import type { Size } from "@/models/card-options";
-import { CONTENT_MAX_WIDTHS, SCREEN_MARGIN, SPACING } from "@/styles/layout";
+import { CONTENT_MAX_WIDTHS, SCREEN_MARGIN, SIDE_COLUMN_MIN_WIDTH, SPACING } from "@/styles/layout";
 
 interface PreviewSize extends Size {
     /** False when the controls are above and below the preview. */
     isBesideControls: boolean;
 }
-
-/** Wider than most tablets in portrait, where one column gives a larger preview. */
-const SIDE_CONTROLS_MIN_WIDTH = 900;
 
 /** The height of everything above and below the preview. */
 const RESERVED_HEIGHTS = { stacked: 388, besideControls: 150 };
@@ -21,7 +18,7 @@ const MAX_PREVIEW_HEIGHT = 740;
 export function usePreviewSize(): PreviewSize {
     const { width, height } = useWindowDimensions();
     const insets = useSafeAreaInsets();
-    const isBesideControls = width >= SIDE_CONTROLS_MIN_WIDTH;
+    const isBesideControls = width >= SIDE_COLUMN_MIN_WIDTH;
     const screenWidth = Math.min(width, CONTENT_MAX_WIDTHS.wide);
     const reservedHeight =
         insets.top + insets.bottom + RESERVED_HEIGHTS[isBesideControls ? "besideControls" : "stacked"];
