@@ -58,7 +58,7 @@ test("a long touch selects a book, and a tap selects another", async ({ page, co
     await expect(page.getByText("2 selected")).toBeVisible();
 });
 
-test("Tab moves through recycled rows in the shelf's order", async ({ page }) => {
+test("Tab moves through a long list in the shelf's order", async ({ page }) => {
     await page.getByRole("button", { name: /^Volume 100, / }).focus();
 
     for (let volumeNumber = 101; volumeNumber <= 140; volumeNumber += 1) {

@@ -1,7 +1,7 @@
-import { FlashList } from "@shopify/flash-list";
 import type { ReactNode } from "react";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { VirtualList } from "@/components/list/VirtualList";
 import { DeletedBookCard } from "@/components/settings/DeletedBookCard";
 import { BookRowsSkeleton } from "@/components/skeletons/BookRowsSkeleton";
 import { AppText } from "@/components/ui/AppText";
@@ -24,15 +24,16 @@ export default function RecentlyDeletedScreen(): ReactNode {
                     books.length === 0 ? (
                         <EmptyState icon="trash-outline" title="Nothing here" message={EXPLANATION} />
                     ) : (
-                        <FlashList
-                            data={books}
-                            keyExtractor={(book) => book.id}
-                            renderItem={({ item }) => <DeletedBookCard book={item} />}
+                        <VirtualList
+                            estimatedItemHeight={160}
+                            items={books}
+                            getItemKey={(book) => book.id}
+                            renderItem={(item) => <DeletedBookCard book={item} />}
                             contentContainerStyle={{
                                 paddingHorizontal: SCREEN_MARGIN,
                                 paddingBottom: insets.bottom + SPACING.lg,
                             }}
-                            ListHeaderComponent={
+                            header={
                                 <AppText variant="secondary" color="textMuted" style={{ paddingBottom: SPACING.md }}>
                                     {EXPLANATION}
                                 </AppText>

@@ -12,11 +12,11 @@ const booksArbitrary = fc.array(
 );
 
 test.each([
-    [{ pageCount: 100, runtimeMinutes: null }, 26],
+    [{ pageCount: 100, runtimeMinutes: null }, 32],
     [{ pageCount: 600, runtimeMinutes: null }, 38],
-    [{ pageCount: 99_999, runtimeMinutes: null }, 46],
+    [{ pageCount: 99_999, runtimeMinutes: null }, 48],
     [{ pageCount: null, runtimeMinutes: 1200 }, 38],
-    [{ pageCount: null, runtimeMinutes: null }, 31],
+    [{ pageCount: null, runtimeMinutes: null }, 33],
 ])("gives %j a spine %i points wide", (book, expectedWidth) => {
     expect(getSpineWidth(book)).toBe(expectedWidth);
 });

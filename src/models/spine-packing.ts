@@ -5,21 +5,22 @@ import { MAX_RATING } from "./rating";
 export const AUDIO_MINUTES_PER_PAGE = 2;
 export const SPINE_GAP = 2;
 export const FACE_OUT_WIDTH = 104;
+export const MIN_SPINE_WIDTH = 32;
 
-const MIN_SPINE_WIDTH = 24;
-const MAX_SPINE_WIDTH = 46;
-const PAGES_PER_POINT = 42;
+const MAX_SPINE_WIDTH = 48;
+const MIN_WIDTH_PAGE_COUNT = 200;
+const PAGES_PER_POINT = 60;
 const DEFAULT_PAGE_COUNT = 300;
-const MIN_ROW_LENGTH_FOR_FACE_OUT = 4;
+const MIN_ROW_LENGTH_FOR_FACE_OUT = 3;
 
 /** Returns the width in points of a book's spine, which grows with its length. An unknown length is an average one. */
 export function getSpineWidth({ pageCount, runtimeMinutes }: BookSummary): number {
     const audioPageCount = runtimeMinutes === null ? null : runtimeMinutes / AUDIO_MINUTES_PER_PAGE;
-    const extraWidth = Math.floor((pageCount ?? audioPageCount ?? DEFAULT_PAGE_COUNT) / PAGES_PER_POINT);
-    return Math.min(MAX_SPINE_WIDTH, MIN_SPINE_WIDTH + extraWidth);
+    const extraPageCount = Math.max(0, (pageCount ?? audioPageCount ?? DEFAULT_PAGE_COUNT) - MIN_WIDTH_PAGE_COUNT);
+    return Math.min(MAX_SPINE_WIDTH, MIN_SPINE_WIDTH + Math.floor(extraPageCount / PAGES_PER_POINT));
 }
 
-/** Returns the one of `rowBooks` that shows its cover: the first with five stars, in a row of four or more. */
+/** Returns the one of `rowBooks` that shows its cover: the first with five stars, in a row of three or more. */
 export function findFaceOutBook(rowBooks: readonly BookSummary[]): BookSummary | undefined {
     if (rowBooks.length < MIN_ROW_LENGTH_FOR_FACE_OUT) {
         return undefined;

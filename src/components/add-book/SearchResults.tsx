@@ -1,17 +1,16 @@
-import { FlashList } from "@shopify/flash-list";
 import type { ReactElement, ReactNode } from "react";
 import { ActivityIndicator, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { BookRow } from "@/components/book/BookRow";
+import { BOOK_ROW_HEIGHT, BookRow } from "@/components/book/BookRow";
 import { CatalogPreviewSheet } from "@/components/discover/CatalogPreviewSheet";
+import { VirtualList } from "@/components/list/VirtualList";
 import { Icon } from "@/components/ui/Icon";
 import { Section } from "@/components/ui/Section";
 import { useOpenSheet } from "@/context/sheet-context";
 import { useTheme } from "@/context/theme-context";
 import { useCatalogSearch } from "@/hooks/add-book/use-catalog";
 import { useLibraryMatches } from "@/hooks/add-book/use-library-matches";
-import { useSearchListProps } from "@/hooks/list/use-search-list-props";
 import type { CatalogBook } from "@/models/catalog-book";
 import { describeEdition } from "@/models/catalog-search";
 import { SCREEN_MARGIN, SPACING } from "@/styles/layout";
@@ -31,9 +30,8 @@ export function SearchResults({ query }: { query: string }): ReactNode {
     const { result, isLoading, retrySearch } = useCatalogSearch(query);
     const books = result?.books ?? [];
     const getLibraryMatch = useLibraryMatches(books);
-    const searchListProps = useSearchListProps<CatalogBook>(query);
 
-    function renderBook({ item: book }: { item: CatalogBook }): ReactElement {
+    function renderBook(book: CatalogBook): ReactElement {
         const match = getLibraryMatch(book);
         const preview = <CatalogPreviewSheet book={book} match={match} onAdded={replaceWithBook} />;
         return (
@@ -47,13 +45,14 @@ export function SearchResults({ query }: { query: string }): ReactNode {
     }
 
     return (
-        <FlashList
-            {...searchListProps}
-            data={books}
-            keyExtractor={(book) => book.isbn13}
+        <VirtualList
+            queryHash={query}
+            estimatedItemHeight={BOOK_ROW_HEIGHT}
+            items={books}
+            getItemKey={(book) => book.isbn13}
             renderItem={renderBook}
             contentContainerStyle={{ paddingHorizontal: SCREEN_MARGIN, paddingBottom }}
-            ListHeaderComponent={
+            header={
                 <View style={styles.header}>
                     <LibraryResults query={query} />
                     <Section
@@ -71,7 +70,7 @@ export function SearchResults({ query }: { query: string }): ReactNode {
                     </Section>
                 </View>
             }
-            ListFooterComponent={<SearchFooter query={query} result={result} />}
+            footer={<SearchFooter query={query} result={result} />}
         />
     );
 }

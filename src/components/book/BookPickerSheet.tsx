@@ -1,7 +1,7 @@
-import { FlashList } from "@shopify/flash-list";
 import { type ReactNode, useState } from "react";
 
 import { SearchField } from "@/components/form/SearchField";
+import { VirtualList } from "@/components/list/VirtualList";
 import { Sheet } from "@/components/sheet/Sheet";
 import { BookRowsSkeleton } from "@/components/skeletons/BookRowsSkeleton";
 import { EmptyState } from "@/components/ui/EmptyState";
@@ -13,7 +13,7 @@ import { STATUS_LABELS } from "@/models/book-labels";
 import { getTitleKey } from "@/models/duplicates";
 
 import { AddTitleRow } from "./AddTitleRow";
-import { BookRow } from "./BookRow";
+import { BOOK_ROW_HEIGHT, BookRow } from "./BookRow";
 
 interface BookPickerSheetProps {
     title: string;
@@ -53,18 +53,16 @@ export function BookPickerSheet({ title, canAddBook, onSelect }: BookPickerSheet
             <SearchField label="Search your books" value={searchText} onChangeText={setSearchText} />
             <QueryView query={query} skeleton={<BookRowsSkeleton />}>
                 {(books) => (
-                    <FlashList
-                        data={books}
-                        keyExtractor={(book) => book.id}
-                        keyboardShouldPersistTaps="handled"
-                        maintainVisibleContentPosition={{ disabled: true }}
-                        renderItem={({ item }) => (
+                    <VirtualList
+                        queryHash={searchText}
+                        estimatedItemHeight={BOOK_ROW_HEIGHT}
+                        items={books}
+                        getItemKey={(book) => book.id}
+                        renderItem={(item) => (
                             <BookRow book={item} detail={STATUS_LABELS[item.status]} onPress={() => selectBook(item)} />
                         )}
-                        ListEmptyComponent={isAddOffered ? null : emptyState}
-                        ListFooterComponent={
-                            isAddOffered ? <AddTitleRow title={searchText.trim()} onAdded={selectBook} /> : null
-                        }
+                        emptyState={isAddOffered ? null : emptyState}
+                        footer={isAddOffered ? <AddTitleRow title={searchText.trim()} onAdded={selectBook} /> : null}
                     />
                 )}
             </QueryView>

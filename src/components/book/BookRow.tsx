@@ -6,6 +6,7 @@ import { BookCover } from "@/components/cover/BookCover";
 import { AppText } from "@/components/ui/AppText";
 import type { BookCoverFields } from "@/models/book";
 import { formatAuthors } from "@/models/book-labels";
+import { COVER_ASPECT_RATIO } from "@/styles/cover-design";
 import { SPACING } from "@/styles/layout";
 
 interface BookRowProps extends Omit<TouchableProps, "label" | "children"> {
@@ -14,6 +15,11 @@ interface BookRowProps extends Omit<TouchableProps, "label" | "children"> {
     detail?: string;
     trailing?: ReactNode;
 }
+
+const COVER_WIDTH = 48;
+
+/** The height of a BookRow whose text is no taller than its cover. */
+export const BOOK_ROW_HEIGHT = COVER_WIDTH / COVER_ASPECT_RATIO + 2 * SPACING.sm;
 
 const styles = StyleSheet.create({
     row: { paddingVertical: SPACING.sm, flexDirection: "row", alignItems: "center", gap: SPACING.md },
@@ -29,7 +35,7 @@ export function BookRow({ book, detail, trailing, style, ...props }: BookRowProp
             style={[styles.row, style]}
             {...props}
         >
-            <BookCover book={book} width={48} />
+            <BookCover book={book} width={COVER_WIDTH} />
             <View style={styles.text}>
                 <AppText variant="title" numberOfLines={2}>
                     {book.title}

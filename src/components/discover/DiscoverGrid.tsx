@@ -1,11 +1,11 @@
-import { FlashList, type FlashListRef } from "@shopify/flash-list";
-import { type ReactNode, useRef, useState } from "react";
+import { type ReactNode, useState } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { OfflineNotice } from "@/components/add-book/OfflineNotice";
 import { Button } from "@/components/controls/Button";
-import { getGridColumns } from "@/components/shelf/layouts/GridLayoutRow";
+import { VirtualList } from "@/components/list/VirtualList";
+import { getGridColumns, getGridRowHeight } from "@/components/shelf/layouts/GridLayoutRow";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { useDiscoverBooks } from "@/hooks/add-book/use-catalog";
 import { useLibraryMatches } from "@/hooks/add-book/use-library-matches";
@@ -14,7 +14,7 @@ import { CONTENT_MAX_WIDTHS, SCREEN_MARGIN, SPACING } from "@/styles/layout";
 import { splitIntoBatches } from "@/utils/collections";
 
 import { DiscoverFilters } from "./DiscoverFilters";
-import { type DiscoverCell, DiscoverGridRow } from "./DiscoverGridRow";
+import { DiscoverGridRow } from "./DiscoverGridRow";
 import { DiscoverSkeleton } from "./DiscoverSkeleton";
 
 const styles = StyleSheet.create({ notice: { paddingBottom: SPACING.lg } });
@@ -23,17 +23,11 @@ const styles = StyleSheet.create({ notice: { paddingBottom: SPACING.lg } });
 export function DiscoverGrid({ initialGenre }: { initialGenre: string | null }): ReactNode {
     const width = Math.min(useWindowDimensions().width, CONTENT_MAX_WIDTHS.wide) - 2 * SCREEN_MARGIN;
     const paddingBottom = useSafeAreaInsets().bottom + SPACING.lg;
-    const listRef = useRef<FlashListRef<DiscoverCell[]>>(null);
     const [filter, setFilter] = useState<DiscoverFilter>({ genre: initialGenre, publisher: null });
     const { data: result, isFetching, refetch } = useDiscoverBooks(null);
     const getLibraryMatch = useLibraryMatches(result?.books ?? []);
     if (!result) {
         return <DiscoverSkeleton width={width} />;
-    }
-
-    function changeFilter(nextFilter: DiscoverFilter): void {
-        listRef.current?.scrollToTop({ animated: false });
-        setFilter(nextFilter);
     }
 
     const { columnCount, coverWidth } = getGridColumns(width);
@@ -57,23 +51,18 @@ export function DiscoverGrid({ initialGenre }: { initialGenre: string | null }):
     return (
         <>
             {hasBooks && (
-                <DiscoverFilters
-                    books={result.books}
-                    filter={filter}
-                    matchCount={cells.length}
-                    onChange={changeFilter}
-                />
+                <DiscoverFilters books={result.books} filter={filter} matchCount={cells.length} onChange={setFilter} />
             )}
-            <FlashList
-                ref={listRef}
+            <VirtualList
+                queryHash={JSON.stringify(filter)}
                 role="region"
                 aria-label="Small-press books"
-                data={splitIntoBatches(cells, columnCount)}
-                renderItem={({ item }) => <DiscoverGridRow cells={item} coverWidth={coverWidth} />}
-                maintainVisibleContentPosition={{ disabled: true }}
+                estimatedItemHeight={getGridRowHeight(width)}
+                items={splitIntoBatches(cells, columnCount)}
+                renderItem={(item) => <DiscoverGridRow cells={item} coverWidth={coverWidth} />}
                 contentContainerStyle={{ paddingHorizontal: SCREEN_MARGIN, paddingTop: SPACING.xs, paddingBottom }}
-                ListHeaderComponent={result.isOffline ? offlineNotice : null}
-                ListEmptyComponent={hasBooks ? noMatchState : null}
+                header={result.isOffline ? offlineNotice : null}
+                emptyState={hasBooks ? noMatchState : null}
             />
         </>
     );

@@ -1,7 +1,7 @@
-import { FlashList } from "@shopify/flash-list";
 import type { ReactNode } from "react";
 
 import { Button } from "@/components/controls/Button";
+import { VirtualList } from "@/components/list/VirtualList";
 import { Sheet } from "@/components/sheet/Sheet";
 import { AppText } from "@/components/ui/AppText";
 import { ListRow } from "@/components/ui/ListRow";
@@ -35,7 +35,12 @@ export function RowListSheet({ title, explanation, rows }: RowListSheetProps): R
             <AppText color="textMuted">{explanation}</AppText>
             {isVirtualized ? (
                 // The rows take no focus, so a keyboard scrolls the list through its container.
-                <FlashList tabIndex={0} data={rows} renderItem={({ item }) => <ListRow {...item} />} />
+                <VirtualList
+                    tabIndex={0}
+                    estimatedItemHeight={60}
+                    items={rows}
+                    renderItem={(item) => <ListRow {...item} />}
+                />
             ) : (
                 <RowGroup>
                     {rows.map((row, index) => (

@@ -1,9 +1,10 @@
-import { FlashList } from "@shopify/flash-list";
 import { type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { BOOK_ROW_HEIGHT } from "@/components/book/BookRow";
 import { Button } from "@/components/controls/Button";
+import { VirtualList } from "@/components/list/VirtualList";
 import { BookRowsSkeleton } from "@/components/skeletons/BookRowsSkeleton";
 import { AppText } from "@/components/ui/AppText";
 import { EmptyState } from "@/components/ui/EmptyState";
@@ -30,15 +31,14 @@ export function FilteredReadList({ filter }: { filter: ReadFilter }): ReactNode 
     return (
         <QueryView query={query} skeleton={<BookRowsSkeleton />}>
             {({ reads, readCount }) => (
-                <FlashList
-                    data={reads}
-                    keyExtractor={(read) => read.readId}
-                    renderItem={({ item }) => <FilteredReadRow read={item} kind={filter.kind} />}
+                <VirtualList
+                    estimatedItemHeight={BOOK_ROW_HEIGHT}
+                    items={reads}
+                    getItemKey={(read) => read.readId}
+                    renderItem={(item) => <FilteredReadRow read={item} kind={filter.kind} />}
                     contentContainerStyle={{ paddingHorizontal: SCREEN_MARGIN, paddingBottom }}
-                    maintainVisibleContentPosition={{ disabled: true }}
-                    onEndReachedThreshold={2}
                     onEndReached={() => reads.length < readCount && setMaxCount(reads.length * 2)}
-                    ListHeaderComponent={
+                    header={
                         <View style={styles.header}>
                             <AppText role="heading" aria-level={2} variant="heading" numberOfLines={3}>
                                 {formatFilterTitle(filter)}
@@ -48,7 +48,7 @@ export function FilteredReadList({ filter }: { filter: ReadFilter }): ReactNode 
                             </AppText>
                         </View>
                     }
-                    ListEmptyComponent={
+                    emptyState={
                         <EmptyState
                             icon="book-outline"
                             title="No books here"

@@ -1,12 +1,10 @@
-import { FlashList } from "@shopify/flash-list";
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { VirtualList } from "@/components/list/VirtualList";
 import { AppText } from "@/components/ui/AppText";
 import { useToday } from "@/context/today-context";
-import { useSearchListProps } from "@/hooks/list/use-search-list-props";
 import type { EntryDraft } from "@/models/entry-draft";
-import type { JournalEntry } from "@/models/journal-entry";
 import { formatTimelineHeading } from "@/models/journal-labels";
 import type { Timeline } from "@/storage/journal/timeline-storage";
 import { ADD_BUTTON_CLEARANCE, SCREEN_MARGIN, SPACING } from "@/styles/layout";
@@ -23,8 +21,6 @@ interface TimelineListProps {
     emptyState: ReactElement;
     onEndReached: () => void;
 }
-
-/** About one card is mounted beyond each edge of the screen. */
 
 const styles = StyleSheet.create({
     content: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: ADD_BUTTON_CLEARANCE },
@@ -51,16 +47,16 @@ export function TimelineList({ timeline, drafts, showsBook, emptyState, onEndRea
     const { kind, bookId, searchText } = timeline.filter;
     const today = useToday();
     const openEntryMenu = useEntryMenu();
-    const searchListProps = useSearchListProps<JournalEntry>(JSON.stringify([kind, bookId, searchText]));
 
     return (
-        <FlashList
-            {...searchListProps}
+        <VirtualList
+            queryHash={JSON.stringify([kind, bookId, searchText])}
             testID="timeline"
-            data={entries}
-            keyExtractor={(entry) => entry.id}
+            estimatedItemHeight={160}
+            items={entries}
+            getItemKey={(entry) => entry.id}
             getItemType={(entry) => entry.kind}
-            renderItem={({ item, index }) => (
+            renderItem={(item, index) => (
                 <TimelineRow
                     heading={
                         item.date === entries[index - 1]?.date ? undefined : formatTimelineHeading(item.date, today)
@@ -69,16 +65,15 @@ export function TimelineList({ timeline, drafts, showsBook, emptyState, onEndRea
                     <EntryCard entry={item} showsBook={showsBook} searchText={searchText} onOpenMenu={openEntryMenu} />
                 </TimelineRow>
             )}
-            ListHeaderComponent={
+            header={
                 drafts.length > 0 ? (
                     <TimelineRow heading="Drafts">
                         <DraftList drafts={drafts} />
                     </TimelineRow>
                 ) : null
             }
-            ListEmptyComponent={emptyState}
+            emptyState={emptyState}
             onEndReached={onEndReached}
-            onEndReachedThreshold={1}
             contentContainerStyle={styles.content}
         />
     );

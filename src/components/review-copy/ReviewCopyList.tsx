@@ -1,9 +1,9 @@
-import { FlashList } from "@shopify/flash-list";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { BookRow } from "@/components/book/BookRow";
+import { BOOK_ROW_HEIGHT, BookRow } from "@/components/book/BookRow";
+import { VirtualList } from "@/components/list/VirtualList";
 import { AppText } from "@/components/ui/AppText";
 import { Icon } from "@/components/ui/Icon";
 import { useToday } from "@/context/today-context";
@@ -26,13 +26,13 @@ export function ReviewCopyList({ copies }: { copies: ReviewCopyWithBook[] }): Re
     ]);
 
     return (
-        <FlashList
-            data={items}
-            keyExtractor={(item) => ("group" in item ? item.group : item.reviewCopy.id)}
+        <VirtualList
+            estimatedItemHeight={BOOK_ROW_HEIGHT}
+            items={items}
+            getItemKey={(item) => ("group" in item ? item.group : item.reviewCopy.id)}
             getItemType={(item) => ("group" in item ? "heading" : "copy")}
-            maintainVisibleContentPosition={{ disabled: true }}
             contentContainerStyle={{ paddingHorizontal: SCREEN_MARGIN, paddingBottom: insets.bottom + SPACING.lg }}
-            renderItem={({ item }) =>
+            renderItem={(item) =>
                 "group" in item ? (
                     <AppText
                         role="heading"

@@ -17,6 +17,14 @@ const HEIGHT_VARIATION = 26;
 const FONT_SIZES = { max: 13, singleLineMin: 11, min: 9 };
 const EDGE_WIDTH = 1.5;
 
+interface SpineLayout {
+    title: string;
+    lineCount: number;
+    containerStyle: StyleProp<ViewStyle>;
+    bandsStyle: StyleProp<ViewStyle>;
+    titleStyle: StyleProp<TextStyle>;
+}
+
 type SpineStyles = { spine: ViewStyle; bands: ViewStyle; title: TextStyle };
 
 // A shelf mounts dozens of spines, and on web a style sheet is much cheaper than the same inline styles.
@@ -46,14 +54,6 @@ function getStyles(scale: number): SpineStyles {
     return styles;
 }
 
-/** Returns the size of the spine of `book` at `scale`. The width follows its length, and the height its title's hash. */
-function getSpineSize(book: BookSummary, scale: number): { width: number; height: number } {
-    return {
-        width: getSpineWidth(book) * scale,
-        height: (MAX_SPINE_HEIGHT - (hashText(book.title) % HEIGHT_VARIATION)) * scale,
-    };
-}
-
 /** Returns the font size and line count at which `title` fits in `length`, both at a scale of 1. */
 function fitTitle(title: string, length: number): { fontSize: number; lineCount: number } {
     // Sizes are whole numbers, because the text engine caches shaping and glyphs per size.
@@ -65,22 +65,18 @@ function fitTitle(title: string, length: number): { fontSize: number; lineCount:
     return { fontSize: Math.max(FONT_SIZES.min, twoLineSize), lineCount: 2 };
 }
 
-/** Returns the size, color and edges of the view that holds the SpineContent of `book`. */
-export function getSpineStyle(book: BookSummary, scale = 1): StyleProp<ViewStyle> {
-    return [getSpineSize(book, scale), getStyles(scale).spine, getCoverColorStyles(getCoverDesign(book)).fill];
-}
-
-/** The bands and the rotated title of a spine, for a parent that has `getSpineStyle`. */
-export function SpineContent({ book, scale = 1 }: { book: BookSummary; scale?: number }): ReactNode {
+/** Lays out the spine of `book` at `scale`. The width follows its length, and the height its title's hash. */
+export function getSpineLayout(book: BookSummary, scale: number): SpineLayout {
     const styles = getStyles(scale);
     const colorStyles = getCoverColorStyles(getCoverDesign(book));
-    const { width, height } = getSpineSize(book, scale);
+    const width = getSpineWidth(book) * scale;
+    const height = (MAX_SPINE_HEIGHT - (hashText(book.title) % HEIGHT_VARIATION)) * scale;
     const title = removeSubtitle(book.title);
     const titleLength = height - 32 * scale;
     const { fontSize, lineCount } = fitTitle(title, titleLength / scale);
     const lineHeight = fontSize * (lineCount === 1 ? 1.5 : 1.2) * scale;
     // The title is laid out level, around the center of the space between the bands, and then rotated.
-    const titleStyle = {
+    const titleBox = {
         width: titleLength,
         maxWidth: titleLength,
         left: (width - titleLength) / 2 - EDGE_WIDTH * scale,
@@ -88,17 +84,22 @@ export function SpineContent({ book, scale = 1 }: { book: BookSummary; scale?: n
         fontSize: fontSize * scale,
         lineHeight,
     };
+    return {
+        title,
+        lineCount,
+        containerStyle: [{ width, height }, styles.spine, colorStyles.fill],
+        bandsStyle: [styles.bands, colorStyles.bands],
+        titleStyle: [titleBox, styles.title, colorStyles.text],
+    };
+}
 
+/** The bands and the rotated title of a spine, for a parent that has `layout.containerStyle`. */
+export function SpineContent({ layout }: { layout: SpineLayout }): ReactNode {
     return (
         <>
-            <View style={[styles.bands, colorStyles.bands]} />
-            <Text
-                aria-hidden
-                allowFontScaling={false}
-                numberOfLines={lineCount}
-                style={[titleStyle, styles.title, colorStyles.text]}
-            >
-                {title}
+            <View style={layout.bandsStyle} />
+            <Text aria-hidden allowFontScaling={false} numberOfLines={layout.lineCount} style={layout.titleStyle}>
+                {layout.title}
             </Text>
         </>
     );
@@ -106,9 +107,10 @@ export function SpineContent({ book, scale = 1 }: { book: BookSummary; scale?: n
 
 /** A decorative spine in the colors of the book's cover. `scale` multiplies its layout, so it stays sharp. */
 export function BookSpine({ book, scale }: { book: BookSummary; scale: number }): ReactNode {
+    const layout = getSpineLayout(book, scale);
     return (
-        <View style={getSpineStyle(book, scale)}>
-            <SpineContent book={book} scale={scale} />
+        <View style={layout.containerStyle}>
+            <SpineContent layout={layout} />
         </View>
     );
 }

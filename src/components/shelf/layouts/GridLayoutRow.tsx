@@ -12,6 +12,7 @@ import { describeBook, type LayoutRowProps } from "./row-props";
 import { SELECTION_MARK_SIZE, SelectionMark } from "./SelectionMark";
 
 export const GRID_GAP = 14;
+export const GRID_CAPTION_HEIGHT = 41;
 
 const MIN_COLUMN_COUNT = 3;
 const TARGET_COLUMN_WIDTH = 135;
@@ -26,6 +27,11 @@ const styles = StyleSheet.create({
 export function getGridColumns(width: number): { columnCount: number; coverWidth: number } {
     const columnCount = Math.max(MIN_COLUMN_COUNT, Math.floor(width / TARGET_COLUMN_WIDTH));
     return { columnCount, coverWidth: (width - (columnCount - 1) * GRID_GAP) / columnCount };
+}
+
+/** Returns the height of a row at the default text size, in a grid that is `width` points wide. */
+export function getGridRowHeight(width: number): number {
+    return Math.round(getGridColumns(width).coverWidth / COVER_ASPECT_RATIO) + GRID_CAPTION_HEIGHT + GRID_GAP;
 }
 
 /** A row of covers, each above its title and authors. */

@@ -1,17 +1,16 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { MAX_SPINE_HEIGHT } from "@/components/shelf/BookSpine";
 import { BookRowsSkeleton } from "@/components/skeletons/BookRowsSkeleton";
 import { SkeletonBlock } from "@/components/skeletons/SkeletonBlock";
 import type { ShelfLayout } from "@/models/shelf-query";
 import { COVER_ASPECT_RATIO } from "@/styles/cover-design";
 import { SCREEN_MARGIN, SPACING } from "@/styles/layout";
 
-import { getGridColumns, GRID_GAP } from "./GridLayoutRow";
+import { getGridColumns, GRID_CAPTION_HEIGHT, GRID_GAP } from "./GridLayoutRow";
+import { SPINE_ROW_HEIGHT } from "./SpinesLayoutRow";
 
 const ROW_COUNT = 3;
-const GRID_CAPTION_HEIGHT = 39;
 
 const styles = StyleSheet.create({
     list: { padding: SCREEN_MARGIN, gap: SPACING.lg },
@@ -33,7 +32,7 @@ export function LayoutSkeleton({ layout, width }: { layout: ShelfLayout; width: 
             <SkeletonBlock width={96} height={12} />
             {Array.from({ length: ROW_COUNT }, (_, index) =>
                 layout === "spines" ? (
-                    <SkeletonBlock key={index} height={MAX_SPINE_HEIGHT + SPACING.sm} />
+                    <SkeletonBlock key={index} height={SPINE_ROW_HEIGHT - SPACING.lg} />
                 ) : (
                     <View key={index} style={styles.gridRow}>
                         {covers}

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
-import { BookRow } from "@/components/book/BookRow";
+import { BOOK_ROW_HEIGHT, BookRow } from "@/components/book/BookRow";
 import { AppText } from "@/components/ui/AppText";
 import { Icon } from "@/components/ui/Icon";
 import { createStylesHook } from "@/hooks/theme/create-styles-hook";
@@ -13,6 +13,9 @@ import { formatNumber } from "@/utils/number-format";
 
 import type { LayoutRowProps } from "./row-props";
 import { SelectionMark } from "./SelectionMark";
+
+/** A book and its divider. */
+export const LISTED_BOOK_HEIGHT = BOOK_ROW_HEIGHT + 1;
 
 const useStyles = createStylesHook((colors) => ({
     row: { borderTopWidth: 1, borderColor: colors.border },

@@ -3,17 +3,22 @@ import { StyleSheet, View } from "react-native";
 
 import { Touchable } from "@/components/controls/Touchable";
 import { BookCover } from "@/components/cover/BookCover";
-import { getSpineStyle, MAX_SPINE_HEIGHT, SpineContent } from "@/components/shelf/BookSpine";
-import { ShelfBoard } from "@/components/shelf/ShelfBoard";
+import { getSpineLayout, MAX_SPINE_HEIGHT, SpineContent } from "@/components/shelf/BookSpine";
+import { BOARD_HEIGHT, ShelfBoard } from "@/components/shelf/ShelfBoard";
 import type { ShelfBook } from "@/models/shelf-query";
-import { FACE_OUT_WIDTH, findFaceOutBook, measureSpineRow, SPINE_GAP } from "@/models/spine-packing";
-import { SPACING } from "@/styles/layout";
+import { FACE_OUT_WIDTH, findFaceOutBook, measureSpineRow, MIN_SPINE_WIDTH, SPINE_GAP } from "@/models/spine-packing";
+import { MIN_TOUCH_SIZE, SPACING } from "@/styles/layout";
 
 import { describeBook, type LayoutRowProps } from "./row-props";
 import { SelectionMark } from "./SelectionMark";
 
+/** The scale at which the narrowest spine is a full touch target. */
+const SCALE = MIN_TOUCH_SIZE / MIN_SPINE_WIDTH;
+
+export const SPINE_ROW_HEIGHT = MAX_SPINE_HEIGHT * SCALE + BOARD_HEIGHT + SPACING.lg;
+
 /** The length of board that stays free at each end. */
-export const BOARD_INSET = 6;
+const BOARD_INSET = 4;
 
 const FACE_OUT_MARGIN = 5;
 const TILT_OFFSET = 24;
@@ -21,17 +26,22 @@ const TILT_OFFSET = 24;
 const styles = StyleSheet.create({
     row: { paddingBottom: SPACING.lg },
     books: {
-        height: MAX_SPINE_HEIGHT,
+        height: MAX_SPINE_HEIGHT * SCALE,
         paddingLeft: BOARD_INSET,
         flexDirection: "row",
         alignItems: "flex-end",
-        gap: SPINE_GAP,
+        gap: SPINE_GAP * SCALE,
     },
-    faceOutCover: { marginHorizontal: FACE_OUT_MARGIN },
-    tiltedSpine: { marginLeft: TILT_OFFSET, transformOrigin: "left bottom", transform: [{ rotate: "-10deg" }] },
+    faceOutCover: { marginHorizontal: FACE_OUT_MARGIN * SCALE },
+    tiltedSpine: { marginLeft: TILT_OFFSET * SCALE, transformOrigin: "left bottom", transform: [{ rotate: "-10deg" }] },
     selectedBook: { marginBottom: SPACING.md },
     mark: { position: "absolute", bottom: 2 - SPACING.md, alignSelf: "center" },
 });
+
+/** Returns the width at a scale of 1 that books can take on a board that is `boardWidth` points wide. */
+export function getPackingWidth(boardWidth: number): number {
+    return (boardWidth - 2 * BOARD_INSET) / SCALE;
+}
 
 interface ShelvedBookProps extends Pick<LayoutRowProps, "getPressProps"> {
     book: ShelfBook;
@@ -41,20 +51,21 @@ interface ShelvedBookProps extends Pick<LayoutRowProps, "getPressProps"> {
 }
 
 function ShelvedBook({ book, isFaceOut, isTilted, isSelected, getPressProps }: ShelvedBookProps): ReactNode {
+    const spineLayout = isFaceOut ? null : getSpineLayout(book, SCALE);
     return (
         <Touchable
             label={describeBook(book)}
             style={[
-                isFaceOut ? styles.faceOutCover : getSpineStyle(book),
+                spineLayout?.containerStyle ?? styles.faceOutCover,
                 isTilted && styles.tiltedSpine,
                 isSelected && styles.selectedBook,
             ]}
             {...getPressProps(book.id)}
         >
-            {isFaceOut ? (
-                <BookCover book={book} width={FACE_OUT_WIDTH - 2 * FACE_OUT_MARGIN} />
+            {spineLayout ? (
+                <SpineContent layout={spineLayout} />
             ) : (
-                <SpineContent book={book} />
+                <BookCover book={book} width={(FACE_OUT_WIDTH - 2 * FACE_OUT_MARGIN) * SCALE} />
             )}
             {isSelected && <SelectionMark isSelected style={styles.mark} />}
         </Touchable>
@@ -64,8 +75,8 @@ function ShelvedBook({ book, isFaceOut, isTilted, isSelected, getPressProps }: S
 /** A board of spines. The last one leans on its neighbor where the board has room. */
 export function SpinesLayoutRow({ books, width, selectedIds, getPressProps }: LayoutRowProps): ReactNode {
     const faceOutBook = findFaceOutBook(books);
-    const freeWidth = width - 2 * BOARD_INSET - measureSpineRow(books);
-    const canTilt = books.length > 2 && freeWidth >= 2 * TILT_OFFSET && books.at(-1) !== faceOutBook;
+    const freeWidth = getPackingWidth(width) - measureSpineRow(books);
+    const canTilt = books.length > 2 && freeWidth >= TILT_OFFSET + SPACING.sm && books.at(-1) !== faceOutBook;
 
     return (
         <View style={styles.row}>

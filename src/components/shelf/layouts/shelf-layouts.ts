@@ -5,20 +5,22 @@ import type { ShelfBook, ShelfLayout } from "@/models/shelf-query";
 import { packSpineRows } from "@/models/spine-packing";
 import { splitIntoBatches } from "@/utils/collections";
 
-import { getGridColumns, GridLayoutRow } from "./GridLayoutRow";
-import { ListLayoutRow } from "./ListLayoutRow";
+import { getGridColumns, getGridRowHeight, GridLayoutRow } from "./GridLayoutRow";
+import { LISTED_BOOK_HEIGHT, ListLayoutRow } from "./ListLayoutRow";
 import type { LayoutRowProps } from "./row-props";
-import { BOARD_INSET, SpinesLayoutRow } from "./SpinesLayoutRow";
+import { getPackingWidth, SPINE_ROW_HEIGHT, SpinesLayoutRow } from "./SpinesLayoutRow";
 
 interface LayoutDefinition {
     label: string;
     icon: IconName;
     Row: ComponentType<LayoutRowProps>;
+    /** Returns a typical row's height in a list that is `width` points wide. */
+    getRowHeight: (width: number) => number;
     /** Splits `books` into the rows of a list that is `width` points wide. */
     splitIntoRows: (books: ShelfBook[], width: number) => ShelfBook[][];
 }
 
-// Recycling an item costs FlashList two renders and a layout whatever its size, so list books are recycled in threes.
+// Each item that scrolls into range costs a commit and a layout whatever its size, so an item holds three books.
 const LIST_BATCH_SIZE = 3;
 
 export const LAYOUT_DEFINITIONS: Record<ShelfLayout, LayoutDefinition> = {
@@ -26,18 +28,21 @@ export const LAYOUT_DEFINITIONS: Record<ShelfLayout, LayoutDefinition> = {
         label: "List",
         icon: "list-outline",
         Row: ListLayoutRow,
+        getRowHeight: () => LIST_BATCH_SIZE * LISTED_BOOK_HEIGHT,
         splitIntoRows: (books) => splitIntoBatches(books, LIST_BATCH_SIZE),
     },
     grid: {
         label: "Grid",
         icon: "grid-outline",
         Row: GridLayoutRow,
+        getRowHeight: getGridRowHeight,
         splitIntoRows: (books, width) => splitIntoBatches(books, getGridColumns(width).columnCount),
     },
     spines: {
         label: "Spines",
         icon: "library-outline",
         Row: SpinesLayoutRow,
-        splitIntoRows: (books, width) => packSpineRows(books, width - 2 * BOARD_INSET),
+        getRowHeight: () => SPINE_ROW_HEIGHT,
+        splitIntoRows: (books, width) => packSpineRows(books, getPackingWidth(width)),
     },
 };

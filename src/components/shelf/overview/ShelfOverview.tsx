@@ -1,10 +1,10 @@
-import { FlashList } from "@shopify/flash-list";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { useSyncRefreshControl } from "@/components/account/use-sync-refresh-control";
 import { TextButton } from "@/components/controls/TextButton";
+import { VirtualList } from "@/components/list/VirtualList";
 import { ShelfNameSheet } from "@/components/shelf/ShelfNameSheet";
 import { ShelfRow } from "@/components/shelf/ShelfRow";
 import { BookRowsSkeleton } from "@/components/skeletons/BookRowsSkeleton";
@@ -54,20 +54,19 @@ export function ShelfOverview(): ReactNode {
     );
 
     return (
-        <FlashList
-            data={shelves}
-            keyExtractor={(shelf) => shelf.id}
-            maintainVisibleContentPosition={{ disabled: true }}
-            keyboardShouldPersistTaps="handled"
+        <VirtualList
+            estimatedItemHeight={76}
+            items={shelves}
+            getItemKey={(shelf) => shelf.id}
             refreshControl={refreshControl}
             contentContainerStyle={{ paddingHorizontal: SCREEN_MARGIN, paddingBottom }}
-            ListHeaderComponent={
+            header={
                 <View style={styles.header}>
                     <StatusShelves />
                     <Section title="Your shelves" action={sectionActions} />
                 </View>
             }
-            renderItem={({ item: shelf, index }) => (
+            renderItem={(shelf, index) => (
                 <Card
                     style={[
                         styles.row,
@@ -83,7 +82,7 @@ export function ShelfOverview(): ReactNode {
                     />
                 </Card>
             )}
-            ListEmptyComponent={
+            emptyState={
                 <QueryView query={shelvesQuery} skeleton={<BookRowsSkeleton rowCount={2} coverWidth={36} />}>
                     {() => (
                         <RowGroup>

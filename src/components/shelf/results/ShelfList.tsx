@@ -1,13 +1,12 @@
-import { FlashList, type ListRenderItemInfo } from "@shopify/flash-list";
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { VirtualList } from "@/components/list/VirtualList";
 import { LAYOUT_DEFINITIONS } from "@/components/shelf/layouts/shelf-layouts";
 import { useBookPressProps } from "@/components/shelf/layouts/use-book-press-props";
 import { Section } from "@/components/ui/Section";
 import type { BookSelection } from "@/hooks/shelf/use-book-selection";
 import { useBottomInset } from "@/hooks/shelf/use-bottom-inset";
-import { useSearchListProps } from "@/hooks/list/use-search-list-props";
 import type { LoadedShelf } from "@/hooks/shelf/use-shelf-books";
 import { buildShelfItems, type ShelfItem } from "@/models/shelf-items";
 import type { ShelfLayout, ShelfQuery } from "@/models/shelf-query";
@@ -36,14 +35,13 @@ const styles = StyleSheet.create({ block: { paddingTop: SPACING.sm } });
 /** The virtualized headings and rows of a shelf. It returns to the top when `query` changes. */
 export function ShelfList(props: ShelfListProps): ReactNode {
     const { query, layout, selection, headingAction, footer, results, width } = props;
-    const searchListProps = useSearchListProps<ShelfItem>(JSON.stringify(query));
     const getPressProps = useBookPressProps(selection);
     const paddingBottom = useBottomInset() + SPACING.xl;
 
-    const { Row, splitIntoRows } = LAYOUT_DEFINITIONS[layout];
+    const { Row, getRowHeight, splitIntoRows } = LAYOUT_DEFINITIONS[layout];
     const items = buildShelfItems(results.sections, results.books, (books) => splitIntoRows(books, width));
 
-    function renderItem({ item, index }: ListRenderItemInfo<ShelfItem>): ReactElement {
+    function renderItem(item: ShelfItem, index: number): ReactElement {
         return item.type === "row" ? (
             <Row
                 books={item.books}
@@ -60,17 +58,17 @@ export function ShelfList(props: ShelfListProps): ReactNode {
     }
 
     return (
-        <FlashList
-            {...searchListProps}
+        <VirtualList
             testID="shelf-list"
-            data={items}
+            items={items}
+            queryHash={JSON.stringify(query)}
+            estimatedItemHeight={getRowHeight(width)}
             renderItem={renderItem}
             getItemType={(item) => item.type}
             contentContainerStyle={{ paddingHorizontal: SCREEN_MARGIN, paddingBottom }}
             onEndReached={props.onEndReached}
-            onEndReachedThreshold={2}
-            ListEmptyComponent={props.emptyState}
-            ListFooterComponent={footer && results.isComplete ? <View style={styles.block}>{footer}</View> : null}
+            emptyState={props.emptyState}
+            footer={footer && results.isComplete ? <View style={styles.block}>{footer}</View> : null}
         />
     );
 }
