@@ -2,6 +2,7 @@ import { useShowToast } from "@/context/toast-context";
 import type { Action } from "@/hooks/library/use-action";
 import { useLibraryMutation } from "@/hooks/library/use-library-mutation";
 import { useUndoableDelete } from "@/hooks/library/use-undoable-delete";
+import { useUndoableMutation } from "@/hooks/library/use-undoable-mutation";
 import type { EntryBook, JournalEntry } from "@/models/journal-entry";
 import { type EntrySubmission, moveEntry, saveEntry } from "@/storage/journal/entry-storage";
 import { addReview, removeReview } from "@/storage/journal/review-storage";
@@ -28,17 +29,9 @@ export function useMoveEntry(): (entry: JournalEntry, book: EntryBook) => void {
 
 /** Returns a function that deletes `entry` and offers Undo. */
 export function useDeleteEntry(): (entry: JournalEntry) => void {
-    const showToast = useShowToast();
     const deleteQuote = useUndoableDelete("quote", "Quote deleted");
     const deleteNote = useUndoableDelete("note", "Note deleted");
-    const reviewRemoval = useLibraryMutation(removeReview);
-    const reviewUndo = useLibraryMutation(addReview);
-
-    function deleteReview(readId: string): void {
-        reviewRemoval.run(readId, (removedReview) =>
-            showToast({ message: "Review deleted", onUndo: () => reviewUndo.run(removedReview) }),
-        );
-    }
+    const deleteReview = useUndoableMutation(removeReview, addReview, "Review deleted");
 
     const deleteByKind = { quote: deleteQuote, note: deleteNote, review: deleteReview };
     return (entry) => deleteByKind[entry.kind](entry.id);

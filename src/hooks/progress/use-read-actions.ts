@@ -1,6 +1,6 @@
-import { useShowToast } from "@/context/toast-context";
 import type { Action } from "@/hooks/library/use-action";
 import { useLibraryMutation } from "@/hooks/library/use-library-mutation";
+import { useUndoableMutation } from "@/hooks/library/use-undoable-mutation";
 import type { Read } from "@/models/read";
 import {
     deleteRead,
@@ -29,14 +29,7 @@ export function useFinishRead(): Action<FinishEntry> {
 
 /** Returns a function that reopens a finished or stopped Read and offers Undo. */
 export function useReopenRead(): (reopening: ReadReopening) => void {
-    const showToast = useShowToast();
-    const mutation = useLibraryMutation(reopenRead);
-    const undo = useLibraryMutation(restoreRead);
-
-    return (reopening) =>
-        mutation.run(reopening, (snapshot) =>
-            showToast({ message: "Read reopened", onUndo: () => undo.run(snapshot) }),
-        );
+    return useUndoableMutation(reopenRead, restoreRead, "Read reopened");
 }
 
 /** Returns the action that edits a Read or adds a past one. */
@@ -51,13 +44,5 @@ export function useRateRead(): Action<RatingChange> {
 
 /** Returns a function that deletes a Read with its Sessions and offers Undo. */
 export function useDeleteRead(): (readId: string, onDeleted: () => void) => void {
-    const showToast = useShowToast();
-    const deletion = useLibraryMutation(deleteRead);
-    const undo = useLibraryMutation(restoreRead);
-
-    return (readId, onDeleted) =>
-        deletion.run(readId, (deletedRead) => {
-            onDeleted();
-            showToast({ message: "Read deleted", onUndo: () => undo.run(deletedRead) });
-        });
+    return useUndoableMutation(deleteRead, restoreRead, "Read deleted");
 }
