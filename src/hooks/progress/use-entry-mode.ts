@@ -1,6 +1,5 @@
-import { useState } from "react";
-
 import { useLocalValue, useSetLocalValue } from "@/hooks/library/use-local-value";
+import { useOptimisticValue } from "@/hooks/library/use-optimistic-value";
 import type { BookFormat } from "@/models/book";
 import type { EntryMode } from "@/models/position-text";
 import { getEntryModeValue } from "@/storage/entry-mode-storage";
@@ -15,12 +14,7 @@ interface EntryModeState {
 export function useEntryMode(format: BookFormat, initialMode?: EntryMode): EntryModeState {
     const { data: storedMode, isPending } = useLocalValue(getEntryModeValue(format));
     const storeMode = useSetLocalValue(getEntryModeValue(format));
-    const [chosenMode, setChosenMode] = useState(initialMode);
+    const [mode, changeMode] = useOptimisticValue<EntryMode>(storedMode ?? undefined, storeMode.run, initialMode);
 
-    function changeMode(mode: EntryMode): void {
-        setChosenMode(mode);
-        storeMode.run(mode);
-    }
-
-    return { mode: chosenMode ?? storedMode ?? (isPending ? undefined : "absolute"), changeMode };
+    return { mode: mode ?? (isPending ? undefined : "absolute"), changeMode };
 }

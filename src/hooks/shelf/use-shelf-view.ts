@@ -1,7 +1,6 @@
-import { useState } from "react";
-
 import { useLibraryMutation } from "@/hooks/library/use-library-mutation";
 import { useLocalValue } from "@/hooks/library/use-local-value";
+import { useOptimisticValue } from "@/hooks/library/use-optimistic-value";
 import { getDefaultView, getViewKey, type ShelfSource, type ShelfView } from "@/models/shelf-query";
 import { saveShelfView, SHELF_VIEWS } from "@/storage/shelf-view-storage";
 
@@ -19,14 +18,8 @@ export function useShelfView(source: ShelfSource): ShelfViewState {
     const storeView = useLibraryMutation((transaction, nextView: ShelfView) =>
         saveShelfView(transaction, viewKey, nextView),
     );
-    const [chosenView, setChosenView] = useState<ShelfView>();
-    const view = chosenView ?? storedViews?.[viewKey] ?? getDefaultView(source);
+    const [rememberedView, setView] = useOptimisticValue(storedViews?.[viewKey], storeView.run);
+    const view = rememberedView ?? getDefaultView(source);
 
-    function changeView(changes: Partial<ShelfView>): void {
-        const nextView = { ...view, ...changes };
-        setChosenView(nextView);
-        storeView.run(nextView);
-    }
-
-    return { view, isLoading: isPending, changeView };
+    return { view, isLoading: isPending, changeView: (changes) => setView({ ...view, ...changes }) };
 }
