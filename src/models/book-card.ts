@@ -14,16 +14,20 @@ function isCalendarDate(date: PartialDate | null): date is CalendarDate {
     return date !== null && getDatePrecision(date) === "day";
 }
 
-/** Returns true when `finishedAt` is a day at most two weeks before `today`. */
-export function isRecentFinish(finishedAt: PartialDate | null, today: CalendarDate): boolean {
-    return isCalendarDate(finishedAt) && countDaysBetween(finishedAt, today) <= MAX_RECENT_DAY_COUNT;
+/** Returns true when `read` was finished on a day at most two weeks before `today`. */
+export function isJustFinished(read: Read, today: CalendarDate): boolean {
+    return (
+        read.outcome === "finished" &&
+        isCalendarDate(read.finishedAt) &&
+        countDaysBetween(read.finishedAt, today) <= MAX_RECENT_DAY_COUNT
+    );
 }
 
-function formatHeading({ finishedAt }: Read, today: CalendarDate): string {
-    if (isRecentFinish(finishedAt, today)) {
+function formatHeading(read: Read, today: CalendarDate): string {
+    if (isJustFinished(read, today)) {
         return "Just finished";
     }
-    return finishedAt === null ? "Finished" : `Finished in ${formatDate(getMonthPeriod(finishedAt))}`;
+    return read.finishedAt === null ? "Finished" : `Finished in ${formatDate(getMonthPeriod(read.finishedAt))}`;
 }
 
 /** Summarizes the finished `read`, such as "250 pages in 5 days". Returns null when neither figure is known. */

@@ -5,7 +5,7 @@ import { TextButton } from "@/components/controls/TextButton";
 import { ListRow } from "@/components/ui/ListRow";
 import { RowGroup } from "@/components/ui/RowGroup";
 import { useToday } from "@/context/today-context";
-import { formatReadSummary, isRecentFinish } from "@/models/book-card";
+import { formatReadSummary, isJustFinished } from "@/models/book-card";
 import type { BookDetail } from "@/models/book-detail";
 
 /** Summarizes a recently finished Read and offers its share card. Hidden unless that Read is the book's latest. */
@@ -13,7 +13,7 @@ export function JustFinishedCard({ detail }: { detail: BookDetail }): ReactNode 
     const today = useToday();
     const read = detail.reads.at(-1);
 
-    if (read?.outcome !== "finished" || !isRecentFinish(read.finishedAt, today)) {
+    if (!read || !isJustFinished(read, today)) {
         return null;
     }
     return (

@@ -2,7 +2,7 @@ import { ActionSheet, type SheetAction } from "@/components/sheet/ActionSheet";
 import { useOpenSheet } from "@/context/sheet-context";
 import { useToday } from "@/context/today-context";
 import { useReopenRead } from "@/hooks/progress/use-read-actions";
-import { isRecentFinish } from "@/models/book-card";
+import { isJustFinished } from "@/models/book-card";
 import { type BookDetail, getReadProgress } from "@/models/book-detail";
 import { formatPosition } from "@/models/position";
 
@@ -20,8 +20,7 @@ export function useResumePrompt(detail: BookDetail): PromptToResume {
     return (status, onNewRead) => {
         const read = detail.reads.at(-1);
         const { position, unit } = getReadProgress(detail, read);
-        const isJustFinished = read?.outcome === "finished" && isRecentFinish(read.finishedAt, today);
-        if (!read || read.outcome === "in_progress" || (position === 0 && !isJustFinished)) {
+        if (!read || read.outcome === "in_progress" || (position === 0 && !isJustFinished(read, today))) {
             onNewRead();
             return;
         }
