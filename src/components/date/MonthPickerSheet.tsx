@@ -7,6 +7,7 @@ import { Field } from "@/components/form/Field";
 import { TextField } from "@/components/form/TextField";
 import { Sheet } from "@/components/sheet/Sheet";
 import { useCloseSheet } from "@/context/sheet-context";
+import { getYearPeriod } from "@/models/period";
 import { formatDate } from "@/utils/date-format";
 import { type CalendarDate, isDateBefore, type PartialDate } from "@/utils/dates";
 
@@ -38,7 +39,7 @@ export function MonthPickerSheet({
     onSelect,
 }: MonthPickerSheetProps): ReactNode {
     const closeSheet = useCloseSheet();
-    const [year, setYear] = useState(initialDate.slice(0, 4));
+    const [year, setYear] = useState(getYearPeriod(initialDate));
     const [month, setMonth] = useState(initialDate.slice(5, 7) || null);
     const [isSubmitted, setIsSubmitted] = useState(false);
     const date = month ? `${year}-${month}` : year;

@@ -4,6 +4,7 @@ import { SelectField, type SelectFieldProps } from "@/components/form/SelectFiel
 import { ActionSheet, type SheetAction } from "@/components/sheet/ActionSheet";
 import { useOpenSheet } from "@/context/sheet-context";
 import { useToday } from "@/context/today-context";
+import { getYearPeriod } from "@/models/period";
 import { formatDate } from "@/utils/date-format";
 import { getDatePrecision, parseDate, type PartialDate, toCalendarDate } from "@/utils/dates";
 
@@ -26,7 +27,7 @@ export function PartialDateField({ value, onChange, ...fieldProps }: PartialDate
         maxDate: today,
         onSelect: onChange,
     };
-    const initialMonthOrYear = value && getDatePrecision(value) === "month" ? value : (value ?? today).slice(0, 4);
+    const initialMonthOrYear = value && getDatePrecision(value) === "month" ? value : getYearPeriod(value ?? today);
     const actions: SheetAction[] = [
         { label: "Today", icon: "today-outline", onPress: () => onChange(today) },
         {

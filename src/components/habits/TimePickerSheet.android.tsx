@@ -1,6 +1,6 @@
-import { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
 import { type ReactNode, useEffect } from "react";
 
+import { openAndroidPicker } from "@/components/date/open-android-picker";
 import { useCloseSheet } from "@/context/sheet-context";
 import { toReminderDate, toReminderTime } from "@/models/reminder";
 
@@ -11,20 +11,11 @@ export function TimePickerSheet({ initialTime, onSelect }: TimePickerSheetProps)
     const closeSheet = useCloseSheet();
 
     useEffect(() => {
-        DateTimePickerAndroid.open({
+        openAndroidPicker({
             mode: "time",
             value: toReminderDate(initialTime),
-            onChange: (event, date) => {
-                closeSheet();
-                if (event.type === "set" && date) {
-                    onSelect(toReminderTime(date));
-                }
-            },
-            // An open sheet blocks touches, even though this one draws nothing.
-            onError: (error) => {
-                console.warn("DateTimePickerAndroid.open failed", error);
-                closeSheet();
-            },
+            onClose: closeSheet,
+            onSelect: (date) => onSelect(toReminderTime(date)),
         });
     }, [initialTime, onSelect, closeSheet]);
 
