@@ -7,8 +7,7 @@ import { SCREEN_MARGIN, SPACING } from "@/styles/layout";
 
 import { ActionFooter } from "./ActionFooter";
 
-// The height of KeyboardToolbar, which the library does not export.
-// From iOS 26, keyboard-controller floats its 42 pt toolbar 11 pt above the keyboard.
+// keyboard-controller does not export this. Its toolbar is 42 pt high, and from iOS 26 floats 11 pt above the keyboard.
 const KEYBOARD_TOOLBAR_HEIGHT = Platform.OS === "ios" && parseInt(Platform.Version, 10) >= 26 ? 53 : 42;
 
 const styles = StyleSheet.create({
