@@ -1,83 +1,88 @@
-import { type ReactNode, useRef } from "react";
-import { ScrollView, View } from "react-native";
+import { type ReactNode, useState } from "react";
+import { useWindowDimensions, View } from "react-native";
 
-import { Touchable } from "@/components/controls/Touchable";
-import { AppText } from "@/components/ui/AppText";
+import { SliderView } from "@/components/controls/SliderView";
+import { CARD_BORDER_WIDTH, CARD_PADDING } from "@/components/ui/Card";
+import { ListRow } from "@/components/ui/ListRow";
+import { useMeasuredWidth } from "@/hooks/layout/use-measured-width";
 import { createStylesHook } from "@/hooks/theme/create-styles-hook";
 import { type CategoryCount, describeCategory } from "@/models/statistics";
-import { listIntensityColors } from "@/styles/chart-colors";
-import { SPACING } from "@/styles/layout";
-import { formatNumber } from "@/utils/number-format";
+import { SCREEN_MARGIN, SPACING } from "@/styles/layout";
+import { formatCount } from "@/utils/number-format";
+
+import { BarPlot } from "./BarPlot";
+import { useScrubGesture } from "./use-scrub-gesture";
 
 interface BarChartProps {
+    /** Read by screen readers. */
+    label: string;
+    /** Must not be empty. */
     bars: readonly CategoryCount[];
-    /** The chart scrolls sideways, starting at its last bar, when the bars do not fit at this width. */
-    minBarWidth?: number;
     /** Returns the short text under `bar`. Screen readers get the bar's own label and count. */
     formatAxisLabel: (bar: CategoryCount) => string;
-    onSelect: (bar: CategoryCount) => void;
+    onOpen: (bar: CategoryCount) => void;
 }
 
-const MAX_BAR_HEIGHT = 64;
-const MIN_BAR_HEIGHT = 3;
-const MAX_LABEL_SCALE = 1.2;
+const MAX_COLUMN_WIDTH = 72;
 
-/** The room that one character of a count needs at MAX_LABEL_SCALE. */
-const CHARACTER_WIDTH = 10;
+const useStyles = createStylesHook((colors) => ({
+    chart: { marginBottom: -CARD_PADDING, gap: SPACING.sm },
+    slider: { width: "100%", alignSelf: "center" },
+    selection: { borderTopWidth: 1, borderColor: colors.border },
+}));
 
-const useStyles = createStylesHook((colors) => {
-    const [emptyColor, barColor] = listIntensityColors(colors);
-    return {
-        chart: { flexGrow: 1, justifyContent: "center" },
-        column: { flexGrow: 1, maxWidth: 72, alignItems: "center", justifyContent: "flex-end" },
-        bar: { width: "74%", marginTop: 2, marginBottom: SPACING.xs, borderRadius: 5, backgroundColor: barColor },
-        emptyBar: { backgroundColor: emptyColor },
-        tallestBar: { backgroundColor: colors.accent },
-    };
-});
+/** Returns the index of the bar with `selectedKey`, or else that of the last of the tallest bars. */
+function findSelectedIndex(bars: readonly CategoryCount[], selectedKey: string | undefined): number {
+    const keyIndex = bars.findIndex((bar) => bar.key === selectedKey);
+    const counts = bars.map((bar) => bar.readCount);
+    return keyIndex === -1 ? counts.lastIndexOf(Math.max(...counts)) : keyIndex;
+}
 
-/** Vertical bars of book counts. Each bar is a button. */
-export function BarChart({ bars, minBarWidth = 0, formatAxisLabel, onSelect }: BarChartProps): ReactNode {
+/**
+ * Vertical bars of book counts, for the end of a Card. A bar can be narrower than MIN_TOUCH_SIZE, so the plot is one
+ * slider that selects a bar, and the row below it calls `onOpen`.
+ */
+export function BarChart({ label, bars, formatAxisLabel, onOpen }: BarChartProps): ReactNode {
     const styles = useStyles();
-    const scrollView = useRef<ScrollView>(null);
-    const maxCount = Math.max(1, ...bars.map((bar) => bar.readCount));
-    const width = Math.max(minBarWidth, formatNumber(maxCount).length * CHARACTER_WIDTH);
+    const estimatedWidth = useWindowDimensions().width - 2 * (SCREEN_MARGIN + CARD_BORDER_WIDTH + CARD_PADDING);
+    const [width, handleLayout] = useMeasuredWidth(estimatedWidth);
+    const [selectedKey, setSelectedKey] = useState<string>();
+    const selectedIndex = findSelectedIndex(bars, selectedKey);
+    const selectedBar = bars[selectedIndex] as CategoryCount;
+    const lastIndex = bars.length - 1;
+    const columnWidth = Math.min(MAX_COLUMN_WIDTH, width / bars.length);
+
+    function selectBar(index: number): void {
+        setSelectedKey(bars[Math.max(0, Math.min(lastIndex, index))]?.key);
+    }
+
+    const responderProps = useScrubGesture((offset) => selectBar(Math.floor(offset / columnWidth)));
 
     return (
-        <ScrollView
-            ref={scrollView}
-            horizontal
-            alwaysBounceHorizontal={false}
-            showsHorizontalScrollIndicator={false}
-            contentContainerStyle={styles.chart}
-            onContentSizeChange={() => scrollView.current?.scrollToEnd({ animated: false })}
-        >
-            {bars.map((bar, index) => (
-                // Keyed by index, so that another period updates the bars and does not mount new ones.
-                <Touchable
-                    key={index}
-                    label={describeCategory(bar)}
-                    onPress={() => onSelect(bar)}
-                    style={[styles.column, { width }]}
-                >
-                    {bar.readCount > 0 && (
-                        <AppText variant="caption" color="textMuted" maxFontSizeMultiplier={MAX_LABEL_SCALE}>
-                            {formatNumber(bar.readCount)}
-                        </AppText>
-                    )}
-                    <View
-                        style={[
-                            styles.bar,
-                            bar.readCount === 0 && styles.emptyBar,
-                            bar.readCount === maxCount && styles.tallestBar,
-                            { height: Math.max(MIN_BAR_HEIGHT, (bar.readCount / maxCount) * MAX_BAR_HEIGHT) },
-                        ]}
-                    />
-                    <AppText variant="caption" color="textMuted" maxFontSizeMultiplier={MAX_LABEL_SCALE}>
-                        {formatAxisLabel(bar)}
-                    </AppText>
-                </Touchable>
-            ))}
-        </ScrollView>
+        <View onLayout={handleLayout} style={styles.chart}>
+            <SliderView
+                label={label}
+                value={selectedIndex}
+                maxValue={lastIndex}
+                valueText={describeCategory(selectedBar)}
+                onStep={(stepCount) => selectBar(selectedIndex + stepCount)}
+                style={[styles.slider, { maxWidth: bars.length * MAX_COLUMN_WIDTH }]}
+                {...responderProps}
+            >
+                <BarPlot
+                    bars={bars}
+                    axisLabels={bars.map(formatAxisLabel)}
+                    columnWidth={columnWidth}
+                    selectedIndex={selectedIndex}
+                />
+            </SliderView>
+            <View style={styles.selection}>
+                <ListRow
+                    title={selectedBar.label}
+                    value={formatCount(selectedBar.readCount, "book")}
+                    onPress={() => onOpen(selectedBar)}
+                />
+            </View>
+        </View>
     );
 }

@@ -13,7 +13,7 @@ import { describeGoal, listTimelineBars } from "@/models/overview";
 import { ALL_TIME, getYearPeriod } from "@/models/period";
 import { computePercent } from "@/models/position";
 import type { PeriodOverview } from "@/models/statistics";
-import { MIN_TOUCH_SIZE, SPACING } from "@/styles/layout";
+import { SPACING } from "@/styles/layout";
 import { formatDate } from "@/utils/date-format";
 import { formatNumber, pluralizeNoun } from "@/utils/number-format";
 
@@ -62,10 +62,10 @@ export function FinishedCard({ overview, goal }: { overview: PeriodOverview; goa
             )}
             {bars.some((bar) => bar.readCount > 0) && (
                 <BarChart
+                    label={isAllTime ? "Books by year" : "Books by month"}
                     bars={bars}
-                    minBarWidth={isAllTime ? MIN_TOUCH_SIZE : undefined}
                     formatAxisLabel={(bar) => formatDate(bar.key, isAllTime ? "year" : "monthInitial")}
-                    onSelect={(bar) => navigateToReads(bar.key, "finished")}
+                    onOpen={(bar) => navigateToReads(bar.key, "finished")}
                 />
             )}
         </Card>

@@ -34,9 +34,10 @@ export function RatingsSection({ breakdown }: { breakdown: PeriodBreakdown }): R
                     <RatingStars rating={averageRating} size={20} label="Average rating" />
                 </View>
                 <BarChart
+                    label="Books by rating"
                     bars={ratings}
                     formatAxisLabel={(bar) => formatNumber(Number(bar.key))}
-                    onSelect={(bar) => navigateToReads(period, "rating", bar)}
+                    onOpen={(bar) => navigateToReads(period, "rating", bar)}
                 />
             </Card>
         </Section>

@@ -4,12 +4,15 @@ import { View, type ViewProps } from "react-native";
 import { createStylesHook } from "@/hooks/theme/create-styles-hook";
 import { RADII, SPACING } from "@/styles/layout";
 
+export const CARD_PADDING = SPACING.lg - 2;
+export const CARD_BORDER_WIDTH = 1;
+
 const useStyles = createStylesHook((colors) => ({
     card: {
-        padding: SPACING.lg - 2,
+        padding: CARD_PADDING,
         gap: SPACING.sm,
         borderRadius: RADII.card,
-        borderWidth: 1,
+        borderWidth: CARD_BORDER_WIDTH,
         borderColor: colors.border,
         backgroundColor: colors.surface,
     },
