@@ -1,5 +1,6 @@
 import { screen } from "@testing-library/react-native";
 import { getCalendars } from "expo-localization";
+import { Dimensions } from "react-native";
 
 import { createFinishedBook, createReadingBook, listLiveRecords } from "@tests/support/factories";
 import { enterText, pressButton, pressControl } from "@tests/support/interactions";
@@ -27,6 +28,22 @@ async function savePage(page) {
     await enterText("Page number", page);
     await pressButton("Save");
 }
+
+describe("the month grid", () => {
+    const defaultWindow = Dimensions.get("window");
+
+    afterAll(() => Dimensions.set({ window: defaultWindow }));
+
+    test.each([
+        [320, -10],
+        [390, 0],
+    ])("at a window width of %i has a horizontal margin of %i", async (width, expectedMargin) => {
+        Dimensions.set({ window: { ...defaultWindow, width } });
+        await renderApp(device, "/insights?tab=calendar");
+
+        expect(await screen.findByTestId("month-grid")).toHaveStyle({ marginHorizontal: expectedMargin });
+    });
+});
 
 describe("Calendar", () => {
     afterEach(() => jest.mocked(getCalendars).mockReturnValue([{ firstWeekday: 2 }]));

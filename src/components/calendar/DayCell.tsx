@@ -27,18 +27,8 @@ interface DayCellProps {
 const useStyles = createStylesHook((colors) => ({
     cell: { flex: 1, alignItems: "center", gap: 2 },
     placeholder: { borderRadius: 5, backgroundColor: colors.surfaceMuted },
-    badge: {
-        position: "absolute",
-        top: -3,
-        right: -1,
-        width: 18,
-        height: 18,
-        alignItems: "center",
-        borderRadius: RADII.round,
-        borderWidth: 1.5,
-        borderColor: colors.background,
-        backgroundColor: colors.accent,
-    },
+    finishLabel: { flexDirection: "row", alignItems: "center", gap: 3 },
+    badge: { width: 15, height: 15, alignItems: "center", borderRadius: RADII.round, backgroundColor: colors.accent },
     // Two borders of a rotated box, because a month of font icons takes much longer to mount.
     checkMark: {
         width: 4.5,
@@ -49,8 +39,13 @@ const useStyles = createStylesHook((colors) => ({
         borderColor: colors.onAccent,
         transform: [{ rotate: "45deg" }],
     },
-    dayNumber: { minWidth: 26, overflow: "hidden", borderRadius: 8 },
-    todayNumber: { fontWeight: "600", backgroundColor: colors.accent },
+    todayNumber: {
+        minWidth: 26,
+        overflow: "hidden",
+        borderRadius: 8,
+        fontWeight: "600",
+        backgroundColor: colors.accent,
+    },
 }));
 
 function describeDay({ date, day, isFinishDate }: DayCellProps): string {
@@ -71,6 +66,17 @@ export function DayCell(props: DayCellProps): ReactNode {
     const today = useToday();
     const openSheet = useOpenSheet();
     const isToday = date === today;
+    const dayNumber = (
+        <AppText
+            variant="caption"
+            color={isToday ? "onAccent" : "textMuted"}
+            maxFontSizeMultiplier={1.4}
+            isCentered
+            style={isToday && styles.todayNumber}
+        >
+            {Number(date.slice(-2))}
+        </AppText>
+    );
 
     return (
         <Touchable
@@ -84,19 +90,15 @@ export function DayCell(props: DayCellProps): ReactNode {
             ) : (
                 <View style={[styles.placeholder, { width: coverWidth, height: coverWidth / COVER_ASPECT_RATIO }]} />
             )}
-            <AppText
-                variant="caption"
-                color={isToday ? "onAccent" : "textMuted"}
-                maxFontSizeMultiplier={1.4}
-                isCentered
-                style={[styles.dayNumber, isToday && styles.todayNumber]}
-            >
-                {Number(date.slice(-2))}
-            </AppText>
-            {isFinishDate && (
-                <View style={styles.badge}>
-                    <View style={styles.checkMark} />
+            {isFinishDate ? (
+                <View style={styles.finishLabel}>
+                    {dayNumber}
+                    <View style={styles.badge}>
+                        <View style={styles.checkMark} />
+                    </View>
                 </View>
+            ) : (
+                dayNumber
             )}
         </Touchable>
     );

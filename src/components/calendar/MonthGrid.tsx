@@ -1,12 +1,13 @@
-import { type ReactNode, useState } from "react";
-import { type LayoutChangeEvent, StyleSheet, useWindowDimensions, View } from "react-native";
+import type { ReactNode } from "react";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { AppText } from "@/components/ui/AppText";
 import { PrerenderedView } from "@/components/ui/PrerenderedView";
+import { useMeasuredWidth } from "@/hooks/layout/use-measured-width";
 import { type CalendarMonth, DAYS_PER_WEEK, listMonthWeeks, listWeekDates } from "@/models/calendar";
 import { formatPeriod } from "@/models/period";
 import { getFirstWeekday } from "@/services/first-weekday";
-import { SCREEN_MARGIN, SPACING } from "@/styles/layout";
+import { MIN_TOUCH_SIZE, SCREEN_MARGIN, SPACING } from "@/styles/layout";
 import { formatDate } from "@/utils/date-format";
 
 import { DayCell } from "./DayCell";
@@ -17,14 +18,12 @@ interface MonthGridProps {
     prerenderedMonth?: CalendarMonth;
 }
 
+const MIN_GRID_WIDTH = DAYS_PER_WEEK * MIN_TOUCH_SIZE;
+
 /** Caps the first frame's estimate, which is exact on phones, until a wide layout has measured its column. */
 const MAX_ESTIMATED_WIDTH = 420;
 
 const styles = StyleSheet.create({ grid: { gap: SPACING.xs }, week: { flexDirection: "row" }, cell: { flex: 1 } });
-
-function computeCoverWidth(gridWidth: number): number {
-    return Math.floor(gridWidth / DAYS_PER_WEEK) - SPACING.xs;
-}
 
 function MonthWeeks({ calendarMonth, coverWidth }: { calendarMonth: CalendarMonth; coverWidth: number }): ReactNode {
     const { month, days, finishDates } = calendarMonth;
@@ -53,19 +52,16 @@ function MonthWeeks({ calendarMonth, coverWidth }: { calendarMonth: CalendarMont
 
 /** The month's days in weeks that start on the device's first weekday. */
 export function MonthGrid({ calendarMonth, prerenderedMonth }: MonthGridProps): ReactNode {
-    const estimatedWidth = Math.min(useWindowDimensions().width - 2 * SCREEN_MARGIN, MAX_ESTIMATED_WIDTH);
-    const [coverWidth, setCoverWidth] = useState(computeCoverWidth(estimatedWidth));
+    const contentWidth = useWindowDimensions().width - 2 * SCREEN_MARGIN;
+    // On the narrowest phones, the grid extends into the screen margins to reach MIN_GRID_WIDTH.
+    const marginHorizontal = Math.max(-SCREEN_MARGIN, Math.min(0, (contentWidth - MIN_GRID_WIDTH) / 2));
+    const estimatedWidth = Math.min(contentWidth - 2 * marginHorizontal, MAX_ESTIMATED_WIDTH);
+    const [gridWidth, handleLayout] = useMeasuredWidth(estimatedWidth);
+    const coverWidth = Math.floor(gridWidth / DAYS_PER_WEEK) - SPACING.xs;
     const hiddenMonths = prerenderedMonth && prerenderedMonth.month !== calendarMonth.month ? [prerenderedMonth] : [];
 
-    function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
-        // A hidden view measures 0.
-        if (layout.width > 0) {
-            setCoverWidth(computeCoverWidth(layout.width));
-        }
-    }
-
     return (
-        <View onLayout={handleLayout} style={styles.grid}>
+        <View testID="month-grid" onLayout={handleLayout} style={[styles.grid, { marginHorizontal }]}>
             <View aria-hidden style={styles.week}>
                 {listWeekDates(calendarMonth.month, getFirstWeekday()).map((date, dayIndex) => (
                     <AppText key={dayIndex} variant="label" color="textMuted" isCentered style={styles.cell}>
