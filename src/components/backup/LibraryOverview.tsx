@@ -3,7 +3,7 @@ import { View } from "react-native";
 
 import { CoverFan } from "@/components/cover/CoverFan";
 import { EmptyState } from "@/components/ui/EmptyState";
-import { StatTile, StatTileRow } from "@/components/ui/StatTile";
+import { StatTiles } from "@/components/ui/StatTiles";
 import type { LibrarySummary } from "@/models/backup-summary";
 import { SPACING } from "@/styles/layout";
 import { formatNumber, pluralizeNoun } from "@/utils/number-format";
@@ -25,11 +25,13 @@ export function LibraryOverview({ summary, title, message }: LibraryOverviewProp
                 message={message}
             />
             {bookCount > 0 && (
-                <StatTileRow>
-                    <StatTile value={formatNumber(bookCount)} label={pluralizeNoun(bookCount, "book")} />
-                    <StatTile value={formatNumber(readCount)} label={pluralizeNoun(readCount, "read")} />
-                    <StatTile value={formatNumber(journalEntryCount)} label="in Journal" />
-                </StatTileRow>
+                <StatTiles
+                    tiles={[
+                        { value: formatNumber(bookCount), label: pluralizeNoun(bookCount, "book") },
+                        { value: formatNumber(readCount), label: pluralizeNoun(readCount, "read") },
+                        { value: formatNumber(journalEntryCount), label: "in Journal" },
+                    ]}
+                />
             )}
         </View>
     );

@@ -1,9 +1,8 @@
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
 
 import { TextButton } from "@/components/controls/TextButton";
 import { FigureRows } from "@/components/insights/FigureRows";
-import { FigureTile } from "@/components/insights/FigureTile";
+import { FigureTiles } from "@/components/insights/FigureTiles";
 import { FilteredReadRow } from "@/components/insights/FilteredReadRow";
 import { navigateToReads } from "@/components/insights/navigate-to-reads";
 import { BookRowsSkeleton } from "@/components/skeletons/BookRowsSkeleton";
@@ -11,7 +10,6 @@ import { AppText } from "@/components/ui/AppText";
 import { QueryView } from "@/components/ui/QueryView";
 import { RowGroup } from "@/components/ui/RowGroup";
 import { Section } from "@/components/ui/Section";
-import { StatTileRow } from "@/components/ui/StatTile";
 import { useFilteredReads } from "@/hooks/insights/use-period-statistics";
 import type { CalendarMonth } from "@/models/calendar";
 import { createHourFigure, createPageFigure, type Figure, listUnloggedFigures } from "@/models/figures";
@@ -21,8 +19,6 @@ import { formatDate } from "@/utils/date-format";
 import { formatNumber, pluralizeNoun } from "@/utils/number-format";
 
 const PREVIEW_BOOK_COUNT = 4;
-
-const styles = StyleSheet.create({ halfRow: { flexGrow: 1, flexBasis: "40%" } });
 
 function FinishedBooksSection({ month, finishedCount }: { month: Period; finishedCount: number }): ReactNode {
     const query = useFilteredReads({ period: month, kind: "finished" }, PREVIEW_BOOK_COUNT);
@@ -64,13 +60,7 @@ export function MonthSummary({ calendarMonth }: { calendarMonth: CalendarMonth }
                     Tap a day to log what you read, and its cover appears there.
                 </AppText>
             )}
-            <StatTileRow>
-                {figures.map((figure) => (
-                    <View key={figure.kind} style={styles.halfRow}>
-                        <FigureTile period={month} figure={figure} />
-                    </View>
-                ))}
-            </StatTileRow>
+            <FigureTiles period={month} figures={figures} />
             <FigureRows period={month} figures={listUnloggedFigures(totals)} />
             {totals.finishedCount > 0 && (
                 <FinishedBooksSection key={month} month={month} finishedCount={totals.finishedCount} />

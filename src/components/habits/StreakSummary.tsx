@@ -5,7 +5,7 @@ import { useLogDay } from "@/components/calendar/use-log-day";
 import { TextButton } from "@/components/controls/TextButton";
 import { AppText } from "@/components/ui/AppText";
 import { Icon } from "@/components/ui/Icon";
-import { StatTile, StatTileRow } from "@/components/ui/StatTile";
+import { StatTiles } from "@/components/ui/StatTiles";
 import { useToday } from "@/context/today-context";
 import type { StreakTotals } from "@/models/streak";
 import { SPACING } from "@/styles/layout";
@@ -37,13 +37,15 @@ export function StreakSummary({ totals }: { totals: StreakTotals }): ReactNode {
                     <TextButton label="Log today's reading" icon="add" onPress={() => logDay(today)} />
                 )}
             </View>
-            <StatTileRow>
-                <StatTile value={formatNumber(totals.longestDayCount)} label="longest streak" />
-                <StatTile
-                    value={formatNumber(totals.totalDayCount)}
-                    label={`${pluralizeNoun(totals.totalDayCount, "day")} read in all`}
-                />
-            </StatTileRow>
+            <StatTiles
+                tiles={[
+                    { value: formatNumber(totals.longestDayCount), label: "longest streak" },
+                    {
+                        value: formatNumber(totals.totalDayCount),
+                        label: `${pluralizeNoun(totals.totalDayCount, "day")} read in all`,
+                    },
+                ]}
+            />
         </>
     );
 }

@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 import { CoverFan } from "@/components/cover/CoverFan";
 import { AppText } from "@/components/ui/AppText";
-import { StatTile, StatTileRow } from "@/components/ui/StatTile";
+import { StatTiles } from "@/components/ui/StatTiles";
 import type { ImportSummary } from "@/importers/import-summary";
 import { SPACING } from "@/styles/layout";
 import { formatNumber, pluralizeNoun } from "@/utils/number-format";
@@ -35,11 +35,13 @@ export function ImportHeadline({ summary, title, caption }: ImportHeadlineProps)
                     {`${name} · ${caption}`}
                 </AppText>
             </View>
-            <StatTileRow>
-                <StatTile value={formatNumber(summary.newBookCount)} label={newLabel} />
-                <StatTile value={formatNumber(summary.mergedRows.length)} label="merged" />
-                <StatTile value={formatNumber(summary.skippedRows.length)} label="skipped" />
-            </StatTileRow>
+            <StatTiles
+                tiles={[
+                    { value: formatNumber(summary.newBookCount), label: newLabel },
+                    { value: formatNumber(summary.mergedRows.length), label: "merged" },
+                    { value: formatNumber(summary.skippedRows.length), label: "skipped" },
+                ]}
+            />
         </>
     );
 }
