@@ -13,7 +13,7 @@ export function CoverTint({ book }: { book: Book }): ReactNode {
     return (
         <LinearGradient
             colors={[applyOpacity(color, 0.26), applyOpacity(color, 0)]}
-            style={{ position: "absolute", width: "100%", height: 320 }}
+            style={{ position: "absolute", width: "100%", height: 320, pointerEvents: "none" }}
         />
     );
 }

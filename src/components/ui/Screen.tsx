@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { View } from "react-native";
+import { Platform, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { IconButton } from "@/components/controls/IconButton";
@@ -7,6 +7,7 @@ import { createStylesHook } from "@/hooks/theme/create-styles-hook";
 import { CONTENT_MAX_WIDTHS, MIN_TOUCH_SIZE, SPACING } from "@/styles/layout";
 
 import { AppText } from "./AppText";
+import { forwardWheelEvent } from "./forward-wheel-event";
 import { navigateBack } from "./navigate-back";
 
 export interface ScreenProps {
@@ -44,9 +45,10 @@ export function Screen({
 }: ScreenProps): ReactNode {
     const styles = useStyles();
     const insets = useSafeAreaInsets();
+    const wheelProps = Platform.OS === "web" && { onWheel: forwardWheelEvent };
 
     return (
-        <View style={styles.screen}>
+        <View style={styles.screen} {...wheelProps}>
             {background}
             <View style={[styles.column, { paddingTop: insets.top, maxWidth: CONTENT_MAX_WIDTHS[width] }]}>
                 <View style={styles.header}>
