@@ -4,7 +4,14 @@ import { View } from "react-native";
 import { useVirtualRange } from "./use-virtual-range";
 import { END_REACHED_THRESHOLD, type VirtualListProps } from "./virtual-list-props";
 
-const SCROLL_STYLE: CSSProperties = { flex: "1 1 0", overflow: "hidden auto", willChange: "scroll-position" };
+// The virtualizer corrects the scroll offset when an item resizes, so the browser must not do so too.
+const SCROLL_STYLE: CSSProperties = {
+    flex: "1 1 0",
+    overflow: "hidden auto",
+    willChange: "scroll-position",
+    overflowAnchor: "none",
+};
+const ITEM_STYLE: CSSProperties = { display: "flex", flexDirection: "column" };
 
 type ItemContentProps<Item> = { item: Item; index: number } & Pick<VirtualListProps<Item>, "renderItem">;
 
@@ -26,6 +33,7 @@ export function VirtualList<Item>(props: VirtualListProps<Item>): ReactNode {
         scrollRef,
         getKey: (index) => getItemKey?.(items[index] as Item) ?? index,
     });
+    const firstItemOffset = (virtualItems[0]?.start ?? headerHeight) - headerHeight;
     const remainingHeight = headerHeight + totalHeight - (virtualItems.at(-1)?.end ?? 0);
     const isEndReached = remainingHeight < END_REACHED_THRESHOLD * window.innerHeight;
 
@@ -49,24 +57,13 @@ export function VirtualList<Item>(props: VirtualListProps<Item>): ReactNode {
         >
             <View style={props.contentContainerStyle}>
                 <View onLayout={(event) => setHeaderHeight(event.nativeEvent.layout.height)}>{header}</View>
-                <View style={{ height: totalHeight }}>
-                    {virtualItems.map(({ key, index, start }) => (
-                        <div
-                            key={key}
-                            ref={measureItem}
-                            data-index={index}
-                            style={{
-                                position: "absolute",
-                                top: start - headerHeight,
-                                width: "100%",
-                                display: "flex",
-                                flexDirection: "column",
-                            }}
-                        >
+                <div style={{ minHeight: totalHeight - firstItemOffset, paddingTop: firstItemOffset }}>
+                    {virtualItems.map(({ key, index }) => (
+                        <div key={key} ref={measureItem} data-index={index} style={ITEM_STYLE}>
                             <MemoizedItemContent item={items[index] as Item} index={index} renderItem={renderItem} />
                         </div>
                     ))}
-                </View>
+                </div>
                 {items.length === 0 && props.emptyState}
                 {props.footer}
             </View>

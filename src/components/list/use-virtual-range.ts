@@ -31,18 +31,19 @@ interface VirtualRange {
 /** The points beyond each edge of the viewport in which items are mounted. */
 const OVERSCAN_DISTANCE = 400;
 
-// A covered screen has `display: none`, so its sizes are 0. Ignoring them keeps its items and its scroll offset.
+// A covered screen has `display: none`, so its sizes and scroll offset read 0. Their last values are kept.
 const OBSERVERS: Partial<VirtualizerOptions<HTMLDivElement, Element>> = {
     observeElementRect: (virtualizer, onResize) =>
         observeElementRect(virtualizer, (rect) => rect.height > 0 && onResize(rect)),
     measureElement: (element, entry, virtualizer) =>
         measureElement(element, entry, virtualizer) ||
         (virtualizer.measurementsCache[virtualizer.indexFromElement(element)]?.size ?? 0),
-    // A transition renders new items in slices between frames.
     observeElementOffset: (virtualizer, onScroll) =>
-        observeElementOffset(virtualizer, (offset, isScrolling) =>
-            startTransition(() => onScroll(offset, isScrolling)),
-        ),
+        observeElementOffset(virtualizer, (offset, isScrolling) => {
+            const isCovered = offset === 0 && virtualizer.scrollElement?.clientHeight === 0;
+            // A transition renders new items in slices between frames.
+            startTransition(() => onScroll(isCovered ? (virtualizer.scrollOffset ?? 0) : offset, isScrolling));
+        }),
 };
 
 /** Web only. Tracks which of `items` are near the viewport of the element in `scrollRef`. */
