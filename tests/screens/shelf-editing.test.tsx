@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
+import { router } from "expo-router";
 import { BackHandler, Platform } from "react-native";
 
 import { createRecord, listLiveRecords } from "@tests/support/factories";
@@ -232,6 +233,14 @@ describe("two books selected by a long press", () => {
             act(() => void handleBackPress());
 
             expect(screen.getByRole("heading", { name: "Want to read" })).toBeOnTheScreen();
+        });
+
+        test("leaves Android back to the screen that covers the selection", async () => {
+            const [, handleBackPress] = addBackListener.mock.lastCall;
+
+            await act(async () => router.navigate("/about"));
+
+            expect(handleBackPress()).toBe(false);
         });
     }
 });
