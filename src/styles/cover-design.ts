@@ -14,6 +14,11 @@ export type CoverPatternName = (typeof COVER_PATTERNS)[number];
 export type CoverColorSet = (typeof coverColors)[number];
 export type CoverDesign = CoverColorSet & { colorSetIndex: number; pattern: CoverPatternName };
 
+/** Returns the corner radius of a cover that is `width` wide. */
+export function getCoverRadius(width: number): number {
+    return Math.max(3, width * 0.04);
+}
+
 /** Returns the colors and pattern of the generated cover of `book`. They depend only on its title and first author. */
 export function getCoverDesign(book: BookCoverFields): CoverDesign {
     const hash = hashText(`${book.title}\n${book.authors[0] ?? ""}`);

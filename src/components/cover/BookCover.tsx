@@ -3,7 +3,7 @@ import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
 
 import type { BookCoverFields } from "@/models/book";
 import { SHADOWS } from "@/styles/colors";
-import { COVER_ASPECT_RATIO, getCoverDesign } from "@/styles/cover-design";
+import { COVER_ASPECT_RATIO, getCoverDesign, getCoverRadius } from "@/styles/cover-design";
 
 import { getCoverColorStyles } from "./cover-color-styles";
 import { GeneratedCover } from "./GeneratedCover";
@@ -15,16 +15,21 @@ interface BookCoverProps {
     style?: StyleProp<ViewStyle>;
 }
 
-const styles = StyleSheet.create({ cover: { overflow: "hidden", boxShadow: SHADOWS.cover } });
+// A rounded clip is costly to draw, and only an image needs one.
+const styles = StyleSheet.create({
+    generatedCover: { boxShadow: SHADOWS.cover },
+    imageCover: { boxShadow: SHADOWS.cover, overflow: "hidden" },
+});
 
 /** A 2:3 cover: the book's stored image, or a generated one. It is decorative, and never loads a `coverUrl`. */
 export function BookCover({ book, width, style }: BookCoverProps): ReactNode {
     const design = getCoverDesign(book);
     const generatedCover = <GeneratedCover book={book} design={design} width={width} />;
-    const sizeStyle = { width, height: width / COVER_ASPECT_RATIO, borderRadius: Math.max(3, width * 0.04) };
+    const sizeStyle = { width, height: width / COVER_ASPECT_RATIO, borderRadius: getCoverRadius(width) };
+    const frameStyle = book.coverLocalPath ? styles.imageCover : styles.generatedCover;
 
     return (
-        <View aria-hidden style={[sizeStyle, styles.cover, getCoverColorStyles(design).fill, style]}>
+        <View aria-hidden style={[sizeStyle, frameStyle, getCoverColorStyles(design).fill, style]}>
             {book.coverLocalPath ? (
                 <StoredCoverImage coverLocalPath={book.coverLocalPath} fallback={generatedCover} />
             ) : (

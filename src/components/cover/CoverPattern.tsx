@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import Svg, { Path } from "react-native-svg";
 
 import type { CoverDesign, CoverPatternName } from "@/styles/cover-design";
@@ -19,12 +19,14 @@ const PATTERN_PATHS: Record<CoverPatternName, { front: string; back?: string }> 
     },
 };
 
+const styles = StyleSheet.create({ offset: { top: "45.33%" } });
+
 /** The motif of `design`, drawn below the title's space on a cover that is `width` wide. */
 export function CoverPattern({ design, width }: { design: CoverDesign; width: number }): ReactNode {
     const { front, back } = PATTERN_PATHS[design.pattern];
     return (
         // The View holds the offset, because view-shot's web capture draws a positioned <svg> blank.
-        <View style={{ top: width * 0.68 }}>
+        <View style={styles.offset}>
             <Svg width={width} height={width * 0.6} viewBox="0 0 100 60" fill={design.patternColor}>
                 {back !== undefined && <Path d={back} fillOpacity={0.6} />}
                 <Path d={front} />

@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, Text, View } from "react-native";
 
 import type { BookCoverFields } from "@/models/book";
-import { COVER_EDGE_COLORS, type CoverDesign } from "@/styles/cover-design";
+import { COVER_EDGE_COLORS, type CoverDesign, getCoverRadius } from "@/styles/cover-design";
 import { FONT_FAMILIES } from "@/styles/typography";
 import { estimateTextWidth, fitFontSize, removeSubtitle, roundDownFontSize } from "@/utils/text-fit";
 
@@ -54,11 +54,12 @@ export function GeneratedCover({ book, design, width }: GeneratedCoverProps): Re
     };
     const fontSize = fitFontSize(title, titleBox);
     const author = (book.authors[0] ?? "").toUpperCase();
+    const radius = getCoverRadius(width);
 
     return (
         <>
             <CoverPattern design={design} width={width} />
-            <View style={styles.edge} />
+            <View style={[{ borderTopLeftRadius: radius, borderBottomLeftRadius: radius }, styles.edge]} />
             <Text
                 allowFontScaling={false}
                 style={[{ fontSize, lineHeight: fontSize * TITLE_LINE_HEIGHT }, styles.title, colorStyle]}

@@ -3,7 +3,7 @@ import { View } from "react-native";
 
 import { BookCover } from "@/components/cover/BookCover";
 import type { BookCoverFields } from "@/models/book";
-import { COVER_ASPECT_RATIO } from "@/styles/cover-design";
+import { COVER_ASPECT_RATIO, getCoverRadius } from "@/styles/cover-design";
 
 import { useCardAppearance } from "./card-context";
 import { CardText } from "./CardText";
@@ -11,7 +11,7 @@ import { CardText } from "./CardText";
 const OUTLINE_WIDTH = 0.75;
 
 function getCornerRadius(width: number): number {
-    return Math.max(3, width * 0.04) + OUTLINE_WIDTH;
+    return getCoverRadius(width) + OUTLINE_WIDTH;
 }
 
 /** A BookCover with an outline, which separates it from a card of a similar color. */
