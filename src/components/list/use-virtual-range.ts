@@ -58,10 +58,11 @@ export function useVirtualRange(options: VirtualRangeOptions): VirtualRange {
         if (hasNewItems && range.startIndex === 0) {
             return defaultRangeExtractor({ ...range, overscan: 0 });
         }
-        // With a fixed length, one commit both mounts an item and unmounts another.
-        const viewportItemCount = Math.floor(windowSize.height / estimatedItemHeight);
-        const startIndex = Math.min(range.startIndex, range.endIndex - viewportItemCount);
-        return defaultRangeExtractor({ ...range, startIndex });
+        // Each commit repaints the whole list, so both ends of the range move together, by one screen of items.
+        const batchSize = Math.max(1, Math.floor(windowSize.height / estimatedItemHeight));
+        const endIndex = Math.ceil(range.endIndex / batchSize) * batchSize;
+        const startIndex = Math.min(range.startIndex, endIndex - 2 * batchSize + 1);
+        return defaultRangeExtractor({ ...range, startIndex, endIndex });
     }
 
     const virtualizer = useVirtualizer({
