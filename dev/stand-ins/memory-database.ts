@@ -4,7 +4,8 @@ import path from "node:path";
 import { migrate } from "drizzle-orm/sqlite-proxy/migrator";
 
 import { type Clock, systemClock } from "@/services/clock";
-import { createConnection, createDatabase, type Database } from "@/storage/database";
+import { createConnection } from "@/storage/connection";
+import { createDatabase, type Database } from "@/storage/database";
 
 import { createSqlJsDriver } from "./sqljs-driver";
 

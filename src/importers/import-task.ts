@@ -1,4 +1,5 @@
 import { splitIntoBatches } from "@/utils/collections";
+import { yieldToEventLoop } from "@/utils/event-loop";
 
 export type ImportStep =
     "reading" | "parsing" | "validating" | "indexing" | "matching" | "merging" | "covers" | "saving";
@@ -34,7 +35,7 @@ export function createImportTask(signal?: AbortSignal, onProgress?: (progress: I
                     progressTime = Date.now();
                     onProgress?.({ step, fraction });
                 }
-                await new Promise((resolve) => setTimeout(resolve, 0));
+                await yieldToEventLoop();
                 sliceStartTime = Date.now();
             }
             if (signal?.aborted) {

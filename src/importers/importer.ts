@@ -4,6 +4,7 @@ import type { Clock } from "@/services/clock";
 import type { CoverStore, StoredCover } from "@/services/cover-store";
 import { deleteUnusedCovers } from "@/storage/cover-storage";
 import type { Database } from "@/storage/database";
+import { createSequentialIdGenerator } from "@/storage/sequential-ids";
 import type { Connection } from "@/storage/transaction";
 import { toCalendarDate } from "@/utils/dates";
 
@@ -59,7 +60,8 @@ export async function previewImport(
     const request = { ...(await validateCandidates(parsedFile, task)), source: file.source, options };
 
     const libraryVersion = await getLibraryVersion(database.connection);
-    const plan = await planImport({ connection: database.connection, now, createId }, request, task);
+    const context = { connection: database.connection, now, createId: createSequentialIdGenerator(createId) };
+    const plan = await planImport(context, request, task);
     return { request, summary: summarizeImport(request, plan), plan, libraryVersion };
 }
 
@@ -93,7 +95,7 @@ export async function commitImport(
     const { database, coverStore } = dependencies;
     const coverByBookId = new Map<string, StoredCover>();
     try {
-        return await database.write(async (transaction) => {
+        return await database.writeInBulk(async (transaction) => {
             // Sync can change the library while the preview is on screen.
             const isPlanCurrent = (await getLibraryVersion(transaction.connection)) === preview.libraryVersion;
             const plan = isPlanCurrent ? preview.plan : await planImport(transaction, preview.request, task);

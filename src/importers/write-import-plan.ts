@@ -1,40 +1,13 @@
 import type { RecordInput, RecordType } from "@/models/records";
 import type { StoredCover } from "@/services/cover-store";
-import {
-    getServerTime,
-    type PreparedWrite,
-    prepareInsert,
-    type RecordChanges,
-    updateRecords,
-} from "@/storage/record-writes";
+import { insertRecords, type RecordChanges, updateRecords, WRITE_BATCH_SIZE } from "@/storage/record-writes";
 import type { Transaction } from "@/storage/transaction";
 import { splitIntoBatches } from "@/utils/collections";
 
 import type { ImportTask } from "./import-task";
 import type { ImportPlan } from "./plan/plan-import";
 
-const WRITE_BATCH_SIZE = 500;
-
-type PrepareBatch = () => PreparedWrite;
-
-/** Writes `batches` in order, preparing each while SQLite's thread stores the previous one. */
-async function writeBatches(batches: readonly PrepareBatch[], task: ImportTask): Promise<void> {
-    let runningWrite = Promise.resolve();
-    try {
-        for (const [index, prepareBatch] of batches.entries()) {
-            const writeBatch = prepareBatch();
-            await runningWrite;
-            await task.reportProgress("saving", index / batches.length);
-            runningWrite = writeBatch();
-            // Its first statement is sent within the current task.
-            await Promise.race([runningWrite, new Promise((resolve) => setTimeout(resolve, 0))]);
-        }
-    } finally {
-        // A rollback must not start while a write is running.
-        await runningWrite;
-    }
-    await task.reportProgress("saving", 1);
-}
+type WriteBatch = () => Promise<unknown>;
 
 /** Writes the records of `plan` in `transaction`, giving each book its cover from `coverByBookId`. */
 export async function writeImportPlan(
@@ -43,17 +16,14 @@ export async function writeImportPlan(
     coverByBookId: ReadonlyMap<string, StoredCover>,
     task: ImportTask,
 ): Promise<void> {
-    const serverTime = await getServerTime(transaction);
-
-    function batchInserts<Type extends RecordType>(type: Type, inputs: RecordInput<Type>[]): PrepareBatch[] {
+    function batchInserts<Type extends RecordType>(type: Type, inputs: RecordInput<Type>[]): WriteBatch[] {
         const inputBatches = splitIntoBatches(inputs, WRITE_BATCH_SIZE);
-        return inputBatches.map((batch) => () => prepareInsert(transaction, type, batch, serverTime));
+        return inputBatches.map((batch) => () => insertRecords(transaction, type, batch));
     }
 
-    // An update reads its records first, so nothing of it can be prepared.
-    function batchUpdates<Type extends RecordType>(type: Type, changesList: RecordChanges<Type>[]): PrepareBatch[] {
+    function batchUpdates<Type extends RecordType>(type: Type, changesList: RecordChanges<Type>[]): WriteBatch[] {
         const changeBatches = splitIntoBatches(changesList, WRITE_BATCH_SIZE);
-        return changeBatches.map((batch) => () => () => updateRecords(transaction, type, batch));
+        return changeBatches.map((batch) => () => updateRecords(transaction, type, batch));
     }
 
     const addCover = <Fields extends { id: string }>(book: Fields): Fields =>
@@ -82,5 +52,9 @@ export async function writeImportPlan(
         ...batchUpdates("note", changedNotes),
         ...batchInserts("shelf", newShelves),
     ];
-    await writeBatches(batches, task);
+    for (const [index, writeBatch] of batches.entries()) {
+        await task.reportProgress("saving", index / batches.length);
+        await writeBatch();
+    }
+    await task.reportProgress("saving", 1);
 }

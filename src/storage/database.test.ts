@@ -1,6 +1,6 @@
 import { sql } from "drizzle-orm";
 
-import { createTestDevice } from "@tests/support/test-device";
+import { createTestDevice, failStatements } from "@tests/support/test-device";
 
 import { listRecords } from "./record-queries";
 import { insertRecord } from "./record-writes";
@@ -57,4 +57,76 @@ test("hides the rows of an open transaction from a concurrent query", async () =
     await Promise.allSettled([failingWrite]);
 
     expect(await concurrentQuery).toEqual([]);
+});
+
+describe("writeInBulk", () => {
+    test("continues while its previous statement is running", async () => {
+        const { database, driver } = await createTestDevice();
+
+        const progress = await new Promise((resolve) => {
+            void database.writeInBulk(async ({ connection }) => {
+                jest.spyOn(driver, "executeSql").mockReturnValue(new Promise(() => {}));
+                await connection.run(sql`delete from books`);
+                resolve("continued");
+            });
+        });
+
+        expect(progress).toBe("continued");
+    });
+
+    test("reads the rows that it has written", async () => {
+        const { database } = await createTestDevice();
+
+        const books = await database.writeInBulk(async (transaction) => {
+            await insertRecord(transaction, "book", { title: "Dune" });
+            return listRecords(transaction.connection, "book");
+        });
+
+        expect(books).toMatchObject([{ title: "Dune" }]);
+    });
+
+    test("runs no statement between a failed one and the rollback", async () => {
+        const device = await createTestDevice();
+        const executeSql = failStatements(device, /delete from books/);
+
+        const failingWrite = device.database.writeInBulk(async ({ connection }) => {
+            await connection.run(sql`delete from books`);
+            await connection.run(sql`delete from reads`);
+        });
+        await Promise.allSettled([failingWrite]);
+
+        expect(executeSql.mock.calls.map(([statement]) => statement)).toEqual([
+            "begin",
+            "delete from books",
+            "rollback",
+        ]);
+    });
+
+    test("rolls back when its last statement fails", async () => {
+        const device = await createTestDevice();
+        failStatements(device, /insert into "book_tags"/);
+
+        const failingWrite = device.database.writeInBulk((transaction) =>
+            insertRecord(transaction, "book", { title: "Dune", authors: ["Frank Herbert"] }),
+        );
+
+        await expect(failingWrite).rejects.toThrow("disk is full");
+        expect(await listRecords(device.database.connection, "book")).toEqual([]);
+    });
+
+    test("does not roll back while a statement is running", async () => {
+        const { database, driver } = await createTestDevice();
+        const executeSql = jest.spyOn(driver, "executeSql");
+
+        await new Promise((resolve) => {
+            void database.writeInBulk(async ({ connection }) => {
+                executeSql.mockReturnValue(new Promise(() => {}));
+                await connection.run(sql`delete from books`);
+                setImmediate(resolve);
+                throw new Error("Write failed");
+            });
+        });
+
+        expect(executeSql).toHaveBeenLastCalledWith("delete from books", []);
+    });
 });

@@ -37,12 +37,14 @@ async function recomputeBookResults(connection: Connection, bookIds: string[]): 
 }
 
 /**
- * Recomputes each Session's `fromPos`, and each book's ratings and finish date, for the books that `transaction`
- * changed. It leaves `updatedAt` and the dirty flag as they are.
+ * Recomputes each Session's `fromPos`, and each book's ratings and finish date, for `changedBookIds`.
+ * It leaves `updatedAt` and the dirty flag as they are.
  */
-export async function recomputeDerivedProgress(transaction: Transaction): Promise<void> {
-    const { connection, changedScopes } = transaction;
-    const bookIds = [...transaction.changedBookIds];
+export async function recomputeDerivedProgress(
+    connection: Connection,
+    { changedScopes, changedBookIds }: Pick<Transaction, "changedScopes" | "changedBookIds">,
+): Promise<void> {
+    const bookIds = [...changedBookIds];
     if (changedScopes.has("read")) {
         changedScopes.add("book").add("session");
     }

@@ -1,10 +1,9 @@
-import { type SQL, sql } from "drizzle-orm";
-
 import { type Book, TAG_KINDS, type TagKind } from "@/models/book";
 import { normalizeText } from "@/utils/text";
 
 import { bookTags } from "./schema/books";
-import { buildUpserts, isInList } from "./sql-helpers";
+import { isInList, upsertTuples } from "./sql-helpers";
+import type { Connection } from "./transaction";
 
 const TAG_FIELDS = ["bookId", "kind", "key", "label"] satisfies (keyof typeof bookTags.$inferInsert)[];
 
@@ -34,12 +33,10 @@ function listTagTuples(books: readonly Book[]): string[][] {
     return tuples;
 }
 
-/** Returns the statements that rebuild the `book_tags` rows of `changedBooks`. A deleted book has none. */
-export function buildTagStatements(changedBooks: readonly Book[]): SQL[] {
+/** Rebuilds the `book_tags` rows of `changedBooks`. A deleted book has none. */
+export async function rebuildTags(connection: Connection, changedBooks: readonly Book[]): Promise<void> {
     const bookIds = changedBooks.map((book) => book.id);
     const tuples = listTagTuples(changedBooks.filter((book) => !book.deleted));
-    return [
-        sql`delete from ${bookTags} where ${isInList(bookTags.bookId, bookIds)}`,
-        ...buildUpserts(bookTags, TAG_FIELDS, tuples),
-    ];
+    await connection.delete(bookTags).where(isInList(bookTags.bookId, bookIds));
+    await upsertTuples(connection, bookTags, TAG_FIELDS, tuples);
 }

@@ -1,7 +1,8 @@
 import type { ExpoSQLiteDatabase } from "drizzle-orm/expo-sqlite";
 import { migrate } from "drizzle-orm/expo-sqlite/migrator";
 
-import { createConnection, createDatabase, type Database, type DatabaseDependencies } from "./database";
+import { createConnection } from "./connection";
+import { createDatabase, type Database, type DatabaseDependencies } from "./database";
 import migrations from "./migrations/migrations";
 
 /** Applies pending migrations in one transaction. On failure it closes the driver and leaves the data as it was. */

@@ -3,41 +3,20 @@ import { z } from "zod";
 import type { RecordMetadata } from "@/models/fields";
 import { parseRecords, type RecordByType, type RecordInput, type RecordType } from "@/models/records";
 import { getTombstoneFields } from "@/models/tombstones";
+import { splitIntoBatches } from "@/utils/collections";
 
 import { getLocalValue, type LocalValue } from "./local-value-storage";
 import { listRecordsById } from "./record-queries";
-import { buildRecordStatements, type RecordOrigin } from "./record-statements";
-import { runStatements } from "./sql-helpers";
+import { type RecordOrigin, upsertRecordRows } from "./record-rows";
 import type { Transaction } from "./transaction";
+
+/** The most records that one statement stores. */
+export const WRITE_BATCH_SIZE = 1000;
 
 /** Server time minus device time, in milliseconds. Sync sets it; it is absent in Device mode. */
 export const SERVER_CLOCK_OFFSET: LocalValue<number> = { key: "serverClockOffset", schema: z.int() };
 
 export type RecordChanges<Type extends RecordType> = Partial<RecordByType[Type]> & { id: string };
-
-/** Runs statements that are already built. */
-export type PreparedWrite = () => Promise<void>;
-
-function prepareWrite<Type extends RecordType>(
-    transaction: Transaction,
-    type: Type,
-    records: readonly RecordByType[Type][],
-    origin: RecordOrigin,
-): PreparedWrite {
-    const statements = buildRecordStatements(type, records, origin);
-    return async () => {
-        await runStatements(transaction.connection, statements);
-        transaction.changedScopes.add(type);
-        transaction.hasLocalChanges ||= origin === "local";
-        for (const record of records) {
-            if ("bookId" in record) {
-                transaction.changedBookIds.add(record.bookId);
-            } else if (type === "book") {
-                transaction.changedBookIds.add(record.id);
-            }
-        }
-    };
-}
 
 /** Stores validated `records` with the versions that they carry, as a restore or a pull does. */
 export async function putRecords<Type extends RecordType>(
@@ -46,34 +25,31 @@ export async function putRecords<Type extends RecordType>(
     records: readonly RecordByType[Type][],
     origin: RecordOrigin,
 ): Promise<void> {
-    if (records.length > 0) {
-        await prepareWrite(transaction, type, records, origin)();
+    if (records.length === 0) {
+        return;
+    }
+    for (const batch of splitIntoBatches(records, WRITE_BATCH_SIZE)) {
+        await upsertRecordRows(transaction.connection, type, batch, origin);
+    }
+    transaction.changedScopes.add(type);
+    transaction.hasLocalChanges ||= origin === "local";
+    for (const record of records) {
+        if ("bookId" in record) {
+            transaction.changedBookIds.add(record.bookId);
+        } else if (type === "book") {
+            transaction.changedBookIds.add(record.id);
+        }
     }
 }
 
 /** Returns the start of `transaction` on the server's clock, in epoch milliseconds. */
-export async function getServerTime({ connection, now }: Transaction): Promise<number> {
-    return now + ((await getLocalValue(connection, SERVER_CLOCK_OFFSET)) ?? 0);
+async function getServerTime(transaction: Transaction): Promise<number> {
+    const { connection, now } = transaction;
+    transaction.serverTime ??= now + ((await getLocalValue(connection, SERVER_CLOCK_OFFSET)) ?? 0);
+    return transaction.serverTime;
 }
 
-/** Validates `drafts`, and gives each a version that wins over the `updatedAt` it carries, whatever `serverTime` is. */
-function createVersions<Type extends RecordType>(
-    transaction: Transaction,
-    type: Type,
-    drafts: readonly Partial<RecordMetadata>[],
-    serverTime: number,
-): RecordByType[Type][] {
-    const changeId = transaction.createId();
-    const versions = drafts.map((draft) => ({
-        ...draft,
-        id: draft.id ?? transaction.createId(),
-        createdAt: draft.createdAt ?? transaction.now,
-        updatedAt: Math.max(serverTime, (draft.updatedAt ?? 0) + 1),
-        changeId,
-    }));
-    return parseRecords(type, versions);
-}
-
+/** Validates and stores `drafts`. Each gets a version that wins over the `updatedAt` it carries, whatever the time is. */
 async function writeNewVersions<Type extends RecordType>(
     transaction: Transaction,
     type: Type,
@@ -82,19 +58,20 @@ async function writeNewVersions<Type extends RecordType>(
     if (drafts.length === 0) {
         return [];
     }
-    const records = createVersions(transaction, type, drafts, await getServerTime(transaction));
+    const serverTime = await getServerTime(transaction);
+    const changeId = transaction.createId();
+    // Adding fields after a leading spread is several times slower in V8.
+    const versions = drafts.map((draft) =>
+        Object.assign({}, draft, {
+            id: draft.id ?? transaction.createId(),
+            createdAt: draft.createdAt ?? transaction.now,
+            updatedAt: Math.max(serverTime, (draft.updatedAt ?? 0) + 1),
+            changeId,
+        }),
+    );
+    const records = parseRecords(type, versions);
     await putRecords(transaction, type, records, "local");
     return records;
-}
-
-/** Does the part of `insertRecords` that needs no database, so that it can overlap with another write. */
-export function prepareInsert<Type extends RecordType>(
-    transaction: Transaction,
-    type: Type,
-    inputs: readonly RecordInput<Type>[],
-    serverTime: number,
-): PreparedWrite {
-    return prepareWrite(transaction, type, createVersions(transaction, type, inputs, serverTime), "local");
 }
 
 /** Creates a record from each of `inputs`, and returns them in the same order. */

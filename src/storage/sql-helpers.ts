@@ -1,12 +1,9 @@
 import { and, getTableColumns, type SQL, sql, type SQLWrapper } from "drizzle-orm";
 import type { SQLiteTable } from "drizzle-orm/sqlite-core";
 
-import { splitIntoBatches } from "@/utils/collections";
 import { parseSearchWords } from "@/utils/text";
 
 import type { Connection } from "./transaction";
-
-const UPSERT_BATCH_SIZE = 2000;
 
 /** Like Drizzle's `inArray`, but binds one JSON parameter, so `values` can exceed SQLite's parameter limit. */
 export function isInList(column: SQLWrapper, values: readonly string[]): SQL {
@@ -32,9 +29,10 @@ function selectTuples(tuples: readonly unknown[][]): SQL {
         tuples.some((tuple) => !isSameCell(tuple[index], firstTuple[index])),
     );
     const json = JSON.stringify(tuples.map((tuple) => varyingIndexes.map((index) => tuple[index])));
+    // SQLite would convert an integer index to this path again for every row.
     const columns = firstTuple.map((value, index) =>
         varyingIndexes.includes(index)
-            ? sql.raw(`value ->> ${varyingIndexes.indexOf(index)}`)
+            ? sql.raw(`value ->> '$[${varyingIndexes.indexOf(index)}]'`)
             : sql`${JSON.stringify([value])} ->> 0`,
     );
     // Materializing parses each tuple once, not once per column.
@@ -43,26 +41,25 @@ function selectTuples(tuples: readonly unknown[][]): SQL {
         select ${sql.join(columns, sql`, `)} from batch`;
 }
 
-/** Returns the statements that insert or update `tuples`, each of which has one value per entry of `fields`. */
-export function buildUpserts(table: SQLiteTable, fields: readonly string[], tuples: readonly unknown[][]): SQL[] {
+/** Inserts or updates `tuples` in one statement. Each has one value per entry of `fields`. */
+export async function upsertTuples(
+    connection: Connection,
+    table: SQLiteTable,
+    fields: readonly string[],
+    tuples: readonly unknown[][],
+): Promise<void> {
+    if (tuples.length === 0) {
+        return;
+    }
     const columns = getTableColumns(table);
     const names = fields.map((field) => `"${columns[field]?.name}"`);
     const nameList = sql.raw(names.join(", "));
     const assignments = sql.raw(names.map((name) => `${name} = excluded.${name}`).join(", "));
 
     // SQLite's parser needs a WHERE clause between SELECT and ON CONFLICT.
-    return splitIntoBatches(tuples, UPSERT_BATCH_SIZE).map(
-        (batch) => sql`
-            insert into ${table} (${nameList}) ${selectTuples(batch)} where true
-            on conflict do update set ${assignments}`,
-    );
-}
-
-/** Runs `statements` one at a time, so that none runs after a failure has ended the transaction. */
-export async function runStatements(connection: Connection, statements: readonly SQL[]): Promise<void> {
-    for (const statement of statements) {
-        await connection.run(statement);
-    }
+    await connection.run(sql`
+        insert into ${table} (${nameList}) ${selectTuples(tuples)} where true
+        on conflict do update set ${assignments}`);
 }
 
 /** Inserts or updates `rows`, which all have the same fields. A field that is not a column is ignored. */
@@ -73,5 +70,5 @@ export function upsertRows(
 ): Promise<void> {
     const fields = Object.keys(getTableColumns(table)).filter((field) => field in (rows[0] ?? {}));
     const tuples = rows.map((row) => fields.map((field) => row[field]));
-    return runStatements(connection, buildUpserts(table, fields, tuples));
+    return upsertTuples(connection, table, fields, tuples);
 }

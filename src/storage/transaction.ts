@@ -14,6 +14,8 @@ export interface Transaction {
     connection: Connection;
     /** The device time when the transaction began, in epoch milliseconds. */
     now: number;
+    /** `now` on the server's clock. Null until the first new version needs it. */
+    serverTime: number | null;
     createId: () => string;
     /** The scopes whose queries are invalidated after the commit. */
     changedScopes: Set<DataScope>;

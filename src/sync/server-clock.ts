@@ -6,6 +6,7 @@ const MAX_CLOCK_SKEW_MS = 5 * 60 * 1000;
 
 /** Stores how far `serverTime` is from the device clock, which corrects the timestamps of later writes. */
 export function saveServerTime(transaction: Transaction, serverTime: number): Promise<void> {
+    transaction.serverTime = serverTime;
     return setLocalValue(transaction, SERVER_CLOCK_OFFSET, serverTime - transaction.now);
 }
 

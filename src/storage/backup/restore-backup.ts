@@ -51,7 +51,7 @@ async function commitRestore(stores: LibraryStores, backup: Backup, options: Res
         isReplacing || options.shouldApplyAppearance ? { ...backup.appearance } : {};
 
     try {
-        await database.write(async (transaction) => {
+        await database.writeInBulk(async (transaction) => {
             // The file counts as the last backup when the library holds nothing else.
             if (isReplacing || !(await hasAnyRecord(transaction.connection))) {
                 settingsChanges.lastBackupAt = Math.min(backup.exportedAt, transaction.now);

@@ -1,12 +1,11 @@
-import type { SQL } from "drizzle-orm";
-
 import type { Book } from "@/models/book";
 import { RECORD_SCHEMAS, type RecordByType, type RecordType } from "@/models/records";
 
 import { deriveColumns } from "./derived-columns";
-import { buildTagStatements } from "./derived-tags";
+import { rebuildTags } from "./derived-tags";
 import { RECORD_TABLES } from "./record-tables";
-import { buildUpserts } from "./sql-helpers";
+import { upsertTuples } from "./sql-helpers";
+import type { Connection } from "./transaction";
 
 const SYNC_STATE_BY_ORIGIN = {
     local: { isDirty: true, syncError: null },
@@ -16,15 +15,16 @@ const SYNC_STATE_BY_ORIGIN = {
 /** Where a version was made. A "local" one is marked dirty. */
 export type RecordOrigin = keyof typeof SYNC_STATE_BY_ORIGIN;
 
-/** Returns the statements that store `records` with their derived columns, tags and sync state. */
-export function buildRecordStatements<Type extends RecordType>(
+/** Stores one batch of `records` with their derived columns, tags and sync state. */
+export async function upsertRecordRows<Type extends RecordType>(
+    connection: Connection,
     type: Type,
     records: readonly RecordByType[Type][],
     origin: RecordOrigin,
-): SQL[] {
+): Promise<void> {
     const [firstRecord] = records;
     if (!firstRecord) {
-        return [];
+        return;
     }
     const syncState = SYNC_STATE_BY_ORIGIN[origin];
     const syncValues = Object.values(syncState);
@@ -36,6 +36,8 @@ export function buildRecordStatements<Type extends RecordType>(
             .map((field): unknown => record[field])
             .concat(Object.values(deriveColumns(type, record)), syncValues),
     );
-    const tagStatements = type === "book" ? buildTagStatements(records as readonly Book[]) : [];
-    return [...buildUpserts(RECORD_TABLES[type], fields, tuples), ...tagStatements];
+    await upsertTuples(connection, RECORD_TABLES[type], fields, tuples);
+    if (type === "book") {
+        await rebuildTags(connection, records as readonly Book[]);
+    }
 }
