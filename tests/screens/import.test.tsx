@@ -35,6 +35,13 @@ test("acceptance 7: a Goodreads file of 20 rows with 2 existing books gives 18 n
     expect(await listLiveRecords(device.database, "book")).toHaveLength(20);
 });
 
+test("lists a book once when several rows merge into it", async () => {
+    await previewFile(createGoodreadsFile({}, {}, {}));
+
+    expect(await screen.findAllByText("Listed more than once in this file")).toHaveLength(1);
+    expect(screen.getByText("2 merged")).toBeOnTheScreen();
+});
+
 test("shows how to get the selected source's file", async () => {
     await renderApp(device, "/import");
 

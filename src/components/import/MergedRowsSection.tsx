@@ -6,6 +6,7 @@ import { RowGroup } from "@/components/ui/RowGroup";
 import { Section } from "@/components/ui/Section";
 import { useOpenSheet } from "@/context/sheet-context";
 import type { MergedRow } from "@/importers/plan/match-candidates";
+import { groupByKey } from "@/utils/collections";
 import { formatNumber } from "@/utils/number-format";
 
 import { type RowDescription, RowListSheet } from "./RowListSheet";
@@ -19,6 +20,15 @@ function describeMergedRow({ title, libraryTitle }: MergedRow): RowDescription {
     return { title, subtitle: libraryTitle === title ? "Already in your library" : `Joins “${libraryTitle}”` };
 }
 
+/** Describes `mergedRows`. Rows with the same description become one, with their count. */
+function listMergedBooks(mergedRows: readonly MergedRow[]): RowDescription[] {
+    const groups = groupByKey(mergedRows.map(describeMergedRow), ({ title, subtitle }) => `${title}\n${subtitle}`);
+    return [...groups.values()].flatMap((rows) => {
+        const value = rows.length > 1 ? `${formatNumber(rows.length)} merged` : undefined;
+        return rows[0] ? { ...rows[0], value } : [];
+    });
+}
+
 /** The rows that join an existing book or another row. Renders nothing when there are none. */
 export function MergedRowsSection({ mergedRows }: { mergedRows: readonly MergedRow[] }): ReactNode {
     const openSheet = useOpenSheet();
@@ -26,12 +36,13 @@ export function MergedRowsSection({ mergedRows }: { mergedRows: readonly MergedR
         return null;
     }
 
+    const books = listMergedBooks(mergedRows);
     const showAllRows = (): void =>
         openSheet(
             <RowListSheet
                 title="Merged books"
                 explanation="Merging fills in empty details and adds new reads. It never overwrites what you’ve entered."
-                rows={mergedRows.map(describeMergedRow)}
+                rows={books}
             />,
         );
 
@@ -39,14 +50,14 @@ export function MergedRowsSection({ mergedRows }: { mergedRows: readonly MergedR
         <Section
             title="Merged books"
             action={
-                mergedRows.length > VISIBLE_ROW_COUNT && (
-                    <TextButton label={`See all ${formatNumber(mergedRows.length)}`} onPress={showAllRows} />
+                books.length > VISIBLE_ROW_COUNT && (
+                    <TextButton label={`See all ${formatNumber(books.length)}`} onPress={showAllRows} />
                 )
             }
         >
             <RowGroup>
-                {mergedRows.slice(0, VISIBLE_ROW_COUNT).map((row) => (
-                    <ListRow key={row.rowNumber} {...describeMergedRow(row)} />
+                {books.slice(0, VISIBLE_ROW_COUNT).map((book, index) => (
+                    <ListRow key={index} {...book} />
                 ))}
             </RowGroup>
         </Section>
