@@ -55,7 +55,7 @@ const EXPORTERS: AudibleExporter[] = [
 /** The Extractor starts these cells with an apostrophe, to keep a spreadsheet from converting them. */
 const APOSTROPHE_FIELDS = new Set<AudibleField>(["asin", "runtimeText", "progress", "rating"]);
 
-const EMPTY_VALUE_PATTERN = /^(not available|not applicable|-)?$/i;
+const PLACEHOLDER_PATTERN = /^(not available|not applicable|-)$/i;
 const HYPERLINK_PATTERN = /^=HYPERLINK\("[^"]*"[;,] ?(?:IMAGE\()?"(.*)"\)+$/i;
 
 /** Returns the exporter that writes `columnKeys`, if any. */
@@ -67,11 +67,8 @@ export function findAudibleExporter(columnKeys: ReadonlySet<string>): AudibleExp
 export function getAudibleValue(row: TableRow, field: AudibleField): string {
     for (const columnKey of COLUMN_ALIASES[field]) {
         const cell = row.getCell(columnKey);
-        if (cell === "") {
-            continue;
-        }
-        const value = APOSTROPHE_FIELDS.has(field) ? cell.replace(/^'/, "") : cell;
-        if (!EMPTY_VALUE_PATTERN.test(value)) {
+        const value = cell.startsWith("'") && APOSTROPHE_FIELDS.has(field) ? cell.slice(1) : cell;
+        if (value !== "" && !PLACEHOLDER_PATTERN.test(value)) {
             return HYPERLINK_PATTERN.exec(value)?.[1]?.replace(/""/g, '"') ?? value;
         }
     }

@@ -72,10 +72,10 @@ function parseRow(row: TableRow, dateParser: DateParser, genreSeparator: string)
     return createCandidate({
         rowNumber: row.rowNumber,
         fields: {
-            ...parseSeries(getValue),
             title: collapseWhitespace(getValue("title")),
             authors: parseAuthors(getValue("authors")),
             narrators: splitNames(getValue("narrators"), " "),
+            ...parseSeries(getValue),
             format: "audio",
             runtimeMinutes,
             asin: parseAsin(getValue("asin")),

@@ -51,17 +51,17 @@ function parseBook(book: BookmoryBook, rowNumber: number, references: BookRefere
     const seriesName = references.seriesNames.get(book.series_key) || null;
 
     return createCandidate({
+        rowNumber,
         ...parseReads(book.reads ?? [], {
             format,
             pageCount: toBookLength(pageCount),
             utcOffset: references.utcOffset,
         }),
-        rowNumber,
         fields: {
-            ...parseIdentifiers([book.isbn]),
             title: collapseWhitespace(book.title),
             authors: cleanLabels(book.authors.length > 0 ? book.authors : [book.author]),
             narrators: cleanLabels(book.narrators),
+            ...parseIdentifiers([book.isbn]),
             format,
             pageCount,
             coverUrl: /^https?:\/\//.test(book.image) ? book.image : null,

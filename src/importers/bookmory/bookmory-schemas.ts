@@ -1,5 +1,7 @@
 import { z } from "zod";
 
+import { compileLazily } from "../compile-lazily";
+
 // Bookmory writes an absent value as null, as an empty value, or not at all.
 // `default` handles a missing field without building the error that `catch` would discard.
 const textSchema = z.string().default("").catch("");
@@ -33,7 +35,7 @@ const readSchema = z.object({
     read_timer_list: z.array(timedSchema.extend({ elapsed_sec: numberSchema })).nullish(),
 });
 
-export const bookmoryBookSchema = z.compile(
+export const bookmoryBookSchema = compileLazily(
     z.object({
         title: textSchema,
         author: textSchema,

@@ -2,6 +2,7 @@ import { z } from "zod";
 
 import type { SqlDriver, SqlValue } from "@/services/sql-driver";
 
+import { compileLazily } from "../compile-lazily";
 import { assertRowCount, ImportRefusedError } from "../import-errors";
 import { type ImportTask, processItems } from "../import-task";
 import { parseJson } from "../values/json-values";
@@ -23,12 +24,14 @@ const SELECT_RECORDS = `
     where coalesce(deleted, 0) = 0 and store in ('books', 'notes', 'collections', 'series', 'timezone_segments')
     order by id`;
 
-const lineSchema = z.object({
-    store: z.string().default("_main"),
-    key: z.union([z.string(), z.number()]).transform(String),
-    value: z.unknown().optional(),
-    deleted: z.boolean().default(false),
-});
+const lineSchema = compileLazily(
+    z.object({
+        store: z.string().default("_main"),
+        key: z.union([z.string(), z.number()]).transform(String),
+        value: z.unknown().optional(),
+        deleted: z.boolean().default(false),
+    }),
+);
 
 async function selectRows(bytes: Uint8Array, openSqliteFile: OpenSqliteFile): Promise<SqlValue[][]> {
     const driver = await openSqliteFile(bytes);

@@ -28,10 +28,10 @@ function parseBinding(binding: string): BookFormat {
 
 function parseFields({ getCell }: TableRow, format: BookFormat): Partial<CandidateFields> {
     return {
+        format,
         ...parseSeriesTitle(getCell("title")),
         ...parseIdentifiers([getCell("isbn13"), getCell("isbn")]),
         authors: cleanLabels([getCell("author"), ...splitNames(getCell("additionalauthors"))]),
-        format,
         // For an audiobook this column holds hours, discs or the print edition's pages.
         pageCount: format === "audio" ? null : parseInteger(getCell("numberofpages")) || null,
         publisher: collapseWhitespace(getCell("publisher")) || null,

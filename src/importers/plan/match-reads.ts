@@ -29,11 +29,11 @@ export function listKeyedReads(
 ): KeyedRead[] {
     const isPlaceholder = status === "want" && reads.length === 1 && reads[0]?.finishedAt === null;
     return reads.map((read, index) => ({
-        ...read,
         importKey: isPlaceholder
             ? `${source}${PLACEHOLDER_KEY_SUFFIX}`
             : `${source}:${read.outcome}:${read.finishedAt ?? `#${index}`}`,
         openKey: `${source}:in_progress:#${index}`,
+        ...read,
     }));
 }
 

@@ -24,8 +24,8 @@ function planNewBook(group: BookGroup, candidate: Candidate, state: BookState, c
     const { newReads, newSessions, fieldKeys } = planReads({ status, reads }, status, state, context);
     return {
         newBook: {
-            ...candidate.fields,
             id: state.bookId,
+            ...candidate.fields,
             createdAt: candidate.createdAt ?? context.now,
             status,
             shelfIds: context.resolveShelfIds(candidate.shelfNames),

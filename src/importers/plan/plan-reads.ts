@@ -104,7 +104,7 @@ export function planReads(
         } else if (addedOutcome) {
             const { sessions: _sessions, ...fields } = incoming;
             const id = context.createId();
-            addedReads.push({ ...fields, outcome: addedOutcome, id, bookId: state.bookId });
+            addedReads.push({ id, bookId: state.bookId, ...fields, outcome: addedOutcome });
             planReadContent(incoming, id);
         }
     }

@@ -29,7 +29,7 @@ export function planSessions(
         const importKey = createImportKey(source, session);
         const stored = storedByPrefix.get(getIdentityPrefix(importKey));
         if (!stored) {
-            changes.newSessions.push({ ...session, bookId: state.bookId, readId, importKey });
+            changes.newSessions.push({ bookId: state.bookId, readId, importKey, ...session });
             continue;
         }
         const isUnedited = !stored.deleted && stored.importKey === createImportKey(source, stored);

@@ -1,31 +1,30 @@
-import { z } from "zod";
-
 import { bookSchema } from "@/models/book";
 import { labelListSchema, labelSchema } from "@/models/fields";
 import { quoteSchema } from "@/models/quote";
 import { readSchema } from "@/models/read";
 
 import type { Candidate } from "../candidate";
+import { compileLazily } from "../compile-lazily";
 import type { ParsedFile } from "../import-file";
 import { type ImportTask, processItems } from "../import-task";
 
 // Parsers keep dates and positions in range, and long quotes and notes are split, so only these values can be invalid.
 const OPTIONAL_VALUE_SCHEMAS = {
-    pageCount: z.compile(bookSchema.shape.pageCount),
-    runtimeMinutes: z.compile(bookSchema.shape.runtimeMinutes),
-    publicationYear: z.compile(bookSchema.shape.publicationYear),
-    asin: z.compile(bookSchema.shape.asin),
-    coverUrl: z.compile(bookSchema.shape.coverUrl),
-    seriesName: z.compile(bookSchema.shape.seriesName),
-    publisher: z.compile(bookSchema.shape.publisher),
-    rating: z.compile(readSchema.shape.rating),
-    narrationRating: z.compile(readSchema.shape.narrationRating),
-    review: z.compile(readSchema.shape.review),
-    comment: z.compile(quoteSchema.shape.comment),
-    location: z.compile(quoteSchema.shape.location),
+    pageCount: compileLazily(bookSchema.shape.pageCount),
+    runtimeMinutes: compileLazily(bookSchema.shape.runtimeMinutes),
+    publicationYear: compileLazily(bookSchema.shape.publicationYear),
+    asin: compileLazily(bookSchema.shape.asin),
+    coverUrl: compileLazily(bookSchema.shape.coverUrl),
+    seriesName: compileLazily(bookSchema.shape.seriesName),
+    publisher: compileLazily(bookSchema.shape.publisher),
+    rating: compileLazily(readSchema.shape.rating),
+    narrationRating: compileLazily(readSchema.shape.narrationRating),
+    review: compileLazily(readSchema.shape.review),
+    comment: compileLazily(quoteSchema.shape.comment),
+    location: compileLazily(quoteSchema.shape.location),
 };
-const compiledTitleSchema = z.compile(bookSchema.shape.title);
-const compiledLabelListSchema = z.compile(labelListSchema);
+const compiledTitleSchema = compileLazily(bookSchema.shape.title);
+const compiledLabelListSchema = compileLazily(labelListSchema);
 
 type ValueField = keyof typeof OPTIONAL_VALUE_SCHEMAS;
 type LabelListField = "authors" | "narrators" | "genres" | "moods";

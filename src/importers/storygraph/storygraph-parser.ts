@@ -48,11 +48,11 @@ function parseNarrators(contributors: string): string[] {
 function parseFields({ getCell }: TableRow, format: BookFormat): Partial<CandidateFields> {
     const paceName = getCell("pace").toLowerCase();
     return {
+        format,
         ...parseSeriesTitle(decode(getCell("title"), { scope: "strict" })),
         ...parseIdentifiers([getCell("isbnuid") || getCell("isbn")]),
         authors: splitNames(getCell("authors") || getCell("author")),
         narrators: format === "audio" ? parseNarrators(getCell("contributors")) : [],
-        format,
         moods: cleanLabels(getCell("moods").split(",")),
         pace: BOOK_PACES.find((pace) => pace === paceName) ?? null,
         isOwned: parseBoolean(getCell("owned")),

@@ -1,7 +1,7 @@
-import { z } from "zod";
-
 import { bookLengthSchema, bookSchema } from "@/models/book";
 import { MAX_RATING, RATING_STEP } from "@/models/rating";
+
+import { compileLazily } from "../compile-lazily";
 
 const DECIMAL_PATTERN = /^(\d{1,15}|\d{0,15}[.,]\d+)(e[+-]?\d{1,2})?$/i;
 const FULLWIDTH_PATTERN = /[０-９．，]+/g;
@@ -10,7 +10,8 @@ const GROUPED_INTEGER_PATTERN = /^(\d{1,3}(?:[.,'’\s]\d{3})+)(?:[.,]0{1,2})?$/
 // A spreadsheet writes booleans in its own language.
 const TRUE_PATTERN = /^(true|yes|y|1|wahr|vrai|verdadero|verdadeiro|vero|waar)$/i;
 
-const compiledYearSchema = z.compile(bookSchema.shape.publicationYear);
+const compiledLengthSchema = compileLazily(bookLengthSchema);
+const compiledYearSchema = compileLazily(bookSchema.shape.publicationYear);
 
 /** Parses a non-negative number with a decimal point or comma. Returns null for any other text. */
 export function parseDecimal(text: string): number | null {
@@ -34,7 +35,7 @@ export function parseBoolean(text: string): boolean {
 
 /** Rounds `value` to a page count or a runtime in minutes. Returns null when it is 0 or out of range. */
 export function toBookLength(value: number | null): number | null {
-    return value ? (bookLengthSchema.safeParse(Math.round(value)).data ?? null) : null;
+    return value ? (compiledLengthSchema.safeParse(Math.round(value)).data ?? null) : null;
 }
 
 function parseYear(text: string): number {
