@@ -21,7 +21,7 @@ export interface SyncApi {
     ) => Promise<ApiSchemas["PushResponse"]>;
     pullRecords: (cursor: number, checkpoint: string | null) => Promise<ApiSchemas["PullResponse"]>;
     /** Resolves to the checkpoint to send with the next request. */
-    uploadCover: (key: CoverKey, jpegBytes: Uint8Array, checkpoint: string | null) => Promise<string | null>;
+    uploadCover: (key: CoverKey, jpegBytes: Uint8Array, checkpoint: string | null) => Promise<string>;
     /** Resolves to null when no device has uploaded the cover yet. */
     downloadCover: (key: CoverKey) => Promise<Uint8Array | null>;
 }
@@ -51,8 +51,7 @@ export function createSyncApi(transport: ServerTransport, token: string): SyncAp
                 body: { file: "cover.jpg" },
                 bodySerializer: () => encodeMultipartFile(jpegBytes, coverHash),
             });
-            // Version 1.0.0 of the server answers 204 and adds no checkpoint.
-            return result.response.status === 204 ? checkpoint : unwrapResult(result).checkpoint;
+            return unwrapResult(result).checkpoint;
         },
         downloadCover: async ({ bookId, coverHash }) => {
             const result = await client.GET("/covers/{bookId}", {

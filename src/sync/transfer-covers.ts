@@ -32,7 +32,7 @@ interface PendingCover extends CoverKey {
 type TransferResult = CoverKey &
     (
         | { status: "missingOnDevice" | "missingOnServer" }
-        | { status: "uploaded"; checkpoint: string | null }
+        | { status: "uploaded"; checkpoint: string }
         | { status: "downloaded"; coverLocalPath: string }
         | { status: "rejected"; syncError: string }
     );

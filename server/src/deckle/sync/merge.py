@@ -59,7 +59,7 @@ def plan_merge(stored_records: list[StoredRecord], request: PushRequest, server_
 
 
 def _find_unpulled_keys(stored_records: list[StoredRecord], cursor: int | None) -> set[tuple[str, str]]:
-    """Return the keys of the records stored after `cursor`. Version 1.0.0 of the app sends no `cursor`."""
+    """Return the keys of the records stored after `cursor`, or none when the request has no `cursor`."""
     if cursor is None:
         return set()
     return {_get_key(stored.record) for stored in stored_records if stored.sequence_number > cursor}
