@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { Icon, type IconName } from "@/components/ui/Icon";
 import { useTheme } from "@/context/theme-context";
-import { useSettings } from "@/hooks/settings/use-settings";
+import { useSetting } from "@/hooks/settings/use-settings";
 import { useIsWideLayout } from "@/hooks/theme/use-is-wide-layout";
 
 const TAB_BAR_HEIGHT = 58;
@@ -22,7 +22,7 @@ function createTabOptions(title: string, icon: IconName, selectedIcon: IconName)
 
 export default function TabsLayout(): ReactNode {
     const { colors } = useTheme();
-    const { isOnboarded } = useSettings();
+    const isOnboarded = useSetting("isOnboarded");
     const isWideLayout = useIsWideLayout();
     const insets = useSafeAreaInsets();
 

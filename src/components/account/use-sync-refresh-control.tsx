@@ -4,14 +4,14 @@ import { RefreshControl, type RefreshControlProps } from "react-native";
 import { useTheme } from "@/context/theme-context";
 import { useShowToast } from "@/context/toast-context";
 import { useSyncNow } from "@/hooks/account/use-account";
-import { useSettings } from "@/hooks/settings/use-settings";
+import { useSetting } from "@/hooks/settings/use-settings";
 import { SYNC_FAILURE_NOTICES } from "@/models/sync-labels";
 import type { AccountState } from "@/sync/account-store";
 
 /** Returns the pull-to-refresh control that syncs, or undefined in Device mode. */
 export function useSyncRefreshControl(): ReactElement<RefreshControlProps> | undefined {
     const { colors } = useTheme();
-    const { storageMode } = useSettings();
+    const storageMode = useSetting("storageMode");
     const showToast = useShowToast();
     const syncNow = useSyncNow();
 

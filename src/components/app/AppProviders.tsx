@@ -8,11 +8,12 @@ import { TodayProvider } from "@/context/today-context";
 import { usePersistentStorage } from "@/hooks/library/use-persistent-storage";
 import { useReloadOnNavigation } from "@/hooks/library/use-reload-on-navigation";
 import { useStartupCleanup } from "@/hooks/library/use-startup-cleanup";
-import { useSettings } from "@/hooks/settings/use-settings";
+import { useSetting } from "@/hooks/settings/use-settings";
 
 /** The providers that need the open library, around every screen and sheet. */
 export function AppProviders({ children }: { children: ReactNode }): ReactNode {
-    const { palette, theme } = useSettings();
+    const palette = useSetting("palette");
+    const theme = useSetting("theme");
     useStartupCleanup();
     useReloadOnNavigation();
     usePersistentStorage();

@@ -9,7 +9,7 @@ import { RowGroup } from "@/components/ui/RowGroup";
 import { ScrollBody } from "@/components/ui/ScrollBody";
 import { useOpenSheet } from "@/context/sheet-context";
 import { useRestoreBackup } from "@/hooks/backup/use-restore";
-import { useSettings } from "@/hooks/settings/use-settings";
+import { useSetting } from "@/hooks/settings/use-settings";
 import type { RestoreOptions } from "@/storage/backup/restore-backup";
 import type { RestorePreview } from "@/storage/backup/restore-preview";
 import { formatDate } from "@/utils/date-format";
@@ -30,7 +30,7 @@ interface RestorePreviewStepProps {
 /** Shows what a valid backup holds and what restoring it changes, then restores it. */
 export function RestorePreviewStep({ preview, onChooseFile }: RestorePreviewStepProps): ReactNode {
     const { backup, backupSummary, mergeSummary, deviceBookCount } = preview;
-    const { storageMode } = useSettings();
+    const storageMode = useSetting("storageMode");
     const openSheet = useOpenSheet();
     const restore = useRestoreBackup(backup);
     // A reader with no books left expects the whole backup.

@@ -1,11 +1,11 @@
 import { useEffect } from "react";
 
-import { useSettings } from "@/hooks/settings/use-settings";
+import { useSetting } from "@/hooks/settings/use-settings";
 import { requestPersistentStorage } from "@/services/persistent-storage";
 
 /** Requests persistent storage once per launch. It waits for onboarding, because Firefox shows a prompt. */
 export function usePersistentStorage(): void {
-    const { isOnboarded } = useSettings();
+    const isOnboarded = useSetting("isOnboarded");
 
     useEffect(() => {
         if (isOnboarded) {
