@@ -1,13 +1,17 @@
-import { and, getTableColumns, type SQL, sql, type SQLWrapper } from "drizzle-orm";
+import { and, getTableColumns, Placeholder, type SQL, sql, type SQLWrapper } from "drizzle-orm";
 import type { SQLiteTable } from "drizzle-orm/sqlite-core";
 
 import { parseSearchWords } from "@/utils/text";
 
 import type { Connection } from "./transaction";
 
-/** Like Drizzle's `inArray`, but binds one JSON parameter, so `values` can exceed SQLite's parameter limit. */
-export function isInList(column: SQLWrapper, values: readonly string[]): SQL {
-    return sql`${column} in (select value from json_each(${JSON.stringify(values)}))`;
+/**
+ * Like Drizzle's `inArray`, but binds one JSON parameter, so `values` can exceed SQLite's parameter limit.
+ * A placeholder stands for the JSON text of the list.
+ */
+export function isInList(column: SQLWrapper, values: readonly string[] | Placeholder): SQL {
+    const json = values instanceof Placeholder ? values : JSON.stringify(values);
+    return sql`${column} in (select value from json_each(${json}))`;
 }
 
 /** Matches rows whose normalized `column` contains every word of `query`. Undefined when `query` is blank. */

@@ -1,9 +1,9 @@
 import { getTableName, type SQL, sql } from "drizzle-orm";
 import type { SQLiteColumn, SQLiteTable } from "drizzle-orm/sqlite-core";
 
-import { RECORD_SCHEMAS, type RecordType } from "@/models/records";
+import type { RecordType } from "@/models/records";
+import { getRecordColumns } from "@/storage/record-queries";
 import { RECORD_TABLES } from "@/storage/record-tables";
-import { pickRecordColumns } from "@/storage/schema/columns";
 import type { Connection } from "@/storage/transaction";
 
 import { ARCHIVE_LIMITS, BYTES_PER_MEGABYTE } from "./zip-archive";
@@ -27,8 +27,7 @@ function toJsonValue(column: SQLiteColumn): SQL {
 
 /** Returns the JSON text of a record of `type`. `concat_ws` leaves out null fields, which parsing fills in again. */
 function toJsonObject(type: RecordType): SQL {
-    const columns = pickRecordColumns<SQLiteTable, string>(RECORD_TABLES[type], RECORD_SCHEMAS[type]);
-    const members = Object.entries(columns).map(
+    const members = Object.entries(getRecordColumns(type)).map(
         ([field, column]) => sql`${sql.raw(`'"${field}":'`)} || ${toJsonValue(column)}`,
     );
     return sql`concat('{', concat_ws(',', ${sql.join(members, sql`, `)}), '}')`;
