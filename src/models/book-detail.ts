@@ -12,6 +12,10 @@ export interface BookDetail {
     sessions: Session[];
 }
 
+export type RatingField = "rating" | "narrationRating";
+
+export type RatingChange = Pick<Read, "id"> & Partial<Pick<Read, RatingField>>;
+
 export interface ReadProgress {
     unit: PositionUnit;
     /** Null when unknown. */
@@ -33,9 +37,16 @@ export function getReadProgress(detail: BookDetail, read: Read | undefined): Rea
 }
 
 /** Returns the Read whose `field` the book shows: the latest, skipping an open unrated one unless it is the only one. */
-export function findRatedRead(reads: readonly Read[], field: "rating" | "narrationRating"): Read | undefined {
+export function findRatedRead(reads: readonly Read[], field: RatingField): Read | undefined {
     const candidates = reads.filter((read) => field === "rating" || read.format === "audio");
     return candidates.findLast((read) => read.outcome !== "in_progress" || read[field] !== null) ?? candidates.at(-1);
+}
+
+/** Returns `detail` as it will be once `change` is stored. */
+export function applyRatingChange(detail: BookDetail, change: RatingChange): BookDetail {
+    const reads = detail.reads.map((read) => (read.id === change.id ? { ...read, ...change } : read));
+    const getRating = (field: RatingField): number | null => findRatedRead(reads, field)?.[field] ?? null;
+    return { ...detail, reads, rating: getRating("rating"), narrationRating: getRating("narrationRating") };
 }
 
 /** Returns the message for a `newLength` below the position already reached, or undefined when it is acceptable. */

@@ -6,8 +6,10 @@ import { RatingStars } from "@/components/rating/RatingStars";
 import { RateReadSheet } from "@/components/read/RateReadSheet";
 import { AppText } from "@/components/ui/AppText";
 import { useOpenSheet } from "@/context/sheet-context";
-import { type BookDetail, findRatedRead } from "@/models/book-detail";
+import { useOptimisticRating } from "@/hooks/progress/use-optimistic-rating";
+import { type BookDetail, findRatedRead, type RatingField } from "@/models/book-detail";
 import { describeRating } from "@/models/rating";
+import type { Read } from "@/models/read";
 import { MIN_TOUCH_SIZE, SPACING } from "@/styles/layout";
 import { formatNumber } from "@/utils/number-format";
 
@@ -22,8 +24,17 @@ const styles = StyleSheet.create({
 });
 
 /** The book's rating and, once it has an audio Read, its narration rating. Pressing one changes it. */
-export function BookRatingRow({ detail }: { detail: BookDetail }): ReactNode {
+export function BookRatingRow({ detail: storedDetail }: { detail: BookDetail }): ReactNode {
     const openSheet = useOpenSheet();
+    const { detail, rateRead } = useOptimisticRating(storedDetail);
+
+    function openRatingSheet(read: Read, field: RatingField): void {
+        // After a failed save, the sheet opens again with the chosen rating.
+        const saveRating = (rating: number | null): void =>
+            rateRead({ id: read.id, [field]: rating }, () => openRatingSheet({ ...read, [field]: rating }, field));
+        openSheet(<RateReadSheet book={detail.book} read={read} field={field} onSave={saveRating} />);
+    }
+
     return (
         <View style={styles.row}>
             {RATING_FIELDS.map(({ field, label }) => {
@@ -34,7 +45,7 @@ export function BookRatingRow({ detail }: { detail: BookDetail }): ReactNode {
                         <Touchable
                             key={field}
                             label={`${label} rating: ${describeRating(rating)}`}
-                            onPress={() => openSheet(<RateReadSheet book={detail.book} read={read} field={field} />)}
+                            onPress={() => openRatingSheet(read, field)}
                             style={styles.rating}
                         >
                             <AppText variant="caption" color="textMuted">

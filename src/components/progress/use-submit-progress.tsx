@@ -35,7 +35,7 @@ export function useSubmitProgress(
 ): (entry: ProgressEntry) => void {
     const openSheet = useOpenSheet();
     const closeSheet = useCloseSheet();
-    const { run: saveProgress } = useSaveProgress();
+    const saveProgress = useSaveProgress();
     const isReadOpen = !read || read.outcome === "in_progress";
 
     function saveEntry(entry: ProgressEntry): void {

@@ -4,9 +4,15 @@ import { useRef } from "react";
 import { useShowToast } from "@/context/toast-context";
 import { UserFacingError } from "@/models/user-facing-error";
 
+/** Starts an action. Its callbacks are called even when the calling component has unmounted. */
+export type RunAction<Input, Result = void> = (
+    input: Input,
+    onSuccess?: (result: Result) => void,
+    onFailure?: () => void,
+) => void;
+
 export interface Action<Input, Result = void> {
-    /** Starts the action. `onSuccess` is called even when the calling component has unmounted. */
-    run: (input: Input, onSuccess?: (result: Result) => void) => void;
+    run: RunAction<Input, Result>;
     isPending: boolean;
     isSuccess: boolean;
 }
@@ -15,23 +21,23 @@ export interface Action<Input, Result = void> {
  * Wraps an async function that a control triggers. A failure shows `failureMessage`, or a UserFacingError's own
  * message, in a toast. A call that repeats the pending input is a double tap, and is ignored.
  */
-export function useAction<Input = void, Result = void>(
+export function useActionRunner<Input = void, Result = void>(
     execute: (input: Input) => Promise<Result>,
     failureMessage: string,
-): Action<Input, Result> {
+): RunAction<Input, Result> {
     const showToast = useShowToast();
     const pendingInputHashes = useRef(new Set<string>());
-    const { mutateAsync, isPending, isSuccess } = useMutation({ mutationFn: (input: Input) => execute(input) });
 
-    function run(input: Input, onSuccess?: (result: Result) => void): void {
+    return (input, onSuccess, onFailure) => {
         const inputHash = hashKey([input]);
         if (pendingInputHashes.current.has(inputHash)) {
             return;
         }
         pendingInputHashes.current.add(inputHash);
-        mutateAsync(input)
+        execute(input)
             .finally(() => pendingInputHashes.current.delete(inputHash))
             .then(onSuccess, (error: unknown) => {
+                onFailure?.();
                 if (error instanceof UserFacingError) {
                     showToast({ message: error.message });
                     return;
@@ -39,7 +45,14 @@ export function useAction<Input = void, Result = void>(
                 console.warn("Action failed", error);
                 showToast({ message: failureMessage });
             });
-    }
+    };
+}
 
-    return { run, isPending, isSuccess };
+/** Like `useActionRunner`, with the action's status. Each change of the status renders the calling component. */
+export function useAction<Input = void, Result = void>(
+    execute: (input: Input) => Promise<Result>,
+    failureMessage: string,
+): Action<Input, Result> {
+    const { mutateAsync, isPending, isSuccess } = useMutation({ mutationFn: (input: Input) => execute(input) });
+    return { run: useActionRunner((input: Input) => mutateAsync(input), failureMessage), isPending, isSuccess };
 }

@@ -1,7 +1,6 @@
 import type { Action } from "@/hooks/library/use-action";
 import { useLibraryMutation } from "@/hooks/library/use-library-mutation";
 import { useUndoableMutation } from "@/hooks/library/use-undoable-mutation";
-import type { Read } from "@/models/read";
 import {
     deleteRead,
     type FinishEntry,
@@ -13,9 +12,6 @@ import {
     saveRead,
     startRead,
 } from "@/storage/read-storage";
-import { updateRecord } from "@/storage/record-writes";
-
-type RatingChange = Pick<Read, "id"> & Partial<Pick<Read, "rating" | "narrationRating">>;
 
 /** Returns the action that opens a first Read or a re-read. */
 export function useStartRead(): Action<ReadEntry> {
@@ -35,11 +31,6 @@ export function useReopenRead(): (reopening: ReadReopening) => void {
 /** Returns the action that edits a Read or adds a past one. */
 export function useSaveRead(): Action<ReadEntry> {
     return useLibraryMutation(saveRead);
-}
-
-/** Returns the action that changes a Read's ratings. */
-export function useRateRead(): Action<RatingChange> {
-    return useLibraryMutation((transaction, change: RatingChange) => updateRecord(transaction, "read", change));
 }
 
 /** Returns a function that deletes a Read with its Sessions and offers Undo. */
