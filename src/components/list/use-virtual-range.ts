@@ -50,7 +50,7 @@ const OBSERVERS: Partial<VirtualizerOptions<HTMLDivElement, Element>> = {
 export function useVirtualRange(options: VirtualRangeOptions): VirtualRange {
     "use no memo"; // The virtualizer is mutable, so React Compiler would cache its first results.
     const { items, estimatedItemHeight, headerHeight, scrollRef, getKey } = options;
-    const windowSize = useWindowDimensions();
+    const windowHeight = useWindowDimensions().height;
     const hasNewItems = useDeferredValue(items, []) !== items;
 
     function listMountedIndexes(range: Range): number[] {
@@ -59,7 +59,7 @@ export function useVirtualRange(options: VirtualRangeOptions): VirtualRange {
             return defaultRangeExtractor({ ...range, overscan: 0 });
         }
         // Each commit repaints the whole list, so both ends of the range move together, by one screen of items.
-        const batchSize = Math.max(1, Math.floor(windowSize.height / estimatedItemHeight));
+        const batchSize = Math.max(1, Math.floor(windowHeight / estimatedItemHeight));
         const endIndex = Math.ceil(range.endIndex / batchSize) * batchSize;
         const startIndex = Math.min(range.startIndex, endIndex - 2 * batchSize + 1);
         return defaultRangeExtractor({ ...range, startIndex, endIndex });
@@ -71,7 +71,8 @@ export function useVirtualRange(options: VirtualRangeOptions): VirtualRange {
         getScrollElement: () => scrollRef.current,
         getItemKey: getKey,
         estimateSize: () => estimatedItemHeight,
-        initialRect: windowSize,
+        // A low estimate, because the items that it leaves out are added before the first paint.
+        initialRect: { width: 0, height: windowHeight / 2 },
         scrollMargin: headerHeight,
         overscan: Math.ceil(OVERSCAN_DISTANCE / estimatedItemHeight),
         rangeExtractor: listMountedIndexes,

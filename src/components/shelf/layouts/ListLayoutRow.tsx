@@ -15,16 +15,16 @@ import type { LayoutRowProps } from "./row-props";
 import { SelectionMark } from "./SelectionMark";
 
 /** A book and its divider. */
-export const LISTED_BOOK_HEIGHT = BOOK_ROW_HEIGHT + 1;
+export const LIST_ROW_HEIGHT = BOOK_ROW_HEIGHT + 1;
 
 const useStyles = createStylesHook((colors) => ({
     row: { borderTopWidth: 1, borderColor: colors.border },
     rating: { flexDirection: "row", alignItems: "center", gap: SPACING.xs },
 }));
 
-type ListedBookProps = Omit<LayoutRowProps, "books"> & { book: ShelfBook };
-
-function ListedBook({ book, source, selectedIds, getPressProps }: ListedBookProps): ReactNode {
+/** A row of the list layout, which has exactly one book. */
+export function ListLayoutRow({ books, source, selectedIds, getPressProps }: LayoutRowProps): ReactNode {
+    const book = books[0] as ShelfBook;
     const styles = useStyles();
     const rating = book.rating !== null && (
         <View style={styles.rating}>
@@ -43,9 +43,4 @@ function ListedBook({ book, source, selectedIds, getPressProps }: ListedBookProp
             {...getPressProps(book.id)}
         />
     );
-}
-
-/** A few books of the list layout, one under another. */
-export function ListLayoutRow({ books, ...props }: LayoutRowProps): ReactNode {
-    return books.map((book, index) => <ListedBook key={index} book={book} {...props} />);
 }

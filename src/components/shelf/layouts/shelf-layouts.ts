@@ -6,7 +6,7 @@ import { packSpineRows } from "@/models/spine-packing";
 import { splitIntoBatches } from "@/utils/collections";
 
 import { getGridColumns, getGridRowHeight, GridLayoutRow } from "./GridLayoutRow";
-import { LISTED_BOOK_HEIGHT, ListLayoutRow } from "./ListLayoutRow";
+import { LIST_ROW_HEIGHT, ListLayoutRow } from "./ListLayoutRow";
 import type { LayoutRowProps } from "./row-props";
 import { getPackingWidth, SPINE_ROW_HEIGHT, SpinesLayoutRow } from "./SpinesLayoutRow";
 
@@ -20,16 +20,13 @@ interface LayoutDefinition {
     splitIntoRows: (books: ShelfBook[], width: number) => ShelfBook[][];
 }
 
-// Each item that scrolls into range costs a commit and a layout whatever its size, so an item holds three books.
-const LIST_BATCH_SIZE = 3;
-
 export const LAYOUT_DEFINITIONS: Record<ShelfLayout, LayoutDefinition> = {
     list: {
         label: "List",
         icon: "list-outline",
         Row: ListLayoutRow,
-        getRowHeight: () => LIST_BATCH_SIZE * LISTED_BOOK_HEIGHT,
-        splitIntoRows: (books) => splitIntoBatches(books, LIST_BATCH_SIZE),
+        getRowHeight: () => LIST_ROW_HEIGHT,
+        splitIntoRows: (books) => books.map((book) => [book]),
     },
     grid: {
         label: "Grid",
