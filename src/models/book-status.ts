@@ -18,9 +18,16 @@ export function isInProgress(status: BookStatus): status is "reading" | "paused"
     return status === "reading" || status === "paused";
 }
 
+function hasSessions(read: Read, detail: BookDetail): boolean {
+    return detail.sessions.some((session) => session.readId === read.id);
+}
+
 function isReadEmpty(read: Read, detail: BookDetail): boolean {
-    const hasSessions = detail.sessions.some((session) => session.readId === read.id);
-    return !hasSessions && read.startPos === 0 && (read.rating ?? read.narrationRating ?? read.review) === null;
+    return (
+        !hasSessions(read, detail) &&
+        read.startPos === 0 &&
+        (read.rating ?? read.narrationRating ?? read.review) === null
+    );
 }
 
 /** Returns what happens to the Reads of a book that moves to `status`. An open Read with content is never discarded. */
@@ -36,7 +43,9 @@ export function planStatusChange(detail: BookDetail, status: BookStatus, today: 
         return openRead ? {} : { newRead: { ...newReadFields, outcome: "in_progress", startedAt: today } };
     }
     if (openRead) {
-        return { closedRead: { id: openRead.id, outcome: status, finishedAt: today } };
+        // An imported Paused book has an open Read with no date and no Sessions, which may have ended in any year.
+        const endsToday = book.status === "reading" || openRead.startedAt !== null || hasSessions(openRead, detail);
+        return { closedRead: { id: openRead.id, outcome: status, finishedAt: endsToday ? today : null } };
     }
     // With no open Read there is no evidence of when the book was read, so the date stays unknown.
     return reads.at(-1)?.outcome === status ? {} : { newRead: { ...newReadFields, outcome: status } };

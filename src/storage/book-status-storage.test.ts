@@ -43,6 +43,19 @@ test("gives an unstarted book an undated read on Finished", async () => {
     expect(await changeStatus(book, "finished")).toMatchObject({ reads: [{ outcome: "finished", finishedAt: null }] });
 });
 
+test("finishes a paused read today when it has a start date", async () => {
+    const { book } = await createReadingBook(database, { status: "paused" }, { startedAt: "2026-05-01" });
+
+    expect(await changeStatus(book, "finished")).toMatchObject({ reads: [{ finishedAt: TODAY }] });
+});
+
+test("finishes a paused read today when it has a session", async () => {
+    const { book, ids } = await createReadingBook(database, { status: "paused" });
+    await createRecord(database, "session", ids);
+
+    expect(await changeStatus(book, "finished")).toMatchObject({ reads: [{ finishedAt: TODAY }] });
+});
+
 test("keeps the read open on Paused", async () => {
     const { book, read } = await createReadingBook(database);
 

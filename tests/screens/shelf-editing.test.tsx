@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from "@testing-library/react-native";
 import { router } from "expo-router";
 import { BackHandler, Platform } from "react-native";
 
-import { createRecord, listLiveRecords } from "@tests/support/factories";
+import { createReadingBook, createRecord, listLiveRecords } from "@tests/support/factories";
 import { chooseAction, enterText, pressButton, pressControl } from "@tests/support/interactions";
 import { renderApp } from "@tests/support/render-app";
 import { createTestDevice, failStatements } from "@tests/support/test-device";
@@ -117,6 +117,18 @@ describe("Book Detail", () => {
 
         expect(await screen.findByRole("heading", { name: "Book club" })).toBeOnTheScreen();
     });
+});
+
+test("gives no finish date to a book that was imported as Paused", async () => {
+    await createReadingBook(device.database, { status: "paused" });
+    await renderApp(device, "/shelves/paused");
+
+    fireEvent(await screen.findByRole("button", { name: /^Middlemarch, / }), "longPress");
+    await pressButton("Status");
+    await chooseAction("Finished");
+    await pressButton("Move 1 book");
+
+    expect(await listLiveRecords(device.database, "read")).toMatchObject([{ outcome: "finished", finishedAt: null }]);
 });
 
 describe("two books selected by a long press", () => {

@@ -26,8 +26,9 @@ const STATUS_CHANGE_MESSAGES: Record<BookStatus, string> = {
     want: "Past reads and logged progress are kept. A read with nothing logged yet is removed.",
     reading: "Any book that isn't in progress starts a new read today, even if you've read it before.",
     paused: "Any book that isn't in progress gets a new read, dated today and paused.",
-    finished: "Books in progress are finished today. The others count as finished, with no date.",
-    dnf: "Books in progress are set aside today. The others count as not finished, with no date.",
+    finished:
+        "Books in progress are finished today. The others, and any imported as Paused, count as finished with no date.",
+    dnf: "Books in progress are set aside today. The others, and any imported as Paused, count as not finished with no date.",
 };
 
 /** Returns what can be done to the selected books. Tagging keeps the selection; moving or deleting them ends it. */
