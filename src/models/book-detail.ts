@@ -56,3 +56,8 @@ export function findShortLengthError({ length, position, unit }: ReadProgress, n
         ? `You've already reached ${formatPosition(position, unit)}, so it can't be shorter than that.`
         : undefined;
 }
+
+/** Returns true when the position has reached a known length. */
+export function isAtEnd({ length, position }: ReadProgress): boolean {
+    return length !== null && position >= length;
+}

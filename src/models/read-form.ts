@@ -3,11 +3,12 @@ import { z } from "zod";
 import { type CalendarDate, getDatePrecision, isDateBefore, type PartialDate } from "@/utils/dates";
 
 import { BOOK_FORMATS } from "./book";
-import { type BookDetail, getReadProgress, type ReadProgress } from "./book-detail";
+import { type BookDetail, getReadProgress, isAtEnd, type ReadProgress } from "./book-detail";
 import { partialDateSchema, ratingSchema } from "./fields";
 import { getBookLength, getPositionUnit } from "./position";
 import { type ParsedPosition, parsePositionText, positionTextSchema, toPositionText } from "./position-text";
 import { type Read, READ_OUTCOMES, type ReadFields, type ReadOutcome, reviewTextSchema } from "./read";
+import { findOpenRead } from "./read-order";
 import type { Session } from "./session";
 
 const readFormFieldsSchema = z.object({
@@ -73,6 +74,12 @@ export function toReadFields(values: ReadFormValues, detail: BookDetail): ReadFi
         narrationRating: format === "audio" ? narrationRating : null,
         review: review || null,
     };
+}
+
+/** Returns the date of the Session that took the open Read to its end, or undefined when there is none. */
+export function findEndDate(detail: BookDetail): CalendarDate | undefined {
+    const progress = getReadProgress(detail, findOpenRead(detail.reads));
+    return isAtEnd(progress) ? progress.sessions.at(-1)?.date : undefined;
 }
 
 /** Returns the Session that takes a Read to its end, or null when nothing remains or no day is known to log it on. */

@@ -60,6 +60,17 @@ test("logs no pages by default when the read has no sessions", async () => {
     expect(await listLiveRecords(device.database, "session")).toEqual([]);
 });
 
+test.each(["/", "/book/book"])("finishes a read from %s on the day it reached its last page", async (url) => {
+    const { ids } = await createReadingBook(device.database, { id: "book" });
+    await createRecord(device.database, "session", { ...ids, date: "2026-06-10", toPos: 400 });
+    await renderApp(device, url);
+
+    await pressButton("Mark as finished: Middlemarch");
+    await pressButton("Save");
+
+    expect(await listLiveRecords(device.database, "read")).toMatchObject([{ finishedAt: "2026-06-10" }]);
+});
+
 test("accepts a finish date that is only a year", async () => {
     const book = await createRecord(device.database, "book");
     await renderApp(device, `/book/${book.id}/finish`);

@@ -1,12 +1,13 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { FinishReadButton } from "@/components/read/FinishReadButton";
 import { TimerBar } from "@/components/timer/TimerBar";
 import { AppText } from "@/components/ui/AppText";
 import { Card } from "@/components/ui/Card";
 import { ProgressBar } from "@/components/ui/ProgressBar";
 import { useToday } from "@/context/today-context";
-import { type BookDetail, getReadProgress } from "@/models/book-detail";
+import { type BookDetail, getReadProgress, isAtEnd } from "@/models/book-detail";
 import { estimateDaysLeft } from "@/models/pace";
 import { computePercent, formatAmount, formatProgress } from "@/models/position";
 import { findOpenRead } from "@/models/read-order";
@@ -42,7 +43,7 @@ export function BookProgressCard({ detail }: { detail: BookDetail }): ReactNode 
                 <AppText variant="title">{position === 0 ? "At the beginning" : positionText}</AppText>
                 {length !== null && (
                     <AppText variant="secondary" color="textMuted">
-                        {position < length ? `${formatAmount(length - position, unit)} left` : "At the end"}
+                        {isAtEnd(progress) ? "At the end" : `${formatAmount(length - position, unit)} left`}
                     </AppText>
                 )}
             </View>
@@ -52,6 +53,7 @@ export function BookProgressCard({ detail }: { detail: BookDetail }): ReactNode 
                     {`At this pace you'll finish around ${formatShortDate(addCalendarDays(today, daysLeft), today)}.`}
                 </AppText>
             )}
+            {isAtEnd(progress) && <FinishReadButton book={detail.book} />}
             <TimerBar bookId={detail.book.id} />
         </Card>
     );

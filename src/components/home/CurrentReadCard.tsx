@@ -5,6 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { Button } from "@/components/controls/Button";
 import { Touchable } from "@/components/controls/Touchable";
 import { BookCover } from "@/components/cover/BookCover";
+import { FinishReadButton } from "@/components/read/FinishReadButton";
 import { StartTimerButton } from "@/components/timer/StartTimerButton";
 import { TimerBar } from "@/components/timer/TimerBar";
 import { useLogProgress } from "@/components/timer/use-log-progress";
@@ -12,7 +13,7 @@ import { AppText } from "@/components/ui/AppText";
 import { Card } from "@/components/ui/Card";
 import { ProgressBar } from "@/components/ui/ProgressBar";
 import { useToday } from "@/context/today-context";
-import { type BookDetail, getReadProgress } from "@/models/book-detail";
+import { type BookDetail, getReadProgress, isAtEnd } from "@/models/book-detail";
 import { estimateDaysLeft } from "@/models/pace";
 import { computePercent, formatProgress } from "@/models/position";
 import { findOpenRead } from "@/models/read-order";
@@ -31,7 +32,7 @@ const styles = StyleSheet.create({
     actions: { flexDirection: "row", gap: SPACING.sm },
 });
 
-/** A book being read: its progress, Log progress and the timer. */
+/** A book being read: its progress, with Log progress and the timer or, at the end, Mark as finished. */
 export function CurrentReadCard({ detail }: { detail: BookDetail }): ReactNode {
     const { book } = detail;
     const today = useToday();
@@ -72,15 +73,19 @@ export function CurrentReadCard({ detail }: { detail: BookDetail }): ReactNode {
                         </View>
                         {percent !== null && <ProgressBar percent={percent} label={`Progress in ${book.title}`} />}
                     </Touchable>
-                    <View style={styles.actions}>
-                        <Button
-                            label="Log progress"
-                            accessibilityLabel={`Log progress in ${book.title}`}
-                            style={styles.logButton}
-                            onPress={logProgress}
-                        />
-                        <StartTimerButton book={book} />
-                    </View>
+                    {isAtEnd(progress) ? (
+                        <FinishReadButton book={book} />
+                    ) : (
+                        <View style={styles.actions}>
+                            <Button
+                                label="Log progress"
+                                accessibilityLabel={`Log progress in ${book.title}`}
+                                style={styles.logButton}
+                                onPress={logProgress}
+                            />
+                            <StartTimerButton book={book} />
+                        </View>
+                    )}
                 </View>
             </View>
             <TimerBar bookId={book.id} />

@@ -1,0 +1,16 @@
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+
+import { Button } from "@/components/controls/Button";
+import type { Book } from "@/models/book";
+
+/** Opens the Finish form of `book`. */
+export function FinishReadButton({ book }: { book: Book }): ReactNode {
+    return (
+        <Button
+            label="Mark as finished"
+            accessibilityLabel={`Mark as finished: ${book.title}`}
+            onPress={() => router.navigate(`/book/${book.id}/finish`)}
+        />
+    );
+}
