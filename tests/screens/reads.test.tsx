@@ -71,6 +71,37 @@ test.each(["/", "/book/book"])("finishes a read from %s on the day it reached it
     expect(await listLiveRecords(device.database, "read")).toMatchObject([{ finishedAt: "2026-06-10" }]);
 });
 
+describe("a book with no length, read to page 180", () => {
+    beforeEach(async () => {
+        const { ids } = await createReadingBook(device.database, { id: "book", pageCount: null });
+        await createRecord(device.database, "session", { ...ids, toPos: 180 });
+    });
+
+    async function addPageCount(text) {
+        await pressButton("Add the page count");
+        await enterText("Pages", text);
+        await pressButton("Save length");
+    }
+
+    test("takes its page count on its own screen", async () => {
+        await renderApp(device, "/book/book");
+
+        await addPageCount("300");
+
+        expect(await screen.findByText("120 pages left")).toBeOnTheScreen();
+    });
+
+    test("logs its remaining pages once the Finish form has its page count", async () => {
+        await renderApp(device, "/book/book/finish");
+
+        await addPageCount("300");
+        await screen.findByRole("switch", { name: "Log the remaining 120 pages" });
+        await pressButton("Save");
+
+        expect(await listLiveRecords(device.database, "session")).toMatchObject([{}, { fromPos: 180, toPos: 300 }]);
+    });
+});
+
 test("accepts a finish date that is only a year", async () => {
     const book = await createRecord(device.database, "book");
     await renderApp(device, `/book/${book.id}/finish`);

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { AddLengthButton } from "@/components/read/AddLengthButton";
 import { FinishReadButton } from "@/components/read/FinishReadButton";
 import { TimerBar } from "@/components/timer/TimerBar";
 import { AppText } from "@/components/ui/AppText";
@@ -47,7 +48,11 @@ export function BookProgressCard({ detail }: { detail: BookDetail }): ReactNode 
                     </AppText>
                 )}
             </View>
-            {length !== null && <ProgressBar percent={computePercent(position, length)} label="Progress" />}
+            {length === null ? (
+                <AddLengthButton bookId={detail.book.id} progress={progress} />
+            ) : (
+                <ProgressBar percent={computePercent(position, length)} label="Progress" />
+            )}
             {daysLeft !== null && (
                 <AppText variant="secondary" color="textMuted">
                     {`At this pace you'll finish around ${formatShortDate(addCalendarDays(today, daysLeft), today)}.`}

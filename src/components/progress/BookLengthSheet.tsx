@@ -14,7 +14,7 @@ interface BookLengthSheetProps {
     onSaved?: () => void;
 }
 
-/** Sets a book's page count or runtime without leaving Log Progress. */
+/** Sets a book's page count or runtime without opening the book form. */
 export function BookLengthSheet({ bookId, progress, onSaved }: BookLengthSheetProps): ReactNode {
     const { unit, length } = progress;
     const closeSheet = useCloseSheet();

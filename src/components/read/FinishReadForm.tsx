@@ -6,6 +6,8 @@ import { BookHeading } from "@/components/book/BookHeading";
 import { Button } from "@/components/controls/Button";
 import { ToggleRow } from "@/components/controls/ToggleRow";
 import { useDiscardGuard } from "@/components/sheet/use-discard-guard";
+import { AppText } from "@/components/ui/AppText";
+import { Card } from "@/components/ui/Card";
 import { FormBody } from "@/components/ui/FormBody";
 import { RowGroup } from "@/components/ui/RowGroup";
 import { useReviewDraft } from "@/hooks/journal/use-review-draft";
@@ -18,6 +20,7 @@ import { findOpenRead } from "@/models/read-order";
 import { playHaptic } from "@/services/haptics";
 import type { CalendarDate } from "@/utils/dates";
 
+import { AddLengthButton } from "./AddLengthButton";
 import { ReadDateFields } from "./ReadDateFields";
 import { ReadRatingFields } from "./ReadRatingFields";
 import { ReadReviewField } from "./ReadReviewField";
@@ -44,6 +47,7 @@ export function FinishReadForm({ detail, outcome, initialDate }: FinishReadFormP
     const progress = getReadProgress(detail, read);
     const finishedAt = useWatch({ control, name: "finishedAt" });
     const finalSession = read && outcome === "finished" ? planFinalSession(progress, finishedAt) : null;
+    const needsLength = outcome === "finished" && progress.length === null && progress.sessions.length > 0;
 
     const submitForm = handleSubmit((values) => {
         const entry = {
@@ -65,6 +69,12 @@ export function FinishReadForm({ detail, outcome, initialDate }: FinishReadFormP
             <BookHeading book={detail.book} />
             <ReadRatingFields control={control} />
             <ReadDateFields control={control} />
+            {needsLength && (
+                <Card>
+                    <AppText color="textMuted">To count the rest of this book, Deckle needs its length.</AppText>
+                    <AddLengthButton bookId={detail.book.id} progress={progress} />
+                </Card>
+            )}
             {finalSession && (
                 <RowGroup>
                     <Controller
