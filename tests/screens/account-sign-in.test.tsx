@@ -33,6 +33,16 @@ describe("sign-in", () => {
         expect(screen).toHavePathname("/");
     });
 
+    test("leads from the sync status to Home", async () => {
+        await renderApp(phone, "/more");
+        await pressButton(/^Sync, /);
+        await signInOnScreen();
+
+        await pressButton("Go to my library");
+
+        expect(screen).toHavePathname("/");
+    });
+
     test("refuses a malformed address without a request", async () => {
         await renderApp(phone, "/sign-in");
 

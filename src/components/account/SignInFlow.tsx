@@ -20,7 +20,7 @@ export function SignInFlow({ defaultEmail }: { defaultEmail: string }): ReactNod
     const [step, setStep] = useState<SignInStep>({ name: "email", email: defaultEmail });
 
     function finishSignIn(credentials: Credentials, libraryAction: LocalLibraryAction): void {
-        signIn.run({ credentials, libraryAction }, () => router.dismissTo("/account"));
+        signIn.run({ credentials, libraryAction }, () => router.dismissTo("/account?from=sign-in"));
     }
 
     function handleVerified({ credentials, hasOtherLibrary }: VerifiedCode): void {
