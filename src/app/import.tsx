@@ -1,3 +1,4 @@
+import { useLocalSearchParams } from "expo-router";
 import { type ReactNode, useState } from "react";
 
 import { ImportPreviewView } from "@/components/import/ImportPreviewView";
@@ -7,11 +8,12 @@ import { ImportResultView } from "@/components/import/ImportResultView";
 import { SourcePicker } from "@/components/import/SourcePicker";
 import { Screen } from "@/components/ui/Screen";
 import { useImportFlow } from "@/hooks/import/use-import-flow";
-import type { ImportSource } from "@/importers/import-file";
+import { IMPORT_SOURCES } from "@/importers/import-file";
 
 export default function ImportScreen(): ReactNode {
     const { state, progress, chooseFile, changeOptions, confirmImport, cancelTask, returnToSources } = useImportFlow();
-    const [source, setSource] = useState<ImportSource>("goodreads");
+    const params = useLocalSearchParams<{ source?: string }>();
+    const [source, setSource] = useState(IMPORT_SOURCES.find((name) => name === params.source) ?? "goodreads");
 
     return (
         <Screen title="Import">

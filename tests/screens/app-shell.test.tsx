@@ -16,6 +16,15 @@ describe("Startup", () => {
         expect(await screen.findByRole("radio", { name: /^On this device/ })).toBeChecked();
     });
 
+    test("opens the import steps of the source pressed in onboarding", async () => {
+        await renderApp(await createTestDevice({ settings: { isOnboarded: false } }));
+        await pressButton("Continue");
+
+        await pressButton(/^StoryGraph/);
+
+        expect(await screen.findByRole("radio", { name: /^StoryGraph/ })).toBeChecked();
+    });
+
     test("opens the untouched library when a failed migration is retried", async () => {
         const device = await createTestDevice();
         await createReadingBook(device.database);

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 
 import { Button } from "@/components/controls/Button";
+import { SOURCE_GUIDES } from "@/components/import/source-guides";
 import { ActionFooter } from "@/components/ui/ActionFooter";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { ListRow } from "@/components/ui/ListRow";
@@ -8,13 +9,7 @@ import { RowGroup } from "@/components/ui/RowGroup";
 import { Screen } from "@/components/ui/Screen";
 import { ScrollBody } from "@/components/ui/ScrollBody";
 import { useFinishOnboarding } from "@/hooks/settings/use-finish-onboarding";
-
-const IMPORT_HIGHLIGHTS = [
-    { icon: "library-outline", title: "Goodreads and StoryGraph", subtitle: "Shelves, ratings, reviews and dates." },
-    { icon: "calendar-outline", title: "Bookmory", subtitle: "Daily logs, timers, notes and covers." },
-    { icon: "chatbox-ellipses-outline", title: "Kindle", subtitle: "Every highlight and note." },
-    { icon: "headset-outline", title: "Audible", subtitle: "Audiobooks, narrators and runtimes." },
-] as const;
+import { IMPORT_SOURCES } from "@/importers/import-file";
 
 export default function OnboardingImportScreen(): ReactNode {
     const finishOnboarding = useFinishOnboarding();
@@ -27,8 +22,15 @@ export default function OnboardingImportScreen(): ReactNode {
                     message="Import a file from another app now, or any time from More."
                 />
                 <RowGroup>
-                    {IMPORT_HIGHLIGHTS.map((highlight) => (
-                        <ListRow key={highlight.title} titleVariant="bodyStrong" {...highlight} />
+                    {IMPORT_SOURCES.map((source) => (
+                        <ListRow
+                            key={source}
+                            icon={SOURCE_GUIDES[source].icon}
+                            title={SOURCE_GUIDES[source].name}
+                            titleVariant="bodyStrong"
+                            subtitle={SOURCE_GUIDES[source].contents}
+                            onPress={() => finishOnboarding({}, `/import?source=${source}`)}
+                        />
                     ))}
                 </RowGroup>
             </ScrollBody>
