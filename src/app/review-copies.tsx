@@ -22,7 +22,7 @@ export default function ReviewCopiesScreen(): ReactNode {
             <BookPickerSheet
                 title="Which book?"
                 canAddBook
-                onSelect={(book) => openSheet(<ReviewCopySheet bookId={book.id} />)}
+                onSelect={(book) => openSheet(<ReviewCopySheet book={book} />)}
             />,
         );
     }

@@ -108,6 +108,16 @@ test("adds a review copy of a book that is not in the library", async () => {
     expect(await screen.findByRole("button", { name: /^Quicksand, .*Review due today/ })).toBeOnTheScreen();
 });
 
+test("names the chosen book in the form of a new review copy", async () => {
+    await renderApp(device, "/review-copies");
+    await pressButton("Add a review copy");
+
+    await pressButton(/^Passing/);
+    await screen.findByLabelText("Source");
+
+    expect(screen.getByText("Passing")).toBeOnTheScreen();
+});
+
 test("does not offer to add a title that the library has", async () => {
     await renderApp(device, "/review-copies");
     await pressButton("Add a review copy");

@@ -21,7 +21,7 @@ export function AddReviewCopySection({ book }: { book: Book }): ReactNode {
                     <ListRow
                         icon="time-outline"
                         title="Track a review deadline"
-                        onPress={() => openSheet(<ReviewCopySheet bookId={book.id} />)}
+                        onPress={() => openSheet(<ReviewCopySheet book={book} />)}
                     />
                 </RowGroup>
             </Section>

@@ -9,6 +9,7 @@ import { useOpenSheet } from "@/context/sheet-context";
 import { useToday } from "@/context/today-context";
 import { useUndoableDelete } from "@/hooks/library/use-undoable-delete";
 import { useUpdateReviewCopy } from "@/hooks/review-copy/use-review-copies";
+import type { Book } from "@/models/book";
 import type { ReviewCopy } from "@/models/review-copy";
 import { describeReviewStatus, getReviewGroup } from "@/models/review-deadline";
 import { SPACING } from "@/styles/layout";
@@ -34,8 +35,8 @@ function describeDetails({ source, receivedAt, dueAt, state, postedWhere }: Revi
 }
 
 /** One review copy on Book Detail, with the actions for its state. */
-export function ReviewCopyCard({ reviewCopy }: { reviewCopy: ReviewCopy }): ReactNode {
-    const { id, bookId, state } = reviewCopy;
+export function ReviewCopyCard({ book, reviewCopy }: { book: Book; reviewCopy: ReviewCopy }): ReactNode {
+    const { id, state } = reviewCopy;
     const today = useToday();
     const openSheet = useOpenSheet();
     const updateReviewCopy = useUpdateReviewCopy();
@@ -61,7 +62,7 @@ export function ReviewCopyCard({ reviewCopy }: { reviewCopy: ReviewCopy }): Reac
         {
             label: "Edit source and dates",
             icon: "create-outline",
-            onPress: () => openSheet(<ReviewCopySheet bookId={bookId} reviewCopy={reviewCopy} />),
+            onPress: () => openSheet(<ReviewCopySheet book={book} reviewCopy={reviewCopy} />),
         },
         ...actionsByState[state],
         {

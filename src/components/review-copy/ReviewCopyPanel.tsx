@@ -17,7 +17,7 @@ export function ReviewCopyPanel({ book }: { book: Book }): ReactNode {
                 reviewCopies.length > 0 && (
                     <Section title="Review copy">
                         {reviewCopies.map((reviewCopy) => (
-                            <ReviewCopyCard key={reviewCopy.id} reviewCopy={reviewCopy} />
+                            <ReviewCopyCard key={reviewCopy.id} book={book} reviewCopy={reviewCopy} />
                         ))}
                     </Section>
                 )

@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import { Controller, useForm } from "react-hook-form";
 import { StyleSheet, View } from "react-native";
 
+import { BookHeading } from "@/components/book/BookHeading";
 import { Button } from "@/components/controls/Button";
 import { Chip } from "@/components/controls/Chip";
 import { ChipRow } from "@/components/controls/ChipRow";
@@ -13,9 +14,15 @@ import { useCloseSheet } from "@/context/sheet-context";
 import { useShowToast } from "@/context/toast-context";
 import { useToday } from "@/context/today-context";
 import { useAddReviewCopy, useUpdateReviewCopy } from "@/hooks/review-copy/use-review-copies";
+import type { Book, BookSummary } from "@/models/book";
 import type { ReviewCopy } from "@/models/review-copy";
 import { reviewCopyFormSchema } from "@/models/review-copy-form";
 import { SPACING } from "@/styles/layout";
+
+interface ReviewCopySheetProps {
+    book: Book | BookSummary;
+    reviewCopy?: ReviewCopy;
+}
 
 const COMMON_SOURCES = ["NetGalley", "Edelweiss", "Publisher", "Author", "BookSirens"];
 
@@ -24,8 +31,8 @@ const RECEIVED_DATE_RULES = { deps: "dueAt" as const };
 
 const styles = StyleSheet.create({ dates: { flexDirection: "row", gap: SPACING.sm }, date: { flex: 1 } });
 
-/** Edits the source and dates of `reviewCopy`, or adds a review copy to the book when it is absent. */
-export function ReviewCopySheet({ bookId, reviewCopy }: { bookId: string; reviewCopy?: ReviewCopy }): ReactNode {
+/** Edits the source and dates of `reviewCopy`, or adds a review copy to `book` when it is absent. */
+export function ReviewCopySheet({ book, reviewCopy }: ReviewCopySheetProps): ReactNode {
     const today = useToday();
     const closeSheet = useCloseSheet();
     const showToast = useShowToast();
@@ -44,12 +51,13 @@ export function ReviewCopySheet({ bookId, reviewCopy }: { bookId: string; review
     const submitForm = handleSubmit((values) =>
         reviewCopy
             ? updateReviewCopy.run({ ...values, id: reviewCopy.id }, closeSheet)
-            : addReviewCopy.run({ ...values, bookId }, handleAdded),
+            : addReviewCopy.run({ ...values, bookId: book.id }, handleAdded),
     );
 
     return (
         <FormSheet
             title="Review copy"
+            header={<BookHeading book={book} subtitle="Review copy" />}
             hasUnsavedInput={formState.isDirty}
             footer={<Button label="Save" onPress={() => void submitForm()} />}
         >
