@@ -51,6 +51,27 @@ test("stores where and when a review was posted", async () => {
     ]);
 });
 
+test("offers a site that was typed for an earlier review", async () => {
+    await createReviewCopy({ state: "posted", postedAt: TODAY, postedWhere: ["Newsletter"] });
+    await createReviewCopy({});
+    await renderApp(device, `/book/${book.id}`);
+
+    await pressButton("Mark as posted");
+
+    expect(await screen.findByRole("checkbox", { name: "Newsletter" })).not.toBeChecked();
+});
+
+test("offers a source that was typed for an earlier copy", async () => {
+    await createReviewCopy({ source: "Tin House" });
+    const otherBook = await createRecord(device.database, "book");
+    await renderApp(device, `/book/${otherBook.id}`);
+
+    await pressButton("Track a review deadline");
+    await pressButton("Tin House");
+
+    expect(screen.getByLabelText("Source")).toHaveDisplayValue("Tin House");
+});
+
 test("returns a posted copy to pending", async () => {
     await createReviewCopy({ state: "posted", postedAt: TODAY });
     await renderApp(device, `/book/${book.id}`);

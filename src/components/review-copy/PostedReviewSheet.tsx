@@ -11,7 +11,7 @@ import { FormTextField } from "@/components/form/FormTextField";
 import { FormSheet } from "@/components/sheet/FormSheet";
 import { useCloseSheet } from "@/context/sheet-context";
 import { useToday } from "@/context/today-context";
-import { useUpdateReviewCopy } from "@/hooks/review-copy/use-review-copies";
+import { useReviewCopies, useUpdateReviewCopy } from "@/hooks/review-copy/use-review-copies";
 import type { ReviewCopy } from "@/models/review-copy";
 import { postedReviewFormSchema } from "@/models/review-copy-form";
 import { deduplicateLabels } from "@/utils/text";
@@ -24,6 +24,7 @@ export function PostedReviewSheet({ reviewCopy }: { reviewCopy: ReviewCopy }): R
     const today = useToday();
     const closeSheet = useCloseSheet();
     const updateReviewCopy = useUpdateReviewCopy();
+    const usedSites = useReviewCopies().data?.flatMap((copy) => copy.reviewCopy.postedWhere) ?? [];
     const { control, handleSubmit, formState } = useForm({
         resolver: zodResolver(postedReviewFormSchema),
         defaultValues: { postedAt: reviewCopy.postedAt ?? today, sites: reviewCopy.postedWhere, otherSite: "" },
@@ -43,7 +44,7 @@ export function PostedReviewSheet({ reviewCopy }: { reviewCopy: ReviewCopy }): R
         >
             <Field label="Where">
                 <ChipRow>
-                    {[...new Set([...COMMON_SITES, ...reviewCopy.postedWhere])].map((site) => (
+                    {[...new Set([...COMMON_SITES, ...usedSites, ...reviewCopy.postedWhere])].map((site) => (
                         <Chip
                             key={site}
                             role="checkbox"

@@ -13,11 +13,12 @@ import { FormSheet } from "@/components/sheet/FormSheet";
 import { useCloseSheet } from "@/context/sheet-context";
 import { useShowToast } from "@/context/toast-context";
 import { useToday } from "@/context/today-context";
-import { useAddReviewCopy, useUpdateReviewCopy } from "@/hooks/review-copy/use-review-copies";
+import { useAddReviewCopy, useReviewCopies, useUpdateReviewCopy } from "@/hooks/review-copy/use-review-copies";
 import type { Book, BookSummary } from "@/models/book";
 import type { ReviewCopy } from "@/models/review-copy";
 import { reviewCopyFormSchema } from "@/models/review-copy-form";
 import { SPACING } from "@/styles/layout";
+import { deduplicateLabels } from "@/utils/text";
 
 interface ReviewCopySheetProps {
     book: Book | BookSummary;
@@ -38,6 +39,7 @@ export function ReviewCopySheet({ book, reviewCopy }: ReviewCopySheetProps): Rea
     const showToast = useShowToast();
     const addReviewCopy = useAddReviewCopy();
     const updateReviewCopy = useUpdateReviewCopy();
+    const usedSources = useReviewCopies().data?.map((copy) => copy.reviewCopy.source) ?? [];
     const { control, handleSubmit, setValue, formState } = useForm({
         resolver: zodResolver(reviewCopyFormSchema),
         defaultValues: reviewCopy ?? { source: "", receivedAt: null, dueAt: "" },
@@ -64,7 +66,7 @@ export function ReviewCopySheet({ book, reviewCopy }: ReviewCopySheetProps): Rea
             <View>
                 <FormTextField control={control} name="source" label="Source" placeholder="Who sent it?" />
                 <ChipRow isScrollable>
-                    {COMMON_SOURCES.map((source) => (
+                    {deduplicateLabels([...usedSources, ...COMMON_SOURCES]).map((source) => (
                         <Chip
                             key={source}
                             label={source}
