@@ -200,6 +200,17 @@ describe("editing", () => {
         expect(await screen.findByRole("button", { name: "Fantasy" })).toBeOnTheScreen();
     });
 
+    test("adds a trope to a book that has a genre from its own screen", async () => {
+        const { id } = await createRecord(device.database, "book", { genres: ["Fantasy"] });
+        await renderApp(device, `/book/${id}`);
+
+        await pressButton("Edit tags");
+        await pressButton("Add found family");
+        await pressButton("Save");
+
+        expect(await screen.findByRole("button", { name: "found family" })).toBeOnTheScreen();
+    });
+
     test("says that a switch to audio applies to the next read", async () => {
         const { book, ids } = await createReadingBook(device.database);
         await createRecord(device.database, "session", ids);

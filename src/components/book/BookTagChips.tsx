@@ -9,22 +9,12 @@ import { HEAT_LABELS } from "@/models/book-labels";
 
 import { navigateToTag } from "./navigate-to-tag";
 
-/** A book's genres, tropes and heat level, or the chip that adds them. A genre or trope opens its list of books. */
+/** A book's genres, tropes and heat level, and the chip that edits them. A genre or trope opens its list of books. */
 export function BookTagChips({ detail }: { detail: BookDetail }): ReactNode {
     const { genres, tropes, heat } = detail.book;
     const openSheet = useOpenSheet();
+    const hasTags = genres.length + tropes.length > 0 || heat !== null;
 
-    if (genres.length + tropes.length === 0 && heat === null) {
-        return (
-            <ChipRow>
-                <Chip
-                    icon="add"
-                    label="Add genres and tropes"
-                    onPress={() => openSheet(<BookTagsSheet detail={detail} />)}
-                />
-            </ChipRow>
-        );
-    }
     return (
         <ChipRow>
             {genres.map((genre) => (
@@ -34,6 +24,11 @@ export function BookTagChips({ detail }: { detail: BookDetail }): ReactNode {
                 <Chip key={trope} label={trope} onPress={() => navigateToTag("trope", trope)} />
             ))}
             {heat && <Chip icon="flame" label={HEAT_LABELS[heat]} />}
+            <Chip
+                icon={hasTags ? "create-outline" : "add"}
+                label={hasTags ? "Edit tags" : "Add genres and tropes"}
+                onPress={() => openSheet(<BookTagsSheet detail={detail} />)}
+            />
         </ChipRow>
     );
 }
