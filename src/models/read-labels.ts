@@ -1,7 +1,9 @@
 import { formatDate, formatShortDate } from "@/utils/date-format";
 import type { CalendarDate } from "@/utils/dates";
 
+import type { ReadProgress } from "./book-detail";
 import { FORMAT_LABELS } from "./book-labels";
+import { formatPosition } from "./position";
 import type { Read } from "./read";
 
 const ORDINALS = ["First", "Second", "Third", "Fourth", "Fifth", "Sixth", "Seventh", "Eighth", "Ninth", "Tenth"];
@@ -19,7 +21,9 @@ function describeReadDates({ outcome, startedAt, finishedAt }: Read, today: Cale
     return finishedAt ? `${verb} ${formatDate(finishedAt)}` : `${verb}, date unknown`;
 }
 
-/** Describes when and how `read` happened: "Since 22 Dec · audiobook". */
-export function describeRead(read: Read, today: CalendarDate): string {
-    return `${describeReadDates(read, today)} · ${FORMAT_LABELS[read.format].toLowerCase()}`;
+/** Describes when and how `read` happened: "Since 22 Dec · audiobook", or "Stopped 8 Jan 2026 · page 30 · print". */
+export function describeRead(read: Read, { position, unit }: ReadProgress, today: CalendarDate): string {
+    const stopPosition = read.outcome === "dnf" && position > 0 && formatPosition(position, unit);
+    const parts = [describeReadDates(read, today), stopPosition, FORMAT_LABELS[read.format].toLowerCase()];
+    return parts.filter(Boolean).join(" · ");
 }

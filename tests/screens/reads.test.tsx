@@ -102,6 +102,15 @@ describe("a book with no length, read to page 180", () => {
     });
 });
 
+test("shows the page at which an unfinished read stopped", async () => {
+    const { book, ids } = await createReadingBook(device.database, { status: "dnf" }, { outcome: "dnf" });
+    await createRecord(device.database, "session", { ...ids, toPos: 30 });
+
+    await renderApp(device, `/book/${book.id}`);
+
+    expect(await screen.findByText("Stopped, date unknown · page 30 · print")).toBeOnTheScreen();
+});
+
 test("accepts a finish date that is only a year", async () => {
     const book = await createRecord(device.database, "book");
     await renderApp(device, `/book/${book.id}/finish`);

@@ -7,27 +7,31 @@ import { ListRow } from "@/components/ui/ListRow";
 import { RowGroup } from "@/components/ui/RowGroup";
 import { Section } from "@/components/ui/Section";
 import { useToday } from "@/context/today-context";
-import type { BookDetail } from "@/models/book-detail";
+import { type BookDetail, getReadProgress } from "@/models/book-detail";
 import { describeRating } from "@/models/rating";
 import { describeRead, formatReadName } from "@/models/read-labels";
 
 /** A book's Reads, newest first. Each opens for editing. */
-export function BookReadsSection({ detail: { book, reads, sessions } }: { detail: BookDetail }): ReactNode {
+export function BookReadsSection({ detail }: { detail: BookDetail }): ReactNode {
+    const { book, reads, sessions } = detail;
     const today = useToday();
     if (reads.length === 0) {
         return null;
     }
-    const rows = reads.map((read, index) => (
-        <ListRow
-            key={read.id}
-            title={formatReadName(index)}
-            titleVariant="bodyStrong"
-            subtitle={describeRead(read, today)}
-            accessibilityLabel={`${formatReadName(index)}, ${describeRead(read, today)}, ${describeRating(read.rating)}`}
-            trailing={read.rating !== null && <RatingStars rating={read.rating} size={14} />}
-            onPress={() => router.navigate(`/book/${book.id}/read?readId=${read.id}`)}
-        />
-    ));
+    const rows = reads.map((read, index) => {
+        const description = describeRead(read, getReadProgress(detail, read), today);
+        return (
+            <ListRow
+                key={read.id}
+                title={formatReadName(index)}
+                titleVariant="bodyStrong"
+                subtitle={description}
+                accessibilityLabel={`${formatReadName(index)}, ${description}, ${describeRating(read.rating)}`}
+                trailing={read.rating !== null && <RatingStars rating={read.rating} size={14} />}
+                onPress={() => router.navigate(`/book/${book.id}/read?readId=${read.id}`)}
+            />
+        );
+    });
 
     return (
         <Section
