@@ -1,7 +1,17 @@
-import { addQuotationMarks, createExcerpt, createSearchExcerpt, splitSearchMatches } from "./journal-text";
+import {
+    addQuotationMarks,
+    createExcerpt,
+    createSearchExcerpt,
+    removeQuotationMarks,
+    splitSearchMatches,
+} from "./journal-text";
 
 test("does not add quotation marks to dialogue that has them", () => {
     expect(addQuotationMarks("“Go,” she said.")).toBe("“Go,” she said.");
+});
+
+test("keeps the quotation marks of dialogue that opens and closes a passage", () => {
+    expect(removeQuotationMarks("“Go,” she said. “Now.”")).toBe("“Go,” she said. “Now.”");
 });
 
 test("ends an excerpt at a word boundary", () => {

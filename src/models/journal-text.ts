@@ -19,6 +19,11 @@ export function addQuotationMarks(text: string): string {
     return /^["“„«‘「]/.test(text) ? text : `“${text}”`;
 }
 
+/** Removes the quotation marks that enclose all of `text`. Text with further marks inside is returned unchanged. */
+export function removeQuotationMarks(text: string): string {
+    return text.replace(/^["“„«]([^"“”„«»]+)["”“»]$/, "$1").trim();
+}
+
 /** Returns the opening of a long `text`, ending at a word boundary with an ellipsis. Short text is returned unchanged. */
 export function createExcerpt(text: string): string {
     const opening = text.slice(0, EXCERPT_LENGTH).split("\n").slice(0, EXCERPT_LINE_COUNT).join("\n");

@@ -230,6 +230,15 @@ describe("Share", () => {
         expect(capturedView.texts).toEqual(expect.arrayContaining([expectedText, "@dot", "Deckle"]));
     });
 
+    test("draws a quote without the quotation marks typed around it", async () => {
+        await createRecord(device.database, "quote", { id: "quote", text: '"Only connect."' });
+        await renderApp(device, "/share?card=quote&quoteId=quote");
+
+        await saveCard();
+
+        expect(capturedView.texts).toContain("Only connect.");
+    });
+
     test.each([
         ["/share", "No card to show"],
         ["/share?card=calendar&month=2026-13", "No card to show"],

@@ -4,6 +4,7 @@ import Svg, { Path } from "react-native-svg";
 
 import { formatAuthors } from "@/models/book-labels";
 import { fitQuote, QUOTE_LINE_HEIGHT } from "@/models/card-layout";
+import { removeQuotationMarks } from "@/models/journal-text";
 import type { QuoteCardContent } from "@/models/share-card";
 import { CARD_CONTENT_WIDTH } from "@/styles/card-design";
 import { removeSubtitle } from "@/utils/text-fit";
@@ -30,7 +31,9 @@ export function QuoteCardBody({ content }: { content: QuoteCardContent }): React
     const { format, colors } = useCardAppearance();
     const { textHeight, maxFontSize, coverWidth } = LAYOUTS[format];
     const { book } = content;
-    const quote = fitQuote(content.text, { width: CARD_CONTENT_WIDTH, height: textHeight }, maxFontSize);
+    // The card draws its own quotation mark.
+    const text = removeQuotationMarks(content.text);
+    const quote = fitQuote(text, { width: CARD_CONTENT_WIDTH, height: textHeight }, maxFontSize);
     const sourceWidth = CARD_CONTENT_WIDTH - coverWidth - SOURCE_GAP;
 
     return (
