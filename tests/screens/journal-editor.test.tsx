@@ -50,6 +50,17 @@ test("takes a time for a note once an audiobook is chosen", async () => {
     ]);
 });
 
+test("takes a time for a quote from an audiobook", async () => {
+    await createRecord(device.database, "book", { id: "audiobook", title: "Jane Eyre", format: "audio" });
+    await renderApp(device, "/entry?kind=quote&bookId=audiobook");
+
+    await enterText("Quote", "I am no bird.");
+    await enterText("Chapter or time", "10h 05m");
+    await pressButton("Save");
+
+    expect(await listLiveRecords(device.database, "quote")).toMatchObject([{ location: "10h 05m" }]);
+});
+
 test("shows a review written from Book Detail", async () => {
     await renderApp(device, "/book/book");
 

@@ -6,6 +6,7 @@ import { DateField } from "@/components/date/DateField";
 import { FormTextField } from "@/components/form/FormTextField";
 import { PositionField } from "@/components/form/PositionField";
 import { useToday } from "@/context/today-context";
+import { useBookDetail } from "@/hooks/book/use-book-detail";
 import type { EntryValues } from "@/models/entry-form";
 import { SPACING } from "@/styles/layout";
 
@@ -48,11 +49,13 @@ function EntryPositionField({ control }: EntryFieldsProps): ReactNode {
 /** A quote's optional page, location and comment. */
 export function QuoteDetailFields({ control }: EntryFieldsProps): ReactNode {
     const locationStyle = useFieldStyle("wide");
+    const { data: detail } = useBookDetail(useWatch({ control, name: "bookId" }));
+    const locationLabel = detail?.book.format === "audio" ? "Chapter or time" : "Chapter or location";
     return (
         <>
             <View style={styles.row}>
                 <EntryPositionField control={control} />
-                <FormTextField control={control} name="location" label="Chapter or location" style={locationStyle} />
+                <FormTextField control={control} name="location" label={locationLabel} style={locationStyle} />
             </View>
             <FormTextField
                 control={control}
