@@ -11,7 +11,7 @@ export const SUMMARY_COVER_COUNT = 3;
 export interface LibrarySummary {
     bookCount: number;
     readCount: number;
-    /** Quotes and Notes. */
+    /** Quotes, Notes and reviews. */
     journalEntryCount: number;
     /** Up to SUMMARY_COVER_COUNT books, newest first. */
     newestBooks: BookCoverFields[];
@@ -50,11 +50,12 @@ export function summarizeRecords(records: RecordLists): LibrarySummary {
     const bookIds = new Set(books.map((book) => book.id));
     const countChildren = (type: "read" | "quote" | "note"): number =>
         records[type].filter((record) => !record.deleted && bookIds.has(record.bookId)).length;
+    const reviewCount = records.read.filter((read) => !read.deleted && bookIds.has(read.bookId) && read.review).length;
 
     return {
         bookCount: books.length,
         readCount: countChildren("read"),
-        journalEntryCount: countChildren("quote") + countChildren("note"),
+        journalEntryCount: countChildren("quote") + countChildren("note") + reviewCount,
         // `coverLocalPath` is left out, because the file is not on the device before the restore.
         newestBooks: books.slice(0, SUMMARY_COVER_COUNT).map(({ title, authors }) => ({ title, authors })),
     };

@@ -6,7 +6,7 @@ import { Platform, Share } from "react-native";
 import { pickFile } from "@/services/file-picker";
 import { setBooksDeleted } from "@/storage/deleted-book-storage";
 import { dumpLibrary, editBackupFixture, readBackupFixture, restoreDevice } from "@tests/support/backups";
-import { createRecord, listLiveRecords } from "@tests/support/factories";
+import { createFinishedBook, createRecord, listLiveRecords } from "@tests/support/factories";
 import { pressButton, pressControl } from "@tests/support/interactions";
 import { advanceTimers, renderApp, restartApp } from "@tests/support/render-app";
 import { createTestDevice, failStatements } from "@tests/support/test-device";
@@ -57,6 +57,27 @@ test("acceptance 8: a backup restored after a reinstall returns all records and 
     const restoredLibrary = await dumpLibrary(reinstalledDevice);
     expect(restoredLibrary).toEqual(await dumpLibrary(device));
     expect(Object.keys(restoredLibrary.covers)).toHaveLength(1);
+});
+
+describe("a review counts as a Journal entry", () => {
+    beforeEach(async () => {
+        await createFinishedBook(device.database, {}, { review: "Worth every page." });
+        await renderApp(device, "/backup");
+    });
+
+    test("in the library's summary", async () => {
+        expect(await screen.findByLabelText("1 in Journal")).toBeOnTheScreen();
+    });
+
+    test("in a backup's preview", async () => {
+        await pressButton(EXPORT_LABEL);
+        await screen.findByText("Backup exported");
+        await restartApp(device, "/restore");
+
+        await chooseBackup(writeFile.mock.lastCall[0]);
+
+        expect(await screen.findByLabelText("1 in Journal")).toBeOnTheScreen();
+    });
 });
 
 describe("export", () => {

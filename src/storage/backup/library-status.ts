@@ -14,16 +14,17 @@ export const BACKUP_REMINDER_DISMISSED_AT: LocalValue<number> = {
     schema: timestampSchema,
 };
 
-function countChildren(type: BookChildType): SQL {
+function countChildren(type: BookChildType, condition: SQL = sql`true`): SQL {
     return sql`(
         select count(*) from ${RECORD_TABLES[type]} as child join books on books.id = child.book_id
-        where not child.deleted and not books.deleted)`;
+        where not child.deleted and not books.deleted and ${condition})`;
 }
 
 /** Counts what an export would hold. */
 export async function summarizeLibrary(connection: Connection): Promise<LibrarySummary> {
+    const reviewCount = countChildren("read", sql`child.review <> ''`);
     const [row] = await connection.values(sql`
-        select count(*), ${countChildren("read")}, ${countChildren("quote")} + ${countChildren("note")}
+        select count(*), ${countChildren("read")}, ${countChildren("quote")} + ${countChildren("note")} + ${reviewCount}
         from books where deleted = 0`);
     const [bookCount, readCount, journalEntryCount] = row as [number, number, number];
     const newestBooks = await connection
