@@ -17,7 +17,7 @@ export default function AddBookScreen(): ReactNode {
     const [text, setText] = useState(typeof params.query === "string" ? params.query : "");
     const query = text.trim();
     return (
-        <Screen title="Add a Book">
+        <Screen title="Add a book">
             <SearchField
                 label="Search the catalog"
                 placeholder="Title, author or ISBN"

@@ -31,7 +31,7 @@ export default function ManualEntryScreen(): ReactNode {
     }
 
     return (
-        <Screen title="New Book">
+        <Screen title="New book">
             <ManualEntry
                 key={addedCount}
                 initialFields={{ ...defaultFields, ...routeFields }}

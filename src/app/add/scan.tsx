@@ -7,7 +7,7 @@ import { useOpenIsbn } from "@/hooks/add-book/use-open-isbn";
 export default function ScanBarcodeScreen(): ReactNode {
     const openIsbn = useOpenIsbn();
     return (
-        <Screen title="Scan Barcode">
+        <Screen title="Scan barcode">
             <BarcodeScanner onIsbn={openIsbn} />
         </Screen>
     );

@@ -10,7 +10,7 @@ export default function EditBookScreen(): ReactNode {
     return (
         <BookScreenLoader bookId={bookId}>
             {(detail) => (
-                <Screen title="Edit Book">
+                <Screen title="Edit book">
                     <EditBookForm detail={detail} />
                 </Screen>
             )}
