@@ -58,7 +58,7 @@ export function BookProgressCard({ detail }: { detail: BookDetail }): ReactNode 
                     {`At this pace you'll finish around ${formatShortDate(addCalendarDays(today, daysLeft), today)}.`}
                 </AppText>
             )}
-            {isAtEnd(progress) && <FinishReadButton book={detail.book} />}
+            {isAtEnd(progress) && <FinishReadButton book={detail.book} variant="secondary" />}
             <TimerBar bookId={detail.book.id} />
         </Card>
     );

@@ -5,11 +5,12 @@ import { Button } from "@/components/controls/Button";
 import type { Book } from "@/models/book";
 
 /** Opens the Finish form of `book`. */
-export function FinishReadButton({ book }: { book: Book }): ReactNode {
+export function FinishReadButton({ book, variant }: { book: Book; variant?: "primary" | "secondary" }): ReactNode {
     return (
         <Button
             label="Mark as finished"
             accessibilityLabel={`Mark as finished: ${book.title}`}
+            variant={variant}
             onPress={() => router.navigate(`/book/${book.id}/finish`)}
         />
     );
