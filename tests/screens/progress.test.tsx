@@ -258,6 +258,12 @@ describe("Home", () => {
         expect(await screen.findByText("George Eliot · about 17 days left")).toBeOnTheScreen();
     });
 
+    test("marks an audiobook that has no estimate yet", async () => {
+        await openHome({ format: "audio" });
+
+        expect(await screen.findByText("George Eliot · audio")).toBeOnTheScreen();
+    });
+
     test("resets the streak at midnight after a missed day", async () => {
         await openHome({}, THREE_DAYS);
         await screen.findByText("3-day streak");

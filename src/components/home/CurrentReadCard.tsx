@@ -43,9 +43,8 @@ export function CurrentReadCard({ detail }: { detail: BookDetail }): ReactNode {
     const progressText =
         position === 0 && length === null ? "Nothing logged yet" : formatProgress(position, length, unit);
     const daysLeft = estimateDaysLeft(progress, today);
-    const subtitle = [book.authors[0], daysLeft !== null && `about ${formatCount(daysLeft, "day")} left`]
-        .filter(Boolean)
-        .join(" · ");
+    const estimate = daysLeft !== null && `about ${formatCount(daysLeft, "day")} left`;
+    const subtitle = [book.authors[0], estimate || (unit === "minutes" && "audio")].filter(Boolean).join(" · ");
     const openBook = (): void => router.navigate(`/book/${book.id}`);
 
     return (
