@@ -50,6 +50,15 @@ test("shows how to get the selected source's file", async () => {
     expect(screen.getByText(/copy My Clippings\.txt/)).toBeOnTheScreen();
 });
 
+test("dates a Goodreads private note by the day its book was added", async () => {
+    await previewFile(createGoodreadsFile({ "Date Added": "2019/03/02", "Private Notes": "Lent to Celia." }));
+
+    await pressButton("Import 1 book");
+    await screen.findByText("Import complete");
+
+    expect(await listLiveRecords(device.database, "note")).toMatchObject([{ date: "2019-03-02" }]);
+});
+
 test("saves nothing before the reader confirms", async () => {
     await previewFile(loadFixture("storygraph-2026.csv"));
 
