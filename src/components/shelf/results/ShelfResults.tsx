@@ -1,8 +1,9 @@
-import { type ReactElement, type ReactNode, useState } from "react";
-import { type LayoutChangeEvent, StyleSheet, useWindowDimensions, View } from "react-native";
+import type { ReactElement, ReactNode } from "react";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { LayoutSkeleton } from "@/components/shelf/layouts/LayoutSkeleton";
 import { QueryView } from "@/components/ui/QueryView";
+import { useMeasuredWidth } from "@/hooks/layout/use-measured-width";
 import { useShelfBooks } from "@/hooks/shelf/use-shelf-books";
 import { CONTENT_MAX_WIDTHS, SCREEN_MARGIN } from "@/styles/layout";
 
@@ -23,15 +24,8 @@ export function ShelfResults({ emptyState, noMatchState, ...options }: ShelfResu
     // Loading a page during a reload would cancel it, and leave the earlier pages outdated.
     const canLoadNextPage = booksQuery.hasNextPage && !booksQuery.isFetching;
     const estimatedWidth = Math.min(useWindowDimensions().width, CONTENT_MAX_WIDTHS.wide);
-    const [measuredWidth, setMeasuredWidth] = useState(estimatedWidth);
+    const [measuredWidth, handleLayout] = useMeasuredWidth(estimatedWidth);
     const width = measuredWidth - 2 * SCREEN_MARGIN;
-
-    function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
-        // On web, a screen that is covered by another measures 0.
-        if (layout.width > 0) {
-            setMeasuredWidth(layout.width);
-        }
-    }
 
     return (
         <View onLayout={handleLayout} style={styles.container}>
