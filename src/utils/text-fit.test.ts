@@ -18,3 +18,7 @@ test("shrinks until the wrapped lines fit the height", () => {
 test("wraps full-width text between any two characters", () => {
     expect(fitFontSize("吾輩は猫である", BOX)).toBe(20);
 });
+
+test("wraps Thai text, which has no spaces", () => {
+    expect(fitFontSize("ความสุขของกะทิ", BOX)).toBe(20);
+});

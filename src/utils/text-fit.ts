@@ -1,6 +1,8 @@
 // Full-width scripts (CJK, Hangul) take one em per character, and a line can break between any two.
 const FULL_WIDTH_CHARACTER = /[\u2e80-\ud7ff\uff00-\uffef]/;
-const WORD_PATTERN = /([\u2e80-\ud7ff\uff00-\uffef]|[^\s\u2e80-\ud7ff\uff00-\uffef]+)\s*/g;
+// Thai, Lao and Khmer have no spaces between words, so they are estimated to break in the same way.
+const UNSPACED_RANGES = "\\u0e00-\\u0eff\\u1780-\\u17ff\\u2e80-\\ud7ff\\uff00-\\uffef";
+const WORD_PATTERN = new RegExp(`([${UNSPACED_RANGES}]|[^\\s${UNSPACED_RANGES}]+)\\s*`, "g");
 
 /** Fitted sizes are multiples of this, because the text engine caches shaping and glyphs per size. */
 export const FONT_SIZE_STEP = 0.5;

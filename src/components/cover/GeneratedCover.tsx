@@ -59,7 +59,9 @@ export function GeneratedCover({ book, design, width }: GeneratedCoverProps): Re
     return (
         <>
             <CoverPattern design={design} width={width} />
-            <View style={[{ borderTopLeftRadius: radius, borderBottomLeftRadius: radius }, styles.edge]} />
+            <View
+                style={[{ minWidth: radius, borderTopLeftRadius: radius, borderBottomLeftRadius: radius }, styles.edge]}
+            />
             <Text
                 allowFontScaling={false}
                 style={[{ fontSize, lineHeight: fontSize * TITLE_LINE_HEIGHT }, styles.title, colorStyle]}
