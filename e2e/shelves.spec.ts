@@ -68,3 +68,30 @@ test("Tab moves through a long list in the shelf's order", async ({ page }) => {
         await expect(book).toBeFocused();
     }
 });
+
+test("the keyboard still scrolls a shelf after the focused book is unmounted", async ({ page }) => {
+    const firstBook = page.getByRole("button", { name: /^Volume 100, / });
+    await firstBook.focus();
+    await scrollToLastBook(page);
+
+    await page.keyboard.press("Home");
+
+    await expect(firstBook).toBeInViewport();
+});
+
+test("a shelf keeps its scroll offset when the device is rotated on a book", async ({ page }) => {
+    const lastBook = await scrollToLastBook(page);
+    await lastBook.click();
+    await page.getByRole("button", { name: "Start reading" }).waitFor();
+
+    for (const viewportSize of [
+        { width: 844, height: 390 },
+        { width: 390, height: 844 },
+    ]) {
+        await page.setViewportSize(viewportSize);
+        await page.getByRole("button", { name: "Start reading" }).hover();
+    }
+    await clickButton(page, "Back");
+
+    await expect(lastBook).toBeInViewport();
+});

@@ -37,7 +37,7 @@ export function RowListSheet({ title, explanation, rows }: RowListSheetProps): R
                 // The rows take no focus, so a keyboard scrolls the list through its container.
                 <VirtualList
                     tabIndex={0}
-                    estimatedItemHeight={60}
+                    estimatedItemHeight={52}
                     items={rows}
                     renderItem={(item) => <ListRow {...item} />}
                 />

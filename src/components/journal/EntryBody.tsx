@@ -13,6 +13,13 @@ import { MIN_TOUCH_SIZE, SPACING } from "@/styles/layout";
 import { navigateToEntry } from "./entry-navigation";
 import { EntryText } from "./EntryText";
 
+interface EntryBodyProps {
+    entry: JournalEntry;
+    searchText: string;
+    /** Called just before expanded text is shortened again. */
+    onCollapse?: () => void;
+}
+
 const useStyles = createStylesHook((colors) => ({
     // The target reaches into the card's padding, so that one line of text is still a touch target tall.
     target: { minHeight: MIN_TOUCH_SIZE, marginVertical: -SPACING.md, paddingVertical: SPACING.md, gap: SPACING.sm },
@@ -21,7 +28,7 @@ const useStyles = createStylesHook((colors) => ({
 }));
 
 /** An entry's text and comment, which open the editor. Long text is shortened until the reader expands it. */
-export function EntryBody({ entry, searchText }: { entry: JournalEntry; searchText: string }): ReactNode {
+export function EntryBody({ entry, searchText, onCollapse }: EntryBodyProps): ReactNode {
     const { kind, id, text } = entry;
     const styles = useStyles();
     const [isExpanded, setIsExpanded] = useRecyclingState(false, [id]);
@@ -29,6 +36,13 @@ export function EntryBody({ entry, searchText }: { entry: JournalEntry; searchTe
     const shownText = isExpanded ? text : createSearchExcerpt(text, searchText);
     const shownComment = isExpanded ? comment : createSearchExcerpt(comment, searchText);
     const isExpandable = isExpanded || shownText !== text || shownComment !== comment;
+
+    function toggleExpansion(): void {
+        if (isExpanded) {
+            onCollapse?.();
+        }
+        setIsExpanded(!isExpanded);
+    }
 
     return (
         <>
@@ -51,10 +65,7 @@ export function EntryBody({ entry, searchText }: { entry: JournalEntry; searchTe
             </Touchable>
             {isExpandable && (
                 <View style={styles.toggle}>
-                    <TextButton
-                        label={isExpanded ? "Show less" : "Show more"}
-                        onPress={() => setIsExpanded(!isExpanded)}
-                    />
+                    <TextButton label={isExpanded ? "Show less" : "Show more"} onPress={toggleExpansion} />
                 </View>
             )}
         </>

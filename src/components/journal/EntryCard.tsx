@@ -20,6 +20,7 @@ interface EntryCardProps {
     showsBook?: boolean;
     searchText?: string;
     onOpenMenu: (entry: JournalEntry) => void;
+    onCollapse?: () => void;
 }
 
 const styles = StyleSheet.create({
@@ -36,7 +37,7 @@ const styles = StyleSheet.create({
 });
 
 /** One quote, note or review, with its source and its menu. */
-export function EntryCard({ entry, showsBook, searchText = "", onOpenMenu }: EntryCardProps): ReactNode {
+export function EntryCard({ entry, showsBook, searchText = "", onOpenMenu, onCollapse }: EntryCardProps): ReactNode {
     const { kind, book, rating = null } = entry;
     const caption = [ENTRY_KIND_LABELS[kind], ...entry.details].join(" · ");
     const source = (
@@ -55,7 +56,7 @@ export function EntryCard({ entry, showsBook, searchText = "", onOpenMenu }: Ent
     return (
         <Card>
             {rating !== null && <RatingStars rating={rating} size={17} />}
-            <EntryBody entry={entry} searchText={searchText} />
+            <EntryBody entry={entry} searchText={searchText} onCollapse={onCollapse} />
             <View style={[styles.footer, !showsBook && styles.compactFooter]}>
                 {showsBook ? (
                     <Touchable

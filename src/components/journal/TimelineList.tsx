@@ -1,6 +1,7 @@
-import type { ReactElement, ReactNode } from "react";
+import { type ReactElement, type ReactNode, useRef } from "react";
 import { StyleSheet, View } from "react-native";
 
+import type { VirtualListRef } from "@/components/list/virtual-list-props";
 import { VirtualList } from "@/components/list/VirtualList";
 import { AppText } from "@/components/ui/AppText";
 import { useToday } from "@/context/today-context";
@@ -47,9 +48,11 @@ export function TimelineList({ timeline, drafts, showsBook, emptyState, onEndRea
     const { kind, bookId, searchText } = timeline.filter;
     const today = useToday();
     const openEntryMenu = useEntryMenu();
+    const listRef = useRef<VirtualListRef>(null);
 
     return (
         <VirtualList
+            ref={listRef}
             queryHash={JSON.stringify([kind, bookId, searchText])}
             testID="timeline"
             estimatedItemHeight={160}
@@ -62,7 +65,13 @@ export function TimelineList({ timeline, drafts, showsBook, emptyState, onEndRea
                         item.date === entries[index - 1]?.date ? undefined : formatTimelineHeading(item.date, today)
                     }
                 >
-                    <EntryCard entry={item} showsBook={showsBook} searchText={searchText} onOpenMenu={openEntryMenu} />
+                    <EntryCard
+                        entry={item}
+                        showsBook={showsBook}
+                        searchText={searchText}
+                        onOpenMenu={openEntryMenu}
+                        onCollapse={() => listRef.current?.revealItemStart(index)}
+                    />
                 </TimelineRow>
             )}
             header={

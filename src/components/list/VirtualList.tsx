@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
-import { type ReactNode, useEffect, useRef, useState } from "react";
+import { type ReactNode, useEffect, useImperativeHandle, useRef, useState } from "react";
 import { useWindowDimensions } from "react-native";
 
 import { END_REACHED_THRESHOLD, type VirtualListProps } from "./virtual-list-props";
@@ -9,6 +9,7 @@ const DRAW_DISTANCE = 250;
 
 /** A vertical list that mounts only the items near the viewport, and recycles their views. */
 export function VirtualList<Item>({
+    ref,
     items,
     renderItem,
     estimatedItemHeight,
@@ -23,6 +24,13 @@ export function VirtualList<Item>({
     const windowHeight = useWindowDimensions().height;
     const [scrolledQueryHash, setScrolledQueryHash] = useState<string>();
     useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [queryHash]);
+    useImperativeHandle(ref, () => ({
+        revealItemStart(index) {
+            if (listRef.current && index <= listRef.current.getFirstVisibleIndex()) {
+                void listRef.current.scrollToIndex({ index, animated: false });
+            }
+        },
+    }));
 
     return (
         <FlashList

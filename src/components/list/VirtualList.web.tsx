@@ -1,4 +1,4 @@
-import { type CSSProperties, memo, type ReactNode, useEffect, useRef, useState } from "react";
+import { type CSSProperties, memo, type ReactNode, useEffect, useImperativeHandle, useRef, useState } from "react";
 import { View } from "react-native";
 
 import { useVirtualRange } from "./use-virtual-range";
@@ -22,7 +22,7 @@ function ItemContent<Item>({ item, index, renderItem }: ItemContentProps<Item>):
 const MemoizedItemContent = memo(ItemContent) as typeof ItemContent;
 
 /** The browser's VirtualList. It recycles nothing, because Tab and screen readers follow the order of the DOM. */
-export function VirtualList<Item>(props: VirtualListProps<Item>): ReactNode {
+export function VirtualList<Item>({ ref, ...props }: VirtualListProps<Item>): ReactNode {
     const { items, renderItem, estimatedItemHeight, getItemKey, queryHash, header, onEndReached } = props;
     const scrollRef = useRef<HTMLDivElement>(null);
     const [headerHeight, setHeaderHeight] = useState(0);
@@ -45,6 +45,26 @@ export function VirtualList<Item>(props: VirtualListProps<Item>): ReactNode {
             onEndReached?.();
         }
     }, [isEndReached, onEndReached]);
+    useImperativeHandle(ref, () => ({
+        revealItemStart(index) {
+            const list = scrollRef.current;
+            const item = list?.querySelector(`[data-index="${index}"]`);
+            if (list && item) {
+                list.scrollTop += Math.min(0, item.getBoundingClientRect().top - list.getBoundingClientRect().top);
+            }
+        },
+    }));
+
+    function attachItem(element: HTMLDivElement): () => void {
+        measureItem(element);
+        return () => {
+            measureItem(null);
+            // The focus would move to the body, where Page Down no longer scrolls the list.
+            if (element.contains(document.activeElement)) {
+                scrollRef.current?.focus({ preventScroll: true });
+            }
+        };
+    }
 
     return (
         <div
@@ -52,14 +72,14 @@ export function VirtualList<Item>(props: VirtualListProps<Item>): ReactNode {
             data-testid={props.testID}
             role={props.role}
             aria-label={props["aria-label"]}
-            tabIndex={props.tabIndex}
+            tabIndex={props.tabIndex ?? -1}
             style={SCROLL_STYLE}
         >
             <View style={props.contentContainerStyle}>
                 <View onLayout={(event) => setHeaderHeight(event.nativeEvent.layout.height)}>{header}</View>
                 <div style={{ minHeight: totalHeight - firstItemOffset, paddingTop: firstItemOffset }}>
                     {virtualItems.map(({ key, index }) => (
-                        <div key={key} ref={measureItem} data-index={index} style={ITEM_STYLE}>
+                        <div key={key} ref={attachItem} data-index={index} style={ITEM_STYLE}>
                             <MemoizedItemContent item={items[index] as Item} index={index} renderItem={renderItem} />
                         </div>
                     ))}

@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import type { ReactElement, Ref } from "react";
 import type { ScrollViewProps } from "react-native";
 
 type ScrollProps = Pick<
@@ -6,23 +6,29 @@ type ScrollProps = Pick<
     "testID" | "role" | "aria-label" | "tabIndex" | "contentContainerStyle" | "refreshControl"
 >;
 
-/** The props of VirtualList on every platform. */
+export interface VirtualListRef {
+    /** Scrolls back to the start of the mounted item at `index`, if that is above the viewport. */
+    revealItemStart: (index: number) => void;
+}
+
+/** The props of VirtualList on every platform. The web has no pull to refresh, so it ignores `refreshControl`. */
 export interface VirtualListProps<Item> extends ScrollProps {
+    ref?: Ref<VirtualListRef>;
     items: readonly Item[];
     renderItem: (item: Item, index: number) => ReactElement;
-    /** A typical item's height in points, which the web uses until it has measured the item. */
+    /** A typical item's height in points, which decides how many are mounted before they are measured. */
     estimatedItemHeight: number;
     /** Defaults to the item's index. */
     getItemKey?: (item: Item) => string;
     /** On a phone, an item's views are recycled only for items of the same type. */
     getItemType?: (item: Item) => string;
-    /** Identifies the search that `items` answer. The list scrolls to the top when it changes. */
+    /** Identifies the query that produced `items`. The list scrolls to the top when it changes. */
     queryHash?: string;
     header?: ReactElement | null;
     footer?: ReactElement | null;
     /** Shown between `header` and `footer` when `items` is empty. */
     emptyState?: ReactElement | null;
-    /** Called when the last item is within END_REACHED_THRESHOLD of the viewport. */
+    /** Called, possibly more than once, while the last item is within END_REACHED_THRESHOLD of the viewport. */
     onEndReached?: (() => void) | null;
 }
 

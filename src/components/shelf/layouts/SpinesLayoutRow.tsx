@@ -13,9 +13,9 @@ import { describeBook, type LayoutRowProps } from "./row-props";
 import { SelectionMark } from "./SelectionMark";
 
 /** The scale at which the narrowest spine is a full touch target. */
-const SCALE = MIN_TOUCH_SIZE / MIN_SPINE_WIDTH;
+const SPINE_SCALE = MIN_TOUCH_SIZE / MIN_SPINE_WIDTH;
 
-export const SPINE_ROW_HEIGHT = MAX_SPINE_HEIGHT * SCALE + BOARD_HEIGHT + SPACING.lg;
+export const SPINE_ROW_HEIGHT = MAX_SPINE_HEIGHT * SPINE_SCALE + BOARD_HEIGHT + SPACING.lg;
 
 /** The length of board that stays free at each end. */
 const BOARD_INSET = 4;
@@ -26,21 +26,25 @@ const TILT_OFFSET = 24;
 const styles = StyleSheet.create({
     row: { paddingBottom: SPACING.lg },
     books: {
-        height: MAX_SPINE_HEIGHT * SCALE,
+        height: MAX_SPINE_HEIGHT * SPINE_SCALE,
         paddingLeft: BOARD_INSET,
         flexDirection: "row",
         alignItems: "flex-end",
-        gap: SPINE_GAP * SCALE,
+        gap: SPINE_GAP * SPINE_SCALE,
     },
-    faceOutCover: { marginHorizontal: FACE_OUT_MARGIN * SCALE },
-    tiltedSpine: { marginLeft: TILT_OFFSET * SCALE, transformOrigin: "left bottom", transform: [{ rotate: "-10deg" }] },
+    faceOutCover: { marginHorizontal: FACE_OUT_MARGIN * SPINE_SCALE },
+    tiltedSpine: {
+        marginLeft: TILT_OFFSET * SPINE_SCALE,
+        transformOrigin: "left bottom",
+        transform: [{ rotate: "-10deg" }],
+    },
     selectedBook: { marginBottom: SPACING.md },
     mark: { position: "absolute", bottom: 2 - SPACING.md, alignSelf: "center" },
 });
 
 /** Returns the width at a scale of 1 that books can take on a board that is `boardWidth` points wide. */
 export function getPackingWidth(boardWidth: number): number {
-    return (boardWidth - 2 * BOARD_INSET) / SCALE;
+    return (boardWidth - 2 * BOARD_INSET) / SPINE_SCALE;
 }
 
 interface ShelvedBookProps extends Pick<LayoutRowProps, "getPressProps"> {
@@ -51,7 +55,7 @@ interface ShelvedBookProps extends Pick<LayoutRowProps, "getPressProps"> {
 }
 
 function ShelvedBook({ book, isFaceOut, isTilted, isSelected, getPressProps }: ShelvedBookProps): ReactNode {
-    const spineLayout = isFaceOut ? null : getSpineLayout(book, SCALE);
+    const spineLayout = isFaceOut ? null : getSpineLayout(book, SPINE_SCALE);
     return (
         <Touchable
             label={describeBook(book)}
@@ -65,7 +69,7 @@ function ShelvedBook({ book, isFaceOut, isTilted, isSelected, getPressProps }: S
             {spineLayout ? (
                 <SpineContent layout={spineLayout} />
             ) : (
-                <BookCover book={book} width={(FACE_OUT_WIDTH - 2 * FACE_OUT_MARGIN) * SCALE} />
+                <BookCover book={book} width={(FACE_OUT_WIDTH - 2 * FACE_OUT_MARGIN) * SPINE_SCALE} />
             )}
             {isSelected && <SelectionMark isSelected style={styles.mark} />}
         </Touchable>
