@@ -44,7 +44,7 @@ export function VirtualList<Item>({ ref, ...props }: VirtualListProps<Item>): Re
         if (isEndReached) {
             onEndReached?.();
         }
-    }, [isEndReached, onEndReached]);
+    }, [isEndReached, items, onEndReached]);
     useImperativeHandle(ref, () => ({
         revealItemStart(index) {
             const list = scrollRef.current;
@@ -57,6 +57,8 @@ export function VirtualList<Item>({ ref, ...props }: VirtualListProps<Item>): Re
 
     function attachItem(element: HTMLDivElement): () => void {
         measureItem(element);
+        // This lays the item out now, which leaves only the painting to the next frame.
+        element.getBoundingClientRect();
         return () => {
             measureItem(null);
             // The focus would move to the body, where Page Down no longer scrolls the list.

@@ -22,15 +22,13 @@ interface VirtualRange {
     measureItem: (element: Element | null) => void;
 }
 
-/** The points beyond each edge of the viewport in which items are mounted. */
-const OVERSCAN_DISTANCE = 400;
-
 /** Web only. Tracks which of `items` are near the viewport of the element in `scrollRef`. */
 export function useVirtualRange(options: VirtualRangeOptions): VirtualRange {
     "use no memo"; // The virtualizer is mutable, so React Compiler would cache its first results.
     const { items, estimatedItemHeight, headerHeight, scrollRef, getKey } = options;
     const windowHeight = useWindowDimensions().height;
     const [observers] = useState(createVisibleElementObservers);
+    const screenItemCount = Math.max(1, Math.round(windowHeight / estimatedItemHeight));
     const hasNewItems = useDeferredValue(items, []) !== items;
 
     function listMountedIndexes(range: Range): number[] {
@@ -39,8 +37,7 @@ export function useVirtualRange(options: VirtualRangeOptions): VirtualRange {
             return defaultRangeExtractor({ ...range, overscan: 0 });
         }
         // Each commit repaints the whole list, so items are mounted one screen at a time.
-        const batchSize = Math.max(1, Math.floor(windowHeight / estimatedItemHeight));
-        return defaultRangeExtractor({ ...range, ...expandToBatches(range, batchSize) });
+        return defaultRangeExtractor({ ...range, ...expandToBatches(range, screenItemCount) });
     }
 
     const virtualizer = useVirtualizer({
@@ -52,7 +49,7 @@ export function useVirtualRange(options: VirtualRangeOptions): VirtualRange {
         // A low estimate, because the items that it leaves out are added before the first paint.
         initialRect: { width: 0, height: windowHeight / 2 },
         scrollMargin: headerHeight,
-        overscan: Math.ceil(OVERSCAN_DISTANCE / estimatedItemHeight),
+        overscan: screenItemCount,
         rangeExtractor: listMountedIndexes,
         useFlushSync: false,
     });

@@ -21,8 +21,9 @@ const styles = StyleSheet.create({ container: { flex: 1, overflow: "hidden" } })
 /** Loads the books of `query`, and fills the rest of the screen with them. */
 export function ShelfResults({ emptyState, noMatchState, ...options }: ShelfResultsProps): ReactNode {
     const booksQuery = useShelfBooks(options.query);
-    // Loading a page during a reload would cancel it, and leave the earlier pages outdated.
-    const canLoadNextPage = booksQuery.hasNextPage && !booksQuery.isFetching;
+    const { hasNextPage, fetchNextPage } = booksQuery;
+    // Cancelling a reload would leave the earlier pages outdated. The list asks again once the reload has ended.
+    const loadNextPage = hasNextPage ? (): void => void fetchNextPage({ cancelRefetch: false }) : null;
     const estimatedWidth = Math.min(useWindowDimensions().width, CONTENT_MAX_WIDTHS.wide);
     const [measuredWidth, handleLayout] = useMeasuredWidth(estimatedWidth);
     const width = measuredWidth - 2 * SCREEN_MARGIN;
@@ -38,7 +39,7 @@ export function ShelfResults({ emptyState, noMatchState, ...options }: ShelfResu
                         emptyState={
                             results.sections.some((section) => section.totalCount > 0) ? noMatchState : emptyState
                         }
-                        onEndReached={canLoadNextPage ? () => void booksQuery.fetchNextPage() : null}
+                        onEndReached={loadNextPage}
                         {...options}
                     />
                 )}
