@@ -1,11 +1,14 @@
 import type { RecordInput, RecordType } from "@/models/records";
 import type { StoredCover } from "@/services/cover-store";
-import { insertRecords, type RecordChanges, updateRecords, WRITE_BATCH_SIZE } from "@/storage/record-writes";
+import { insertRecords, type RecordChanges, updateRecords } from "@/storage/record-writes";
 import type { Transaction } from "@/storage/transaction";
 import { splitIntoBatches } from "@/utils/collections";
 
 import type { ImportTask } from "./import-task";
 import type { ImportPlan } from "./plan/plan-import";
+
+// The screen can respond to Cancel only between batches.
+const WRITE_BATCH_SIZE = 500;
 
 type WriteBatch = () => Promise<unknown>;
 

@@ -10,8 +10,8 @@ import { listRecordsById } from "./record-queries";
 import { type RecordOrigin, upsertRecordRows } from "./record-rows";
 import type { Transaction } from "./transaction";
 
-/** The most records that one statement stores. */
-export const WRITE_BATCH_SIZE = 1000;
+// Each statement journals every index page that it changes, so small batches of random ids are slow in a large library.
+const UPSERT_BATCH_SIZE = 2000;
 
 /** Server time minus device time, in milliseconds. Sync sets it; it is absent in Device mode. */
 export const SERVER_CLOCK_OFFSET: LocalValue<number> = { key: "serverClockOffset", schema: z.int() };
@@ -28,7 +28,7 @@ export async function putRecords<Type extends RecordType>(
     if (records.length === 0) {
         return;
     }
-    for (const batch of splitIntoBatches(records, WRITE_BATCH_SIZE)) {
+    for (const batch of splitIntoBatches(records, UPSERT_BATCH_SIZE)) {
         await upsertRecordRows(transaction.connection, type, batch, origin);
     }
     transaction.changedScopes.add(type);
