@@ -26,6 +26,10 @@ export async function upsertRecordRows<Type extends RecordType>(
     if (!firstRecord) {
         return;
     }
+    // With the slowest statement last, a bulk write validates its next batch while that one runs.
+    if (type === "book") {
+        await rebuildTags(connection, records as readonly Book[]);
+    }
     const syncState = SYNC_STATE_BY_ORIGIN[origin];
     const syncValues = Object.values(syncState);
     const recordFields = Object.keys(RECORD_SCHEMAS[type].shape) as (keyof RecordByType[Type] & string)[];
@@ -37,7 +41,4 @@ export async function upsertRecordRows<Type extends RecordType>(
             .concat(Object.values(deriveColumns(type, record)), syncValues),
     );
     await upsertTuples(connection, RECORD_TABLES[type], fields, tuples);
-    if (type === "book") {
-        await rebuildTags(connection, records as readonly Book[]);
-    }
 }
