@@ -11,7 +11,8 @@ const SCROLL_STYLE: CSSProperties = {
     willChange: "scroll-position",
     overflowAnchor: "none",
 };
-const ITEM_STYLE: CSSProperties = { display: "flex", flexDirection: "column" };
+// A clip lets Chromium reuse an item's paint while scrolling. Its margin leaves room for shadows and focus rings.
+const ITEM_STYLE: CSSProperties = { display: "flex", flexDirection: "column", clipPath: "inset(-16px)" };
 
 type ItemContentProps<Item> = { item: Item; index: number } & Pick<VirtualListProps<Item>, "renderItem">;
 
