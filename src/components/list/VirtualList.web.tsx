@@ -1,6 +1,7 @@
-import { type CSSProperties, memo, type ReactNode, useEffect, useImperativeHandle, useRef, useState } from "react";
-import { View } from "react-native";
+import { type CSSProperties, type ReactNode, useEffect, useImperativeHandle, useRef, useState } from "react";
+import { useWindowDimensions, View } from "react-native";
 
+import { MountedItems } from "./MountedItems";
 import { useVirtualRange } from "./use-virtual-range";
 import { END_REACHED_THRESHOLD, type VirtualListProps } from "./virtual-list-props";
 
@@ -11,32 +12,21 @@ const SCROLL_STYLE: CSSProperties = {
     willChange: "scroll-position",
     overflowAnchor: "none",
 };
-// A clip lets Chromium reuse an item's paint while scrolling. Its margin leaves room for shadows and focus rings.
-const ITEM_STYLE: CSSProperties = { display: "flex", flexDirection: "column", clipPath: "inset(-16px)" };
-
-type ItemContentProps<Item> = { item: Item; index: number } & Pick<VirtualListProps<Item>, "renderItem">;
-
-function ItemContent<Item>({ item, index, renderItem }: ItemContentProps<Item>): ReactNode {
-    return renderItem(item, index);
-}
-
-const MemoizedItemContent = memo(ItemContent) as typeof ItemContent;
 
 /** The browser's VirtualList. It recycles nothing, because Tab and screen readers follow the order of the DOM. */
 export function VirtualList<Item>({ ref, ...props }: VirtualListProps<Item>): ReactNode {
     const { items, renderItem, estimatedItemHeight, getItemKey, queryHash, header, onEndReached } = props;
     const scrollRef = useRef<HTMLDivElement>(null);
     const [headerHeight, setHeaderHeight] = useState(0);
-    const { virtualItems, totalHeight, measureItem } = useVirtualRange({
+    const getKey = (index: number): string | number => getItemKey?.(items[index] as Item) ?? index;
+    const { startIndex, mountedCount, paddingTop, paddingBottom, measureItem } = useVirtualRange({
         items,
         estimatedItemHeight,
         headerHeight,
         scrollRef,
-        getKey: (index) => getItemKey?.(items[index] as Item) ?? index,
+        getKey,
     });
-    const firstItemOffset = (virtualItems[0]?.start ?? headerHeight) - headerHeight;
-    const remainingHeight = headerHeight + totalHeight - (virtualItems.at(-1)?.end ?? 0);
-    const isEndReached = remainingHeight < END_REACHED_THRESHOLD * window.innerHeight;
+    const isEndReached = paddingBottom < END_REACHED_THRESHOLD * useWindowDimensions().height;
 
     useEffect(() => {
         scrollRef.current?.scrollTo({ top: 0 });
@@ -56,19 +46,6 @@ export function VirtualList<Item>({ ref, ...props }: VirtualListProps<Item>): Re
         },
     }));
 
-    function attachItem(element: HTMLDivElement): () => void {
-        measureItem(element);
-        // This lays the item out now, which leaves only the painting to the next frame.
-        element.getBoundingClientRect();
-        return () => {
-            measureItem(null);
-            // The focus would move to the body, where Page Down no longer scrolls the list.
-            if (element.contains(document.activeElement)) {
-                scrollRef.current?.focus({ preventScroll: true });
-            }
-        };
-    }
-
     return (
         <div
             ref={scrollRef}
@@ -80,12 +57,16 @@ export function VirtualList<Item>({ ref, ...props }: VirtualListProps<Item>): Re
         >
             <View style={props.contentContainerStyle}>
                 <View onLayout={(event) => setHeaderHeight(event.nativeEvent.layout.height)}>{header}</View>
-                <div style={{ minHeight: totalHeight - firstItemOffset, paddingTop: firstItemOffset }}>
-                    {virtualItems.map(({ key, index }) => (
-                        <div key={key} ref={attachItem} data-index={index} style={ITEM_STYLE}>
-                            <MemoizedItemContent item={items[index] as Item} index={index} renderItem={renderItem} />
-                        </div>
-                    ))}
+                <div style={{ paddingTop, paddingBottom }}>
+                    <MountedItems
+                        items={items}
+                        renderItem={renderItem}
+                        startIndex={startIndex}
+                        mountedCount={mountedCount}
+                        scrollRef={scrollRef}
+                        getKey={getKey}
+                        measureItem={measureItem}
+                    />
                 </div>
                 {items.length === 0 && props.emptyState}
                 {props.footer}

@@ -1,4 +1,4 @@
-import { defaultRangeExtractor, type Range, useVirtualizer, type VirtualItem } from "@tanstack/react-virtual";
+import { defaultRangeExtractor, type Range, useVirtualizer } from "@tanstack/react-virtual";
 import { type RefObject, useDeferredValue, useState } from "react";
 import { useWindowDimensions } from "react-native";
 
@@ -14,10 +14,12 @@ interface VirtualRangeOptions {
 }
 
 interface VirtualRange {
-    /** The items to mount. Their offsets include `headerHeight`. */
-    virtualItems: VirtualItem[];
-    /** The height of all items, mounted or not. */
-    totalHeight: number;
+    /** The index of the first item to mount. */
+    startIndex: number;
+    mountedCount: number;
+    /** The height of the unmounted items above the mounted ones, and of those below. */
+    paddingTop: number;
+    paddingBottom: number;
     /** The ref of each item's element, which must have a `data-index`. */
     measureItem: (element: Element | null) => void;
 }
@@ -53,9 +55,14 @@ export function useVirtualRange(options: VirtualRangeOptions): VirtualRange {
         rangeExtractor: listMountedIndexes,
         useFlushSync: false,
     });
+    const virtualItems = virtualizer.getVirtualItems();
+    const { index: startIndex = 0, start = headerHeight } = virtualItems[0] ?? {};
+    const end = virtualItems.at(-1)?.end ?? headerHeight;
     return {
-        virtualItems: virtualizer.getVirtualItems(),
-        totalHeight: virtualizer.getTotalSize(),
+        startIndex,
+        mountedCount: virtualItems.length,
+        paddingTop: start - headerHeight,
+        paddingBottom: headerHeight + virtualizer.getTotalSize() - end,
         measureItem: virtualizer.measureElement,
     };
 }
