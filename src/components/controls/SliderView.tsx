@@ -1,23 +1,18 @@
 import type { KeyboardEvent, ReactNode } from "react";
-import {
-    type GestureResponderHandlers,
-    Platform,
-    type StyleProp,
-    StyleSheet,
-    View,
-    type ViewStyle,
-} from "react-native";
+import { Platform, type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
 
 import { MIN_TOUCH_SIZE } from "@/styles/layout";
 
-interface SliderViewProps extends GestureResponderHandlers {
+import { type SliderGestureOptions, useSliderGesture } from "./use-slider-gesture";
+
+interface SliderViewProps extends SliderGestureOptions {
     /** Read by screen readers, before `valueText`. */
     label: string;
     /** An integer from 0 to `maxValue`, because native accessibility values are integers. */
     value: number;
     maxValue: number;
     valueText: string;
-    /** Called with 1 or -1 for an arrow key or a screen reader's adjustment. */
+    /** Called with the change to `value` that a key or a screen reader asks for. */
     onStep: (stepCount: number) => void;
     style?: StyleProp<ViewStyle>;
     children: ReactNode;
@@ -37,12 +32,13 @@ const styles = StyleSheet.create({
     },
 });
 
-/** The base of a custom slider: its role, its value and its steps. The caller handles touches and draws `children`. */
+/** The base of a custom slider: its role, value, steps and gestures. The caller draws `children`. */
 export function SliderView(props: SliderViewProps): ReactNode {
-    const { label, value, maxValue, valueText, onStep, style, children, ...responderProps } = props;
+    const { label, value, maxValue, valueText, onStep, style, children, ...gestureOptions } = props;
+    const responderProps = useSliderGesture(gestureOptions);
 
     function handleKeyDown(event: KeyboardEvent): void {
-        const stepCount = STEP_COUNT_BY_KEY[event.key];
+        const stepCount = { Home: -value, End: maxValue - value }[event.key] ?? STEP_COUNT_BY_KEY[event.key];
         if (stepCount !== undefined) {
             event.preventDefault();
             onStep(stepCount);
@@ -63,7 +59,6 @@ export function SliderView(props: SliderViewProps): ReactNode {
             aria-valuetext={valueText}
             accessibilityActions={[{ name: "increment" }, { name: "decrement" }]}
             onAccessibilityAction={(event) => onStep(event.nativeEvent.actionName === "increment" ? 1 : -1)}
-            onStartShouldSetResponder={() => true}
             style={[styles.slider, style]}
             {...keyboardProps}
             {...responderProps}

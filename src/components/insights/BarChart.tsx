@@ -11,7 +11,6 @@ import { SCREEN_MARGIN, SPACING } from "@/styles/layout";
 import { formatCount } from "@/utils/number-format";
 
 import { BarPlot } from "./BarPlot";
-import { useScrubGesture } from "./use-scrub-gesture";
 
 interface BarChartProps {
     /** Read by screen readers. */
@@ -56,7 +55,7 @@ export function BarChart({ label, bars, formatAxisLabel, onOpen }: BarChartProps
         setSelectedKey(bars[Math.max(0, Math.min(lastIndex, index))]?.key);
     }
 
-    const responderProps = useScrubGesture((offset) => selectBar(Math.floor(offset / columnWidth)));
+    const selectBarAt = (offset: number): void => selectBar(Math.floor(offset / columnWidth));
 
     return (
         <View onLayout={handleLayout} style={styles.chart}>
@@ -67,7 +66,8 @@ export function BarChart({ label, bars, formatAxisLabel, onOpen }: BarChartProps
                 valueText={describeCategory(selectedBar)}
                 onStep={(stepCount) => selectBar(selectedIndex + stepCount)}
                 style={[styles.slider, { maxWidth: bars.length * MAX_COLUMN_WIDTH }]}
-                {...responderProps}
+                onDrag={selectBarAt}
+                onRelease={selectBarAt}
             >
                 <BarPlot
                     bars={bars}

@@ -1,5 +1,5 @@
-import { type ReactNode, useRef, useState } from "react";
-import { type GestureResponderEvent, StyleSheet, View } from "react-native";
+import { type ReactNode, useState } from "react";
+import { StyleSheet, View } from "react-native";
 
 import { IconButton } from "@/components/controls/IconButton";
 import { SliderView } from "@/components/controls/SliderView";
@@ -19,8 +19,6 @@ interface RatingInputProps {
 
 export const INPUT_STAR_SIZE = 40;
 const TAP_STEP = 0.5;
-const DRAG_THRESHOLD = 6;
-const SCROLL_THRESHOLD = 16;
 
 const styles = StyleSheet.create({
     row: { flexDirection: "row", alignItems: "center", justifyContent: "space-between" },
@@ -28,39 +26,13 @@ const styles = StyleSheet.create({
 
 /** Rates from a quarter star to five. A tap sets halves, and a drag sets quarters. */
 export function RatingInput({ label, value, onChange }: RatingInputProps): ReactNode {
-    const touch = useRef({ leftEdge: 0, startX: 0, startY: 0, isDrag: false });
     const [dragRating, setDragRating] = useState<number | null>();
     const rating = dragRating === undefined ? value : dragRating;
 
-    function getTouchRating({ nativeEvent }: GestureResponderEvent): number | null {
-        const starCount = (nativeEvent.pageX - touch.current.leftEdge) / INPUT_STAR_SIZE;
-        return roundRating(starCount, touch.current.isDrag ? RATING_STEP : TAP_STEP);
-    }
-
-    function handleTouchStart({ nativeEvent: { pageX, pageY, locationX } }: GestureResponderEvent): boolean {
-        touch.current = { leftEdge: pageX - locationX, startX: pageX, startY: pageY, isDrag: false };
-        // On Android, true keeps an enclosing ScrollView from cancelling a drag that drifts vertically.
-        return true;
-    }
-
-    function handleTouchMove(event: GestureResponderEvent): void {
-        if (touch.current.isDrag || Math.abs(event.nativeEvent.pageX - touch.current.startX) > DRAG_THRESHOLD) {
-            touch.current.isDrag = true;
-            setDragRating(getTouchRating(event));
-        }
-    }
-
-    function isVerticalSwipe({ nativeEvent: { pageX, pageY } }: GestureResponderEvent): boolean {
-        const { startX, startY } = touch.current;
-        return Math.abs(pageY - startY) > Math.max(SCROLL_THRESHOLD, Math.abs(pageX - startX));
-    }
-
-    function handleTouchEnd(event: GestureResponderEvent): void {
+    function handleRelease(offset: number, isDrag: boolean): void {
         setDragRating(undefined);
-        if (!isVerticalSwipe(event)) {
-            playHaptic();
-            onChange(getTouchRating(event));
-        }
+        playHaptic();
+        onChange(roundRating(offset / INPUT_STAR_SIZE, isDrag ? RATING_STEP : TAP_STEP));
     }
 
     function stepRating(stepCount: number): void {
@@ -76,11 +48,10 @@ export function RatingInput({ label, value, onChange }: RatingInputProps): React
                     maxValue={MAX_RATING / RATING_STEP}
                     valueText={describeRating(rating)}
                     onStep={stepRating}
-                    onResponderTerminationRequest={() => !touch.current.isDrag}
-                    onResponderGrant={handleTouchStart}
-                    onResponderMove={handleTouchMove}
-                    onResponderRelease={handleTouchEnd}
-                    onResponderTerminate={() => setDragRating(undefined)}
+                    blocksScrolling
+                    onDrag={(offset) => setDragRating(roundRating(offset / INPUT_STAR_SIZE, RATING_STEP))}
+                    onRelease={handleRelease}
+                    onCancel={() => setDragRating(undefined)}
                 >
                     <RatingStars rating={rating} size={INPUT_STAR_SIZE} />
                 </SliderView>
