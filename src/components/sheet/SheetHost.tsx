@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useCallback, useRef, useState } from "react";
+import { type ReactElement, type ReactNode, useCallback, useEffect, useRef, useState } from "react";
 import { Keyboard, Platform, StyleSheet, View } from "react-native";
 
 import { CloseSheetContext, OpenSheetContext } from "@/context/sheet-context";
@@ -9,15 +9,30 @@ interface OpenSheet {
     close: () => void;
 }
 
+const DOUBLE_TAP_TIMEOUT_MS = 300;
+
 /** Provides `useOpenSheet`, and stacks the open sheets above `children`. Only the top layer is accessible. */
 export function SheetHost({ children }: { children: ReactNode }): ReactNode {
     const [sheets, setSheets] = useState<OpenSheet[]>([]);
+    const [isBlockingTouches, setIsBlockingTouches] = useState(false);
     const lastId = useRef(0);
+
+    useEffect(() => {
+        if (!isBlockingTouches) {
+            return undefined;
+        }
+        const timeoutId = setTimeout(() => setIsBlockingTouches(false), DOUBLE_TAP_TIMEOUT_MS);
+        return () => clearTimeout(timeoutId);
+    }, [isBlockingTouches]);
 
     const openSheet = useCallback((element: ReactElement) => {
         lastId.current += 1;
         const id = lastId.current;
-        const close = (): void => setSheets((openSheets) => openSheets.filter((sheet) => sheet.id !== id));
+        const close = (): void => {
+            setSheets((openSheets) => openSheets.filter((sheet) => sheet.id !== id));
+            // The second tap of a double tap would press the control that was under the sheet.
+            setIsBlockingTouches(true);
+        };
         if (Platform.OS !== "web") {
             Keyboard.dismiss();
         }
@@ -42,6 +57,7 @@ export function SheetHost({ children }: { children: ReactNode }): ReactNode {
                     <CloseSheetContext value={sheet.close}>{sheet.element}</CloseSheetContext>
                 </View>
             ))}
+            {isBlockingTouches && <View collapsable={false} style={StyleSheet.absoluteFill} />}
         </OpenSheetContext>
     );
 }
