@@ -1,7 +1,8 @@
 import { expect } from "@playwright/test";
 
-import { clickButton, completeOnboarding } from "./support/app-actions";
+import { clickButton, completeOnboarding, getButton } from "./support/app-actions";
 import { test } from "./support/fixtures";
+import { restoreRecords } from "./support/share-actions";
 
 test("a book that is added, logged, finished and re-read is all there after a restart", async ({ page }) => {
     await completeOnboarding(page);
@@ -43,4 +44,29 @@ test("a sheet takes the keyboard focus and returns it on Escape", async ({ page 
     await page.keyboard.press("Escape");
 
     await expect(addButton).toBeFocused();
+});
+
+test("a double tap on a sheet's Save does not press the control under it", async ({ page }) => {
+    await restoreRecords(page, {
+        book: [{ id: "emma", title: "Emma", status: "reading", pageCount: 400 }],
+        read: [{ id: "first-read", bookId: "emma", outcome: "in_progress", format: "print" }],
+    });
+    await page.goto("/book/emma");
+    await clickButton(page, /^Book rating/);
+    await page.getByRole("slider").press("End");
+
+    await getButton(page, "Save").dblclick({ delay: 20 });
+
+    await expect(getButton(page, /^Book rating: 5 of/)).toBeVisible();
+    await expect(page.getByRole("dialog")).toBeHidden();
+});
+
+test("a source that is chosen in onboarding is scrolled into view on a small phone", async ({ page }) => {
+    await page.setViewportSize({ width: 320, height: 568 });
+    await page.goto("/");
+    await clickButton(page, "Continue");
+
+    await clickButton(page, /^Audible/);
+
+    await expect(page.getByRole("radio", { name: /^Audible/ })).toBeInViewport({ ratio: 1 });
 });

@@ -1,5 +1,5 @@
-import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { type ReactNode, useRef } from "react";
+import { type LayoutChangeEvent, type ScrollView, StyleSheet, View } from "react-native";
 
 import { Button } from "@/components/controls/Button";
 import { ChoiceCard } from "@/components/controls/ChoiceCard";
@@ -22,9 +22,16 @@ const styles = StyleSheet.create({ heading: { gap: SPACING.xs }, sources: { gap:
 
 /** Explains how to get each source's file. The selection affects only the guide: a file's content decides its source. */
 export function SourcePicker({ selectedSource, onSelectSource, onChooseFile }: SourcePickerProps): ReactNode {
+    const scrollRef = useRef<ScrollView>(null);
+
+    // `layout.y` leaves out the heading, so the source stops where the first one starts, with its steps in view.
+    function revealSource({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+        scrollRef.current?.scrollTo({ y: layout.y });
+    }
+
     return (
         <>
-            <ScrollBody>
+            <ScrollBody ref={scrollRef}>
                 <View style={styles.heading}>
                     <AppText role="heading" aria-level={2} variant="heading">
                         Where are your books now?
@@ -35,7 +42,7 @@ export function SourcePicker({ selectedSource, onSelectSource, onChooseFile }: S
                     {IMPORT_SOURCES.map((source) => {
                         const { name, icon, contents, steps } = SOURCE_GUIDES[source];
                         return (
-                            <View key={source}>
+                            <View key={source} onLayout={(event) => source === selectedSource && revealSource(event)}>
                                 <ChoiceCard
                                     icon={icon}
                                     title={name}
