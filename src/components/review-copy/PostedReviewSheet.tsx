@@ -44,7 +44,7 @@ export function PostedReviewSheet({ reviewCopy }: { reviewCopy: ReviewCopy }): R
         >
             <Field label="Where">
                 <ChipRow>
-                    {[...new Set([...COMMON_SITES, ...usedSites, ...reviewCopy.postedWhere])].map((site) => (
+                    {deduplicateLabels([...reviewCopy.postedWhere, ...COMMON_SITES, ...usedSites]).map((site) => (
                         <Chip
                             key={site}
                             role="checkbox"
