@@ -26,8 +26,11 @@ export function VirtualList<Item>({
     useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [queryHash]);
     useImperativeHandle(ref, () => ({
         revealItemStart(index) {
-            if (listRef.current && index <= listRef.current.getFirstVisibleIndex()) {
-                void listRef.current.scrollToIndex({ index, animated: false });
+            const list = listRef.current;
+            const layout = list?.getLayout(index);
+            if (list && layout) {
+                const offset = Math.min(list.getFirstItemOffset() + layout.y, list.getAbsoluteLastScrollOffset());
+                list.scrollToOffset({ offset, animated: false });
             }
         },
     }));
