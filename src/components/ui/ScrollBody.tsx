@@ -1,10 +1,11 @@
-import type { ReactNode } from "react";
+import type { ReactNode, Ref } from "react";
 import { ScrollView, type ScrollViewProps, StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { ADD_BUTTON_CLEARANCE, SCREEN_MARGIN, SPACING } from "@/styles/layout";
 
 interface ScrollBodyProps extends ScrollViewProps {
+    ref?: Ref<ScrollView>;
     /** Leaves room under the last row for the add button. */
     hasAddButton?: boolean;
 }

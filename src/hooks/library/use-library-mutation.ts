@@ -20,7 +20,7 @@ export function useLibraryMutation<Input = void, Result = void>(
 }
 
 /** Like `useLibraryMutation`, but has no status, so that a large form does not render again during the write. */
-export function useLibraryWrite<Input = void, Result = void>(
+export function useLibraryMutationRunner<Input = void, Result = void>(
     writeData: WriteData<Input, Result>,
 ): RunAction<Input, Result> {
     return useActionRunner(useTransaction(writeData), FAILURE_MESSAGE);

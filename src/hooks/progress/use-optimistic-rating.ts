@@ -1,6 +1,6 @@
 import { useState } from "react";
 
-import { useLibraryWrite } from "@/hooks/library/use-library-mutation";
+import { useLibraryMutationRunner } from "@/hooks/library/use-library-mutation";
 import { applyRatingChange, type BookDetail, type RatingChange } from "@/models/book-detail";
 import { updateRecord } from "@/storage/record-writes";
 
@@ -14,7 +14,7 @@ interface OptimisticRating {
 /** Rates a Read of `storedDetail`, and shows the rating without waiting for the write. */
 export function useOptimisticRating(storedDetail: BookDetail): OptimisticRating {
     const [pending, setPending] = useState<{ change: RatingChange; baseDetail: BookDetail } | null>(null);
-    const writeChange = useLibraryWrite((transaction, change: RatingChange) =>
+    const writeChange = useLibraryMutationRunner((transaction, change: RatingChange) =>
         updateRecord(transaction, "read", change),
     );
 

@@ -1,7 +1,7 @@
 import type { UseQueryResult } from "@tanstack/react-query";
 
 import type { RunAction } from "@/hooks/library/use-action";
-import { useLibraryWrite } from "@/hooks/library/use-library-mutation";
+import { useLibraryMutationRunner } from "@/hooks/library/use-library-mutation";
 import { useLibraryQuery } from "@/hooks/library/use-library-query";
 import { listRecentSessionDates, type ProgressEntry, saveProgress } from "@/storage/session-storage";
 import type { CalendarDate } from "@/utils/dates";
@@ -17,5 +17,5 @@ export function useRecentSessionDates(today: CalendarDate): UseQueryResult<Calen
 
 /** Returns the function that creates or edits a Session. */
 export function useSaveProgress(): RunAction<ProgressEntry> {
-    return useLibraryWrite(saveProgress);
+    return useLibraryMutationRunner(saveProgress);
 }
