@@ -98,7 +98,7 @@ export function createCandidate(values: CandidateValues): Candidate {
     };
 }
 
-/** Returns a note with no position for each of `texts` that is not empty. `createdAt` is when its book was added. */
-export function createNotes(texts: readonly string[], createdAt: number | null): CandidateAnnotation[] {
-    return texts.filter(Boolean).map((text) => ({ text, comment: null, page: null, location: null, createdAt }));
+/** Returns an undated note with no position for each of `texts` that is not empty. */
+export function createNotes(texts: readonly string[]): CandidateAnnotation[] {
+    return texts.filter(Boolean).map((text) => ({ text, comment: null, page: null, location: null, createdAt: null }));
 }

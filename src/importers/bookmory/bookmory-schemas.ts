@@ -1,6 +1,6 @@
 import { z } from "zod";
 
-import { compileLazily } from "../compile-lazily";
+import { compileSchemaLazily } from "../lazy-schema";
 
 // Bookmory writes an absent value as null, as an empty value, or not at all.
 // `default` handles a missing field without building the error that `catch` would discard.
@@ -35,7 +35,7 @@ const readSchema = z.object({
     read_timer_list: z.array(timedSchema.extend({ elapsed_sec: numberSchema })).nullish(),
 });
 
-export const bookmoryBookSchema = compileLazily(
+export const bookmoryBookSchema = compileSchemaLazily(
     z.object({
         title: textSchema,
         author: textSchema,

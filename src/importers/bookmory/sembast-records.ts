@@ -2,7 +2,7 @@ import { z } from "zod";
 
 import type { SqlDriver, SqlValue } from "@/services/sql-driver";
 
-import { compileLazily } from "../compile-lazily";
+import { compileSchemaLazily } from "../lazy-schema";
 import { assertRowCount, ImportRefusedError } from "../import-errors";
 import { type ImportTask, processItems } from "../import-task";
 import { parseJson } from "../values/json-values";
@@ -24,7 +24,7 @@ const SELECT_RECORDS = `
     where coalesce(deleted, 0) = 0 and store in ('books', 'notes', 'collections', 'series', 'timezone_segments')
     order by id`;
 
-const lineSchema = compileLazily(
+const lineSchema = compileSchemaLazily(
     z.object({
         store: z.string().default("_main"),
         key: z.union([z.string(), z.number()]).transform(String),

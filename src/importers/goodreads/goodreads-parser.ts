@@ -69,18 +69,17 @@ function parseRow(row: TableRow, dateParser: DateParser, options: ImportOptions)
     const closedReadCount = countClosedReads(status, startedCount, finishedAt !== null || isStorableRating(rating));
     const datedReads = finishedAt === null ? [] : [{ startedAt: null, finishedAt }];
     const reads = buildReads({ status, format, closedReadCount, datedReads, rating, review });
-    const createdAt = dateParser.parseTimestamp(getCell("dateadded"));
 
     return createCandidate({
         rowNumber,
         fields: parseFields(row, format),
         status,
         statusShelfName,
-        createdAt,
+        createdAt: dateParser.parseTimestamp(getCell("dateadded")),
         shelfNames: cleanLabels([...otherShelfNames, ...customShelfNames]),
         reads,
         historyCells: HISTORY_COLUMNS.map(getCell),
-        notes: createNotes([reads.length === 0 ? review : "", convertHtmlToText(getCell("privatenotes"))], createdAt),
+        notes: createNotes([reads.length === 0 ? review : "", convertHtmlToText(getCell("privatenotes"))]),
     });
 }
 

@@ -35,17 +35,17 @@ export function parseImportKey(importKey: string): { textHash: string; location:
     return { textHash, location: location || null };
 }
 
-/** Splits `annotations` into consecutive parts of at most `maxLength` characters. `now` dates those without a time. */
+/** Splits `annotations` into consecutive parts of at most `maxLength` characters. `defaultTime` dates the undated. */
 export function splitAnnotations(
     annotations: readonly CandidateAnnotation[],
     maxLength: number,
-    now: number,
+    defaultTime: number,
 ): AnnotationPart[] {
     return annotations.flatMap(({ text: fullText, comment, page, location, createdAt }, index) =>
         splitText(removeInvalidCharacters(fullText), maxLength).map((text, partIndex, texts) => {
             const content = { text, comment: partIndex === texts.length - 1 ? comment : null, page, location };
             // Lists sort by time, so consecutive milliseconds keep the file's order.
-            const partTime = (createdAt ?? now + index) + partIndex;
+            const partTime = (createdAt ?? defaultTime + index) + partIndex;
             return { ...content, createdAt: partTime, importKey: createImportKey(content), partIndex };
         }),
     );

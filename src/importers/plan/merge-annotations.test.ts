@@ -98,3 +98,13 @@ describe("splitText", () => {
         fc.assert(property, { seed: 1 });
     });
 });
+
+test("leaves Date Added out of the key of a Goodreads note", async () => {
+    const library = await createImportLibrary();
+    await library.importFile(createGoodreadsFile({ "Date Added": "2019/03/02", "Private Notes": "Lent to Celia." }));
+    const snapshot = await library.takeSnapshot();
+
+    await library.importFile(createGoodreadsFile({ "Date Added": "2019/03/03", "Private Notes": "Lent to Celia." }));
+
+    expect(await library.takeSnapshot()).toEqual(snapshot);
+});

@@ -34,16 +34,17 @@ function toStoredAnnotation(note: Note): StoredAnnotation {
     return { ...note, comment: null, page: note.position, location: parseImportKey(note.importKey ?? "").location };
 }
 
-/** Merges the imported `notes` into the book in `state`. */
+/** Merges the imported `notes` into the book in `state`. An undated one takes `bookAddedAt`, unless that is null. */
 export function planNotes(
     notes: readonly CandidateAnnotation[],
+    bookAddedAt: number | null,
     state: BookState,
     { now }: PlanContext,
 ): Pick<BookChanges, "newNotes" | "changedNotes"> {
     if (notes.length === 0) {
         return { newNotes: [], changedNotes: [] };
     }
-    const parts = splitAnnotations(notes, MAX_LONG_TEXT_LENGTH, now);
+    const parts = splitAnnotations(notes, MAX_LONG_TEXT_LENGTH, Math.min(bookAddedAt ?? now, now));
     const { newParts, changedAnnotations } = matchAnnotations(state.notes.map(toStoredAnnotation), parts);
     return {
         newNotes: newParts.map(({ text, page, createdAt, importKey }) => ({

@@ -43,7 +43,7 @@ function planNewBook(group: BookGroup, candidate: Candidate, state: BookState, c
         newSessions,
         changedSessions: [],
         ...planQuotes(candidate.quotes, state, context),
-        ...planNotes(candidate.notes, state, context),
+        ...planNotes(candidate.notes, candidate.createdAt, state, context),
     };
 }
 
@@ -84,6 +84,6 @@ export function planBook(group: BookGroup, state: BookState, context: PlanContex
         readCover: isNew(COVER_KEY) && book.coverHash === null ? candidate.readCover : null,
         ...readChanges,
         ...planQuotes(isNew(annotationsKey) ? candidate.quotes : [], state, context),
-        ...planNotes(isNew(annotationsKey) ? candidate.notes : [], state, context),
+        ...planNotes(isNew(annotationsKey) ? candidate.notes : [], candidate.createdAt, state, context),
     };
 }

@@ -4,27 +4,27 @@ import { quoteSchema } from "@/models/quote";
 import { readSchema } from "@/models/read";
 
 import type { Candidate } from "../candidate";
-import { compileLazily } from "../compile-lazily";
+import { compileSchemaLazily } from "../lazy-schema";
 import type { ParsedFile } from "../import-file";
 import { type ImportTask, processItems } from "../import-task";
 
 // Parsers keep dates and positions in range, and long quotes and notes are split, so only these values can be invalid.
 const OPTIONAL_VALUE_SCHEMAS = {
-    pageCount: compileLazily(bookSchema.shape.pageCount),
-    runtimeMinutes: compileLazily(bookSchema.shape.runtimeMinutes),
-    publicationYear: compileLazily(bookSchema.shape.publicationYear),
-    asin: compileLazily(bookSchema.shape.asin),
-    coverUrl: compileLazily(bookSchema.shape.coverUrl),
-    seriesName: compileLazily(bookSchema.shape.seriesName),
-    publisher: compileLazily(bookSchema.shape.publisher),
-    rating: compileLazily(readSchema.shape.rating),
-    narrationRating: compileLazily(readSchema.shape.narrationRating),
-    review: compileLazily(readSchema.shape.review),
-    comment: compileLazily(quoteSchema.shape.comment),
-    location: compileLazily(quoteSchema.shape.location),
+    pageCount: compileSchemaLazily(bookSchema.shape.pageCount),
+    runtimeMinutes: compileSchemaLazily(bookSchema.shape.runtimeMinutes),
+    publicationYear: compileSchemaLazily(bookSchema.shape.publicationYear),
+    asin: compileSchemaLazily(bookSchema.shape.asin),
+    coverUrl: compileSchemaLazily(bookSchema.shape.coverUrl),
+    seriesName: compileSchemaLazily(bookSchema.shape.seriesName),
+    publisher: compileSchemaLazily(bookSchema.shape.publisher),
+    rating: compileSchemaLazily(readSchema.shape.rating),
+    narrationRating: compileSchemaLazily(readSchema.shape.narrationRating),
+    review: compileSchemaLazily(readSchema.shape.review),
+    comment: compileSchemaLazily(quoteSchema.shape.comment),
+    location: compileSchemaLazily(quoteSchema.shape.location),
 };
-const compiledTitleSchema = compileLazily(bookSchema.shape.title);
-const compiledLabelListSchema = compileLazily(labelListSchema);
+const compiledTitleSchema = compileSchemaLazily(bookSchema.shape.title);
+const compiledLabelListSchema = compileSchemaLazily(labelListSchema);
 
 type ValueField = keyof typeof OPTIONAL_VALUE_SCHEMAS;
 type LabelListField = "authors" | "narrators" | "genres" | "moods";

@@ -72,7 +72,6 @@ function parseRow(row: TableRow, dateParser: DateParser, options: ImportOptions)
     const minClosedCount = status === "want" && isStorableRating(rating) ? 1 : 0;
     const closedReadCount = Math.max(parseInteger(getCell("readcount")) ?? 0, minClosedCount);
     const reads = buildReads({ status, format, closedReadCount, datedReads, rating, review });
-    const createdAt = dateParser.parseTimestamp(getCell("dateadded"));
 
     return createCandidate({
         rowNumber,
@@ -80,11 +79,11 @@ function parseRow(row: TableRow, dateParser: DateParser, options: ImportOptions)
         // An edition that is only owned or tagged has no status.
         status: statusName === "" && reads.length === 0 ? null : status,
         statusShelfName,
-        createdAt,
+        createdAt: dateParser.parseTimestamp(getCell("dateadded")),
         shelfNames: cleanLabels([...getCell("tags").split(","), ...customShelfNames]),
         reads,
         historyCells: HISTORY_COLUMNS.map(getCell),
-        notes: createNotes(reads.length === 0 ? [review] : [], createdAt),
+        notes: createNotes(reads.length === 0 ? [review] : []),
     });
 }
 

@@ -1,7 +1,7 @@
 import { bookLengthSchema, bookSchema } from "@/models/book";
 import { MAX_RATING, RATING_STEP } from "@/models/rating";
 
-import { compileLazily } from "../compile-lazily";
+import { compileSchemaLazily } from "../lazy-schema";
 
 const DECIMAL_PATTERN = /^(\d{1,15}|\d{0,15}[.,]\d+)(e[+-]?\d{1,2})?$/i;
 const FULLWIDTH_PATTERN = /[０-９．，]+/g;
@@ -10,8 +10,8 @@ const GROUPED_INTEGER_PATTERN = /^(\d{1,3}(?:[.,'’\s]\d{3})+)(?:[.,]0{1,2})?$/
 // A spreadsheet writes booleans in its own language.
 const TRUE_PATTERN = /^(true|yes|y|1|wahr|vrai|verdadero|verdadeiro|vero|waar)$/i;
 
-const compiledLengthSchema = compileLazily(bookLengthSchema);
-const compiledYearSchema = compileLazily(bookSchema.shape.publicationYear);
+const compiledLengthSchema = compileSchemaLazily(bookLengthSchema);
+const compiledYearSchema = compileSchemaLazily(bookSchema.shape.publicationYear);
 
 /** Parses a non-negative number with a decimal point or comma. Returns null for any other text. */
 export function parseDecimal(text: string): number | null {
