@@ -36,7 +36,8 @@ export function createStatementPipeline(executeSql: SqlDriver["executeSql"]): St
         if (needsRows) {
             return lastResult;
         }
-        // The driver sends a statement within the task in which it is called.
+        // The driver sends a statement within the task in which it is called, so it has started one task after the
+        // previous one ends. The race also handles a rejection of `lastResult` that no later statement awaits yet.
         await Promise.race([lastResult, previousResult.then(yieldToEventLoop)]);
         return [];
     });

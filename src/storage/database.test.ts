@@ -104,11 +104,15 @@ describe("writeInBulk", () => {
 
     test("rolls back when its last statement fails", async () => {
         const device = await createTestDevice();
-        failStatements(device, /insert into "book_tags"/);
+        let rejectStatement;
 
-        const failingWrite = device.database.writeInBulk((transaction) =>
-            insertRecord(transaction, "book", { title: "Dune", authors: ["Frank Herbert"] }),
-        );
+        const failingWrite = device.database.writeInBulk(async (transaction) => {
+            await insertRecord(transaction, "book", { title: "Dune" });
+            const statementResult = new Promise((_resolve, reject) => (rejectStatement = reject));
+            jest.spyOn(device.driver, "executeSql").mockReturnValueOnce(statementResult);
+            await transaction.connection.run(sql`delete from reads`);
+            setImmediate(() => rejectStatement(new Error("database or disk is full")));
+        });
 
         await expect(failingWrite).rejects.toThrow("disk is full");
         expect(await listRecords(device.database.connection, "book")).toEqual([]);
