@@ -48,9 +48,10 @@ export function summarizeRecords(records: RecordLists): LibrarySummary {
         .filter((book) => !book.deleted)
         .sort((first, second) => second.createdAt - first.createdAt);
     const bookIds = new Set(books.map((book) => book.id));
-    const countChildren = (type: "read" | "quote" | "note"): number =>
-        records[type].filter((record) => !record.deleted && bookIds.has(record.bookId)).length;
-    const reviewCount = records.read.filter((read) => !read.deleted && bookIds.has(read.bookId) && read.review).length;
+    const isLive = (child: { deleted: boolean; bookId: string }): boolean =>
+        !child.deleted && bookIds.has(child.bookId);
+    const countChildren = (type: "read" | "quote" | "note"): number => records[type].filter(isLive).length;
+    const reviewCount = records.read.filter((read) => isLive(read) && read.review).length;
 
     return {
         bookCount: books.length,

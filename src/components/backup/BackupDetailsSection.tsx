@@ -9,7 +9,7 @@ import type { Backup } from "@/storage/backup/read-backup";
 import { formatNumber } from "@/utils/number-format";
 
 const RECORD_ROWS = [
-    { type: "session", icon: "trending-up-outline", title: "Progress entries" },
+    { type: "session", icon: "trending-up-outline", title: "Reading sessions" },
     { type: "shelf", icon: "library-outline", title: "Shelves" },
     { type: "reviewCopy", icon: "time-outline", title: "Review copies" },
 ] as const;
@@ -22,7 +22,7 @@ export function BackupDetailsSection({ backup }: { backup: Backup }): ReactNode 
                 {RECORD_ROWS.map(({ type, ...row }) => (
                     <ListRow key={type} {...row} value={formatNumber(countLiveRecords(backup.records[type]))} />
                 ))}
-                <ListRow icon="image-outline" title="Cover images" value={formatNumber(backup.coverPaths.length)} />
+                <ListRow icon="image-outline" title="Covers" value={formatNumber(backup.coverPaths.length)} />
                 <ListRow
                     icon="color-palette-outline"
                     title="Appearance"

@@ -21,7 +21,7 @@ function describeMergedRow({ title, libraryTitle }: MergedRow): RowDescription {
 }
 
 /** Describes `mergedRows`. Rows with the same description become one, with their count. */
-function listMergedBooks(mergedRows: readonly MergedRow[]): RowDescription[] {
+function describeMergedRows(mergedRows: readonly MergedRow[]): RowDescription[] {
     const groups = groupByKey(mergedRows.map(describeMergedRow), ({ title, subtitle }) => `${title}\n${subtitle}`);
     return [...groups.values()].flatMap((rows) => {
         const value = rows.length > 1 ? `${formatNumber(rows.length)} merged` : undefined;
@@ -36,13 +36,13 @@ export function MergedRowsSection({ mergedRows }: { mergedRows: readonly MergedR
         return null;
     }
 
-    const books = listMergedBooks(mergedRows);
+    const descriptions = describeMergedRows(mergedRows);
     const showAllRows = (): void =>
         openSheet(
             <RowListSheet
                 title="Merged books"
                 explanation="Merging fills in empty details and adds new reads. It never overwrites what you’ve entered."
-                rows={books}
+                rows={descriptions}
             />,
         );
 
@@ -50,14 +50,14 @@ export function MergedRowsSection({ mergedRows }: { mergedRows: readonly MergedR
         <Section
             title="Merged books"
             action={
-                books.length > VISIBLE_ROW_COUNT && (
-                    <TextButton label={`See all ${formatNumber(books.length)}`} onPress={showAllRows} />
+                descriptions.length > VISIBLE_ROW_COUNT && (
+                    <TextButton label={`See all ${formatNumber(descriptions.length)}`} onPress={showAllRows} />
                 )
             }
         >
             <RowGroup>
-                {books.slice(0, VISIBLE_ROW_COUNT).map((book, index) => (
-                    <ListRow key={index} {...book} />
+                {descriptions.slice(0, VISIBLE_ROW_COUNT).map((description, index) => (
+                    <ListRow key={index} {...description} />
                 ))}
             </RowGroup>
         </Section>
