@@ -2,9 +2,18 @@ import {
     measureElement,
     observeElementOffset,
     observeElementRect,
+    type Virtualizer,
     type VirtualizerOptions,
 } from "@tanstack/react-virtual";
 import { startTransition } from "react";
+
+/** Returns true when the items just above and just below the viewport are mounted. */
+function hasMountedNeighbors({ range, options, elementsCache }: Virtualizer<HTMLDivElement, Element>): boolean {
+    const neighborIndexes = range ? [range.startIndex - 1, range.endIndex + 1] : [];
+    return neighborIndexes
+        .filter((index) => index >= 0 && index < options.count)
+        .every((index) => elementsCache.has(options.getItemKey(index)));
+}
 
 /**
  * Creates the options with which one virtualizer keeps the sizes and the scroll offset that it last had while visible.
@@ -34,8 +43,12 @@ export function createVisibleElementObservers(): Partial<VirtualizerOptions<HTML
                 if (isScrolling) {
                     scrollOffset = offset;
                 }
-                // A transition renders new items in slices between frames.
-                startTransition(() => onScroll(scrollOffset, isScrolling));
+                // A transition renders new items in slices between frames, but a slow device can scroll past them.
+                if (hasMountedNeighbors(virtualizer)) {
+                    startTransition(() => onScroll(scrollOffset, isScrolling));
+                } else {
+                    onScroll(scrollOffset, isScrolling);
+                }
             }),
     };
 }
