@@ -16,20 +16,17 @@ interface BookCoverProps {
 }
 
 // A rounded clip is costly to draw, and only an image needs one.
-const styles = StyleSheet.create({
-    generatedCover: { boxShadow: SHADOWS.cover },
-    imageCover: { boxShadow: SHADOWS.cover, overflow: "hidden" },
-});
+const styles = StyleSheet.create({ cover: { boxShadow: SHADOWS.cover }, clipped: { overflow: "hidden" } });
 
 /** A 2:3 cover: the book's stored image, or a generated one. It is decorative, and never loads a `coverUrl`. */
 export function BookCover({ book, width, style }: BookCoverProps): ReactNode {
     const design = getCoverDesign(book);
     const generatedCover = <GeneratedCover book={book} design={design} width={width} />;
     const sizeStyle = { width, height: width / COVER_ASPECT_RATIO, borderRadius: getCoverRadius(width) };
-    const frameStyle = book.coverLocalPath ? styles.imageCover : styles.generatedCover;
+    const clipStyle = book.coverLocalPath ? styles.clipped : null;
 
     return (
-        <View aria-hidden style={[sizeStyle, frameStyle, getCoverColorStyles(design).fill, style]}>
+        <View aria-hidden style={[sizeStyle, styles.cover, clipStyle, getCoverColorStyles(design).fill, style]}>
             {book.coverLocalPath ? (
                 <StoredCoverImage coverLocalPath={book.coverLocalPath} fallback={generatedCover} />
             ) : (

@@ -38,7 +38,7 @@ export function useVirtualRange(options: VirtualRangeOptions): VirtualRange {
         if (hasNewItems && range.startIndex === 0) {
             return defaultRangeExtractor({ ...range, overscan: 0 });
         }
-        // Each commit repaints the whole list, so items are mounted one screen at a time.
+        // Each commit costs a layout and a paint whatever its size, so items are mounted one screen at a time.
         return defaultRangeExtractor({ ...range, ...expandToBatches(range, screenItemCount) });
     }
 
