@@ -1,4 +1,5 @@
 import { type CalendarDate, countDaysBetween, getDatePrecision, isDayInCurrentYear, type PartialDate } from "./dates";
+import { memoizeByKey } from "./memoize";
 
 const DATE_STYLES = {
     day: { day: "numeric", month: "short", year: "numeric" },
@@ -17,15 +18,14 @@ const DATE_STYLES = {
 type DateStyle = keyof typeof DATE_STYLES;
 
 // Constructing a DateTimeFormat costs far more than using one.
-const formatterByStyle = new Map<DateStyle, Intl.DateTimeFormat>();
+// A cached formatter keeps its time zone when the device's changes, so it is pinned to UTC, as Date.parse is.
+const getFormatter = memoizeByKey(
+    (style: DateStyle) => new Intl.DateTimeFormat(undefined, { ...DATE_STYLES[style], timeZone: "UTC" }),
+);
 
 /** Formats `date` in the device's locale. `style` defaults to the date's own precision. */
 export function formatDate(date: PartialDate, style: DateStyle = getDatePrecision(date)): string {
-    // A cached formatter keeps its time zone when the device's changes, so it is pinned to UTC, as Date.parse is.
-    const formatter =
-        formatterByStyle.get(style) ?? new Intl.DateTimeFormat(undefined, { ...DATE_STYLES[style], timeZone: "UTC" });
-    formatterByStyle.set(style, formatter);
-    return formatter.format(Date.parse(date));
+    return getFormatter(style).format(Date.parse(date));
 }
 
 /** Formats `date`, leaving out the year of a day that is in the year of `today`. */

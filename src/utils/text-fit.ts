@@ -1,3 +1,5 @@
+import { memoizeByKey } from "./memoize";
+
 // Full-width scripts (CJK, Hangul) take one em per character, and a line can break between any two.
 const FULL_WIDTH_CHARACTER = /[\u2e80-\ud7ff\uff00-\uffef]/;
 // Thai, Lao and Khmer have no spaces between words, so they are estimated to break in the same way.
@@ -24,16 +26,7 @@ function classifyCharacterWidth(character: string): number {
 }
 
 // Scrolling a shelf measures every title that comes into view.
-const widthByCharacter = new Map<string, number>();
-
-function estimateCharacterWidth(character: string): number {
-    let width = widthByCharacter.get(character);
-    if (width === undefined) {
-        width = classifyCharacterWidth(character);
-        widthByCharacter.set(character, width);
-    }
-    return width;
-}
+const estimateCharacterWidth = memoizeByKey(classifyCharacterWidth);
 
 /** Estimates the width of `text` in the serif face, in em. */
 export function estimateTextWidth(text: string): number {

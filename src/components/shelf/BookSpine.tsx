@@ -7,6 +7,7 @@ import { getSpineWidth } from "@/models/spine-packing";
 import { getCoverDesign } from "@/styles/cover-design";
 import { SPINE_EDGE_COLORS } from "@/styles/spine-design";
 import { FONT_FAMILIES } from "@/styles/typography";
+import { memoizeByKey } from "@/utils/memoize";
 import { hashText } from "@/utils/text";
 import { estimateTextWidth, removeSubtitle } from "@/utils/text-fit";
 
@@ -25,34 +26,26 @@ interface SpineLayout {
     titleStyle: StyleProp<TextStyle>;
 }
 
-type SpineStyles = { spine: ViewStyle; bands: ViewStyle; title: TextStyle };
-
 // A shelf mounts dozens of spines, and on web a style sheet is much cheaper than the same inline styles.
-const stylesByScale = new Map<number, SpineStyles>();
-
-function getStyles(scale: number): SpineStyles {
-    const styles =
-        stylesByScale.get(scale) ??
-        StyleSheet.create<SpineStyles>({
-            spine: {
-                borderTopLeftRadius: 3 * scale,
-                borderTopRightRadius: 3 * scale,
-                borderLeftWidth: EDGE_WIDTH * scale,
-                borderRightWidth: EDGE_WIDTH * scale,
-                borderLeftColor: SPINE_EDGE_COLORS.highlight,
-                borderRightColor: SPINE_EDGE_COLORS.shade,
-            },
-            bands: { flex: 1, marginVertical: 8 * scale, borderTopWidth: 2 * scale, borderBottomWidth: 5 * scale },
-            title: {
-                position: "absolute",
-                textAlign: "center",
-                fontFamily: FONT_FAMILIES.serif,
-                transform: [{ rotate: "90deg" }],
-            },
-        });
-    stylesByScale.set(scale, styles);
-    return styles;
-}
+const getStyles = memoizeByKey((scale: number) =>
+    StyleSheet.create({
+        spine: {
+            borderTopLeftRadius: 3 * scale,
+            borderTopRightRadius: 3 * scale,
+            borderLeftWidth: EDGE_WIDTH * scale,
+            borderRightWidth: EDGE_WIDTH * scale,
+            borderLeftColor: SPINE_EDGE_COLORS.highlight,
+            borderRightColor: SPINE_EDGE_COLORS.shade,
+        },
+        bands: { flex: 1, marginVertical: 8 * scale, borderTopWidth: 2 * scale, borderBottomWidth: 5 * scale },
+        title: {
+            position: "absolute",
+            textAlign: "center",
+            fontFamily: FONT_FAMILIES.serif,
+            transform: [{ rotate: "90deg" }],
+        },
+    }),
+);
 
 /** Returns the font size and line count at which `title` fits in `length`, both at a scale of 1. */
 function fitTitle(title: string, length: number): { fontSize: number; lineCount: number } {
