@@ -1,7 +1,8 @@
 import Ionicons from "@expo/vector-icons/Ionicons";
 import type { ReactNode } from "react";
+import { StyleSheet, Text } from "react-native";
 
-import { useTheme } from "@/context/theme-context";
+import { useTextColorStyles } from "@/hooks/theme/use-text-color-styles";
 import type { ColorName } from "@/styles/colors";
 
 export type IconName = keyof typeof Ionicons.glyphMap;
@@ -14,8 +15,20 @@ export interface IconProps {
 
 export const DEFAULT_ICON_SIZE = 22;
 
+const styles = StyleSheet.create({ glyph: { fontFamily: Ionicons.getFontFamily() } });
+
 /** A decorative Ionicons glyph. Use `Icon`, which prefers the platform's own symbol. */
 export function FontIcon({ name, size = DEFAULT_ICON_SIZE, color = "text" }: IconProps): ReactNode {
-    const { colors } = useTheme();
-    return <Ionicons name={name} size={size} color={colors[color]} aria-hidden />;
+    const colorStyle = useTextColorStyles()[color];
+    // StartupGate has loaded the font. The Ionicons component would look it up again for every icon.
+    return (
+        <Text
+            aria-hidden
+            allowFontScaling={false}
+            selectable={false}
+            style={[{ fontSize: size }, styles.glyph, colorStyle]}
+        >
+            {String.fromCodePoint(Number(Ionicons.glyphMap[name]))}
+        </Text>
+    );
 }
