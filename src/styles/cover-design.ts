@@ -14,9 +14,9 @@ export type CoverPatternName = (typeof COVER_PATTERNS)[number];
 export type CoverColorSet = (typeof coverColors)[number];
 export type CoverDesign = CoverColorSet & { colorSetIndex: number; pattern: CoverPatternName };
 
-/** Returns the corner radius of a cover that is `width` wide. */
+/** Returns the corner radius of a cover that is `width` wide, in whole points. */
 export function getCoverRadius(width: number): number {
-    return Math.max(3, width * 0.04);
+    return Math.max(3, Math.round(width * 0.04));
 }
 
 /** Returns the colors and pattern of the generated cover of `book`. They depend only on its title and first author. */

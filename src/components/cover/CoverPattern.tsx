@@ -1,8 +1,7 @@
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
 import Svg, { Path } from "react-native-svg";
 
-import type { CoverDesign, CoverPatternName } from "@/styles/cover-design";
+import { COVER_ASPECT_RATIO, type CoverDesign, type CoverPatternName } from "@/styles/cover-design";
 
 /** Paths in a 100×60 box: one at full strength and, optionally, a lighter one behind it. */
 const PATTERN_PATHS: Record<CoverPatternName, { front: string; back?: string }> = {
@@ -19,18 +18,14 @@ const PATTERN_PATHS: Record<CoverPatternName, { front: string; back?: string }> 
     },
 };
 
-const styles = StyleSheet.create({ offset: { top: "45.33%" } });
-
 /** The motif of `design`, drawn below the title's space on a cover that is `width` wide. */
 export function CoverPattern({ design, width }: { design: CoverDesign; width: number }): ReactNode {
     const { front, back } = PATTERN_PATHS[design.pattern];
     return (
-        // The View holds the offset, because view-shot's web capture draws a positioned <svg> blank.
-        <View style={styles.offset}>
-            <Svg width={width} height={width * 0.6} viewBox="0 0 100 60" fill={design.patternColor}>
-                {back !== undefined && <Path d={back} fillOpacity={0.6} />}
-                <Path d={front} />
-            </Svg>
-        </View>
+        // The viewBox holds the offset, because view-shot's web capture draws a positioned <svg> blank.
+        <Svg width={width} height={width / COVER_ASPECT_RATIO} viewBox="0 -68 100 150" fill={design.patternColor}>
+            {back !== undefined && <Path d={back} fillOpacity={0.6} />}
+            <Path d={front} />
+        </Svg>
     );
 }

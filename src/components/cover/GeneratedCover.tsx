@@ -2,11 +2,12 @@ import type { ReactNode } from "react";
 import { StyleSheet, Text, View } from "react-native";
 
 import type { BookCoverFields } from "@/models/book";
-import { COVER_EDGE_COLORS, type CoverDesign, getCoverRadius } from "@/styles/cover-design";
+import { type CoverDesign, getCoverRadius } from "@/styles/cover-design";
 import { FONT_FAMILIES } from "@/styles/typography";
 import { estimateTextWidth, fitFontSize, removeSubtitle, roundDownFontSize } from "@/utils/text-fit";
 
 import { getCoverColorStyles } from "./cover-color-styles";
+import { getCoverShapeStyles } from "./cover-shape-styles";
 import { CoverPattern } from "./CoverPattern";
 
 interface GeneratedCoverProps {
@@ -20,14 +21,6 @@ const MIN_WIDTH_FOR_AUTHOR = 68;
 const TITLE_LINE_HEIGHT = 1.22;
 
 const styles = StyleSheet.create({
-    edge: {
-        position: "absolute",
-        width: "5.5%",
-        height: "100%",
-        borderRightWidth: 1,
-        borderColor: COVER_EDGE_COLORS.highlight,
-        backgroundColor: COVER_EDGE_COLORS.shade,
-    },
     title: { position: "absolute", top: "7%", left: "13%", right: "5%", fontFamily: FONT_FAMILIES.serif },
     author: { position: "absolute", bottom: "5%", left: "13%", right: "4%", fontWeight: "600" },
 });
@@ -54,14 +47,11 @@ export function GeneratedCover({ book, design, width }: GeneratedCoverProps): Re
     };
     const fontSize = fitFontSize(title, titleBox);
     const author = (book.authors[0] ?? "").toUpperCase();
-    const radius = getCoverRadius(width);
 
     return (
         <>
             <CoverPattern design={design} width={width} />
-            <View
-                style={[{ minWidth: radius, borderTopLeftRadius: radius, borderBottomLeftRadius: radius }, styles.edge]}
-            />
+            <View style={getCoverShapeStyles(getCoverRadius(width)).edge} />
             <Text
                 allowFontScaling={false}
                 style={[{ fontSize, lineHeight: fontSize * TITLE_LINE_HEIGHT }, styles.title, colorStyle]}
