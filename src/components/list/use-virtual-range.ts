@@ -48,8 +48,7 @@ export function useVirtualRange(options: VirtualRangeOptions): VirtualRange {
         getScrollElement: () => scrollRef.current,
         getItemKey: getKey,
         estimateSize: () => estimatedItemHeight,
-        // A low estimate, because the items that it leaves out are added before the first paint.
-        initialRect: { width: 0, height: windowHeight / 2 },
+        initialRect: { width: 0, height: windowHeight },
         scrollMargin: headerHeight,
         overscan: screenItemCount,
         rangeExtractor: listMountedIndexes,
