@@ -71,6 +71,15 @@ test("does not restore a deleted highlight", async () => {
     expect((await importClippings(HIGHLIGHT, OTHER_HIGHLIGHT)).quotes).toMatchObject([OTHER_HIGHLIGHT]);
 });
 
+test("writes nothing when only the times differ, as they do in another time zone", async () => {
+    await importClippings({ ...HIGHLIGHT, day: 1 });
+    const snapshot = await library.takeSnapshot();
+
+    await importClippings({ ...HIGHLIGHT, day: 2 });
+
+    expect(await library.takeSnapshot()).toEqual(snapshot);
+});
+
 test("stores a note past the length limit as consecutive notes", async () => {
     await library.importFile(createGoodreadsFile({ "Private Notes": "a".repeat(50_001) }));
 

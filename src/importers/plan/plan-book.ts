@@ -53,6 +53,13 @@ function fillBook(book: Book, candidate: Candidate, context: PlanContext): Parti
     return { ...pickFillableFields(BOOK_SCOPE, book, candidate.fields, book.importKeys), shelfIds };
 }
 
+function hasAnnotationChanges(
+    changes: Pick<BookChanges, "newQuotes" | "changedQuotes" | "newNotes" | "changedNotes">,
+): boolean {
+    const { newQuotes, changedQuotes, newNotes, changedNotes } = changes;
+    return [newQuotes, changedQuotes, newNotes, changedNotes].some((records) => records.length > 0);
+}
+
 /**
  * Returns the changes that bring the candidates of `group` into the library. Content that an earlier import applied
  * is left out, so whatever the reader has since cleared or removed stays that way.
@@ -73,17 +80,21 @@ export function planBook(group: BookGroup, state: BookState, context: PlanContex
         state,
         context,
     );
+    const quoteChanges = planQuotes(isNew(annotationsKey) ? candidate.quotes : [], state, context);
+    const noteChanges = planNotes(isNew(annotationsKey) ? candidate.notes : [], candidate.createdAt, state, context);
     const keys = [...group.identityKeys, readsKey, annotationsKey, ...listSuppliedKeys(candidate), ...fieldKeys];
     const newKeys = [...new Set(keys)].filter(isNew);
     const importKeys = [...book.importKeys, ...newKeys];
+    // Kindle times are local, so the same file has another `annotationsKey` in another time zone.
+    const isBookChanged =
+        newKeys.some((key) => key !== annotationsKey) || hasAnnotationChanges({ ...quoteChanges, ...noteChanges });
 
     return {
         newBook: null,
-        changedBook:
-            newKeys.length > 0 ? { ...fillBook(book, candidate, context), id: book.id, status, importKeys } : null,
+        changedBook: isBookChanged ? { ...fillBook(book, candidate, context), id: book.id, status, importKeys } : null,
         readCover: isNew(COVER_KEY) && book.coverHash === null ? candidate.readCover : null,
         ...readChanges,
-        ...planQuotes(isNew(annotationsKey) ? candidate.quotes : [], state, context),
-        ...planNotes(isNew(annotationsKey) ? candidate.notes : [], candidate.createdAt, state, context),
+        ...quoteChanges,
+        ...noteChanges,
     };
 }
