@@ -1,3 +1,4 @@
+import { sql } from "drizzle-orm";
 import { drizzle } from "drizzle-orm/sqlite-proxy";
 
 import type { SqlDriver, SqlValue } from "@/services/sql-driver";
@@ -20,6 +21,20 @@ export function createConnection(executeStatement: ExecuteStatement): Connection
         const rows = await executeStatement(statement, parameters, method !== "run");
         return { rows: method === "get" ? (rows[0] as unknown[]) : rows };
     });
+}
+
+/** Runs `operation` in a transaction on `connection`. When it or the commit fails, rolls back and throws that error. */
+export async function runAtomically<Result>(connection: Connection, operation: () => Promise<Result>): Promise<Result> {
+    await connection.run(sql`begin`);
+    try {
+        const result = await operation();
+        await connection.run(sql`commit`);
+        return result;
+    } catch (error) {
+        // On a full disk SQLite has rolled back already, so this fails too. Drizzle would throw that second error.
+        await Promise.allSettled([connection.run(sql`rollback`)]);
+        throw error;
+    }
 }
 
 /**

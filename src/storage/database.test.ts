@@ -59,6 +59,16 @@ test("hides the rows of an open transaction from a concurrent query", async () =
     expect(await concurrentQuery).toEqual([]);
 });
 
+test("throws the statement's error when SQLite has ended the transaction", async () => {
+    const { database } = await createTestDevice();
+
+    const failingWrite = database.write(({ connection }) =>
+        connection.run(sql`insert or rollback into books (id) values (null)`),
+    );
+
+    await expect(failingWrite).rejects.toHaveProperty("cause.message", "NOT NULL constraint failed: books.id");
+});
+
 describe("writeInBulk", () => {
     test("continues while its previous statement is running", async () => {
         const { database, driver } = await createTestDevice();

@@ -3,7 +3,7 @@ import { Semaphore } from "async-mutex";
 import type { Clock } from "@/services/clock";
 import type { SqlDriver } from "@/services/sql-driver";
 
-import { createConnection, createStatementPipeline } from "./connection";
+import { createConnection, createStatementPipeline, runAtomically } from "./connection";
 import { recomputeDerivedProgress } from "./derived-progress";
 import { createSequentialIdGenerator } from "./sequential-ids";
 import type { Connection, Transaction } from "./transaction";
@@ -62,7 +62,7 @@ export function createDatabase({ driver, clock, createId }: DatabaseDependencies
             hasLocalChanges: false,
             ...overrides,
         };
-        const result = await exclusiveConnection.transaction(async () => {
+        const result = await runAtomically(exclusiveConnection, async () => {
             const operationResult = await operation(transaction);
             await recomputeDerivedProgress(exclusiveConnection, transaction);
             return operationResult;
