@@ -67,6 +67,21 @@ describe("saving a rating", () => {
 
         expect(await listLiveRecords(device.database, "read")).toMatchObject([{ rating: 4 }]);
     });
+
+    test("does not reopen its sheet over another screen after a failed write", async () => {
+        jest.spyOn(console, "warn").mockImplementationOnce(jest.fn());
+        await chooseRating(4);
+        let rejectStatement;
+        const statementResult = new Promise((_resolve, reject) => (rejectStatement = reject));
+        jest.spyOn(device.driver, "executeSql").mockReturnValueOnce(statementResult);
+        await pressButton("Save");
+        await pressButton("Back");
+
+        rejectStatement(new Error("database or disk is full"));
+        await screen.findByText("Couldn't save. Nothing was changed.");
+
+        expect(screen.queryByRole("adjustable", { name: "Rating" })).not.toBeOnTheScreen();
+    });
 });
 
 test("keeps the rating after a vertical swipe over the stars", async () => {

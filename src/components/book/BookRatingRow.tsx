@@ -1,3 +1,4 @@
+import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
@@ -26,12 +27,17 @@ const styles = StyleSheet.create({
 /** The book's rating and, once it has an audio Read, its narration rating. Pressing one changes it. */
 export function BookRatingRow({ detail: storedDetail }: { detail: BookDetail }): ReactNode {
     const openSheet = useOpenSheet();
+    const navigation = useNavigation();
     const { detail, rateRead } = useOptimisticRating(storedDetail);
 
     function openRatingSheet(read: Read, field: RatingField): void {
-        // After a failed save, the sheet opens again with the chosen rating.
+        // After a failed save, the sheet opens again with the chosen rating, unless the reader has left the book.
         const saveRating = (rating: number | null): void =>
-            rateRead({ id: read.id, [field]: rating }, () => openRatingSheet({ ...read, [field]: rating }, field));
+            rateRead({ id: read.id, [field]: rating }, () => {
+                if (navigation.isFocused()) {
+                    openRatingSheet({ ...read, [field]: rating }, field);
+                }
+            });
         openSheet(<RateReadSheet book={detail.book} read={read} field={field} onSave={saveRating} />);
     }
 
