@@ -11,6 +11,7 @@ export interface ToastContent {
 type ShowToast = (content: ToastContent) => void;
 
 export const ToastContext = createContext<((content: ToastContent | null) => void) | null>(null);
+export const CurrentToastContext = createContext<ToastContent | null>(null);
 
 /** Returns the function that shows a toast, replacing the current one. */
 export function useShowToast(): ShowToast {

@@ -1,6 +1,7 @@
 import { type ReactElement, type ReactNode, useCallback, useEffect, useRef, useState } from "react";
 import { Keyboard, Platform, StyleSheet, View } from "react-native";
 
+import { CurrentToast } from "@/components/ui/CurrentToast";
 import { CloseSheetContext, OpenSheetContext } from "@/context/sheet-context";
 
 interface OpenSheet {
@@ -11,7 +12,7 @@ interface OpenSheet {
 
 const DOUBLE_TAP_TIMEOUT_MS = 300;
 
-/** Provides `useOpenSheet`, and stacks the open sheets above `children`. Only the top layer is accessible. */
+/** Provides `useOpenSheet`, and stacks the open sheets and the toast above `children`. A covered layer is not accessible. */
 export function SheetHost({ children }: { children: ReactNode }): ReactNode {
     const [sheets, setSheets] = useState<OpenSheet[]>([]);
     const [isBlockingTouches, setIsBlockingTouches] = useState(false);
@@ -58,6 +59,7 @@ export function SheetHost({ children }: { children: ReactNode }): ReactNode {
                 </View>
             ))}
             {isBlockingTouches && <View collapsable={false} style={StyleSheet.absoluteFill} />}
+            <CurrentToast isAtTop={sheets.length > 0} />
         </OpenSheetContext>
     );
 }
