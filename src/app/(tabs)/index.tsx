@@ -6,11 +6,11 @@ import { BackupReminderCard } from "@/components/backup/BackupReminderCard";
 import { AddButton } from "@/components/controls/AddButton";
 import { DiscoverButton } from "@/components/discover/DiscoverButton";
 import { DiscoverSection } from "@/components/discover/DiscoverSection";
-import { CURRENT_READ_COVER_WIDTH } from "@/components/home/CurrentReadCard";
 import { CurrentReadsSection } from "@/components/home/CurrentReadsSection";
 import { EmptyLibrary } from "@/components/home/EmptyLibrary";
 import { StreakStrip } from "@/components/home/StreakStrip";
 import { SyncStoppedRow } from "@/components/home/SyncStoppedRow";
+import { useCurrentReadCoverWidth } from "@/components/home/use-current-read-cover-width";
 import { WantToReadSection } from "@/components/home/WantToReadSection";
 import { OverdueReviewsBanner } from "@/components/review-copy/OverdueReviewsBanner";
 import { UpcomingReviewsRow } from "@/components/review-copy/UpcomingReviewsRow";
@@ -24,14 +24,12 @@ import { useTabPrefetch } from "@/hooks/home/use-tab-prefetch";
 export default function HomeScreen(): ReactNode {
     const countsQuery = useStatusCounts();
     const refreshControl = useSyncRefreshControl();
+    const coverWidth = useCurrentReadCoverWidth();
     useTabPrefetch();
 
     return (
         <TabScreen title="Deckle" width="wide" headerLeft={<DiscoverButton />}>
-            <QueryView
-                query={countsQuery}
-                skeleton={<BookRowsSkeleton rowCount={3} coverWidth={CURRENT_READ_COVER_WIDTH} />}
-            >
+            <QueryView query={countsQuery} skeleton={<BookRowsSkeleton rowCount={3} coverWidth={coverWidth} />}>
                 {(counts) =>
                     Object.values(counts).every((bookCount) => bookCount === 0) ? (
                         <ScrollBody refreshControl={refreshControl}>

@@ -1,6 +1,6 @@
 import { router } from "expo-router";
 import type { ReactNode } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { Button } from "@/components/controls/Button";
 import { Touchable } from "@/components/controls/Touchable";
@@ -20,10 +20,7 @@ import { findOpenRead } from "@/models/read-order";
 import { SPACING } from "@/styles/layout";
 import { formatCount } from "@/utils/number-format";
 
-export const CURRENT_READ_COVER_WIDTH = 88;
-
-// In a narrower window the cover shrinks, so that "Log progress" stays on one line.
-const MAX_COVER_WIDTH_RATIO = 0.235;
+import { useCurrentReadCoverWidth } from "./use-current-read-cover-width";
 
 const styles = StyleSheet.create({
     card: { flexGrow: 1, flexBasis: 320, flexShrink: 1, gap: SPACING.md },
@@ -38,7 +35,7 @@ const styles = StyleSheet.create({
 /** A book being read: its progress, with Log progress and the timer or, at the end, Mark as finished. */
 export function CurrentReadCard({ detail }: { detail: BookDetail }): ReactNode {
     const { book } = detail;
-    const coverWidth = Math.min(CURRENT_READ_COVER_WIDTH, useWindowDimensions().width * MAX_COVER_WIDTH_RATIO);
+    const coverWidth = useCurrentReadCoverWidth();
     const today = useToday();
     const logProgress = useLogProgress(book.id);
     const progress = getReadProgress(detail, findOpenRead(detail.reads));

@@ -6,7 +6,11 @@ import { PartialDateField } from "@/components/date/PartialDateField";
 import type { ReadFormValues } from "@/models/read-form";
 import { SPACING } from "@/styles/layout";
 
-const styles = StyleSheet.create({ row: { flexDirection: "row", gap: SPACING.sm }, field: { flex: 1 } });
+const styles = StyleSheet.create({
+    row: { flexDirection: "row", flexWrap: "wrap", columnGap: SPACING.sm, rowGap: SPACING.lg },
+    // The basis fits a full date on one line, so a narrow screen stacks the fields.
+    field: { flexGrow: 1, flexBasis: 156 },
+});
 
 // A change of either date can resolve the error on `finishedAt`.
 const DATE_RULES = { deps: "finishedAt" as const };
