@@ -27,6 +27,16 @@ async function scrollToLastBook(page) {
     return lastBook;
 }
 
+/** Scrolls down until `book` is in the first visible row. */
+async function scrollBookToTop(page, book) {
+    await expect(async () => {
+        await page.getByTestId("shelf-list").evaluate((list) => (list.scrollTop += list.clientHeight));
+        await expect(book).toBeAttached({ timeout: 100 });
+    }).toPass({ intervals: [50] });
+    await book.evaluate((element) => element.scrollIntoView());
+    await expect(book).toBeInViewport();
+}
+
 test("a shelf keeps its scroll offset while a book is open", async ({ page }) => {
     const lastBook = await scrollToLastBook(page);
 
@@ -95,3 +105,18 @@ test("a shelf keeps its scroll offset when the device is rotated on a book", asy
 
     await expect(lastBook).toBeInViewport();
 });
+
+for (const layoutName of ["Grid", "Spines"]) {
+    test(`${layoutName} keeps its first visible book when rotation changes its rows`, async ({ page }) => {
+        const book = page.getByRole("button", { name: /^Volume 190, / });
+        const rowBooks = page.locator("[data-index]", { has: book }).getByRole("button");
+        await page.getByRole("radio", { name: layoutName }).click();
+        await scrollBookToTop(page, book);
+        const portraitBookCount = await rowBooks.count();
+
+        await page.setViewportSize({ width: 844, height: 390 });
+
+        await expect.poll(() => rowBooks.count()).toBeGreaterThan(portraitBookCount);
+        await expect(book).toBeInViewport();
+    });
+}

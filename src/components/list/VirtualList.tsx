@@ -1,6 +1,6 @@
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
 import { type ReactNode, useEffect, useImperativeHandle, useRef, useState } from "react";
-import { useWindowDimensions } from "react-native";
+import { type NativeScrollEvent, type NativeSyntheticEvent, useWindowDimensions } from "react-native";
 
 import { END_REACHED_THRESHOLD, type VirtualListProps } from "./virtual-list-props";
 
@@ -18,6 +18,7 @@ export function VirtualList<Item>({
     header,
     footer,
     emptyState,
+    onFirstVisibleIndexChange,
     ...listProps
 }: VirtualListProps<Item>): ReactNode {
     const listRef = useRef<FlashListRef<Item>>(null);
@@ -33,7 +34,15 @@ export function VirtualList<Item>({
                 list.scrollToOffset({ offset, animated: false });
             }
         },
+        scrollToIndex: (index) => void listRef.current?.scrollToIndex({ index, animated: false }),
     }));
+
+    function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
+        if (nativeEvent.contentOffset.y > 0) {
+            setScrolledQueryHash(queryHash);
+        }
+        onFirstVisibleIndexChange?.(listRef.current?.getFirstVisibleIndex() ?? 0);
+    }
 
     return (
         <FlashList
@@ -48,7 +57,7 @@ export function VirtualList<Item>({
             overrideProps={{ initialDrawBatchSize: Math.ceil(windowHeight / estimatedItemHeight) }}
             // Until a search's results are scrolled, only the visible ones are drawn, so that they appear sooner.
             drawDistance={scrolledQueryHash === queryHash ? DRAW_DISTANCE : 0}
-            onScroll={({ nativeEvent }) => nativeEvent.contentOffset.y > 0 && setScrolledQueryHash(queryHash)}
+            onScroll={handleScroll}
             onEndReachedThreshold={END_REACHED_THRESHOLD}
             maintainVisibleContentPosition={{ disabled: true }}
             keyboardShouldPersistTaps="handled"

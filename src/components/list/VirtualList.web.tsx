@@ -19,12 +19,13 @@ export function VirtualList<Item>({ ref, ...props }: VirtualListProps<Item>): Re
     const scrollRef = useRef<HTMLDivElement>(null);
     const [headerHeight, setHeaderHeight] = useState(0);
     const getKey = (index: number): string | number => getItemKey?.(items[index] as Item) ?? index;
-    const { startIndex, mountedCount, paddingTop, paddingBottom, measureItem } = useVirtualRange({
+    const { startIndex, mountedCount, paddingTop, paddingBottom, measureItem, scrollToIndex } = useVirtualRange({
         items,
         estimatedItemHeight,
         headerHeight,
         scrollRef,
         getKey,
+        onFirstVisibleIndexChange: props.onFirstVisibleIndexChange,
     });
     const isEndReached = paddingBottom < END_REACHED_THRESHOLD * useWindowDimensions().height;
 
@@ -44,6 +45,7 @@ export function VirtualList<Item>({ ref, ...props }: VirtualListProps<Item>): Re
                 list.scrollTop += Math.min(0, item.getBoundingClientRect().top - list.getBoundingClientRect().top);
             }
         },
+        scrollToIndex,
     }));
 
     return (

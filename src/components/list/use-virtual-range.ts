@@ -11,6 +11,7 @@ interface VirtualRangeOptions {
     headerHeight: number;
     scrollRef: RefObject<HTMLDivElement | null>;
     getKey: (index: number) => string | number;
+    onFirstVisibleIndexChange?: (index: number) => void;
 }
 
 interface VirtualRange {
@@ -22,12 +23,13 @@ interface VirtualRange {
     paddingBottom: number;
     /** The ref of each item's element, which must have a `data-index`. */
     measureItem: (element: Element | null) => void;
+    scrollToIndex: (index: number) => void;
 }
 
 /** Web only. Tracks which of `items` are near the viewport of the element in `scrollRef`. */
 export function useVirtualRange(options: VirtualRangeOptions): VirtualRange {
     "use no memo"; // The virtualizer is mutable, so React Compiler would cache its first results.
-    const { items, estimatedItemHeight, headerHeight, scrollRef, getKey } = options;
+    const { items, estimatedItemHeight, headerHeight, scrollRef, getKey, onFirstVisibleIndexChange } = options;
     const windowHeight = useWindowDimensions().height;
     const [observers] = useState(createVisibleElementObservers);
     const screenItemCount = Math.max(1, Math.round(windowHeight / estimatedItemHeight));
@@ -53,6 +55,7 @@ export function useVirtualRange(options: VirtualRangeOptions): VirtualRange {
         overscan: screenItemCount,
         rangeExtractor: listMountedIndexes,
         useFlushSync: false,
+        onChange: ({ range }, isScrolling) => isScrolling && onFirstVisibleIndexChange?.(range?.startIndex ?? 0),
     });
     const virtualItems = virtualizer.getVirtualItems();
     const { index: startIndex = 0, start = headerHeight } = virtualItems[0] ?? {};
@@ -63,5 +66,6 @@ export function useVirtualRange(options: VirtualRangeOptions): VirtualRange {
         paddingTop: start - headerHeight,
         paddingBottom: headerHeight + virtualizer.getTotalSize() - end,
         measureItem: virtualizer.measureElement,
+        scrollToIndex: (index) => virtualizer.scrollToIndex(index, { align: "start" }),
     };
 }

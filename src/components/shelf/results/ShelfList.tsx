@@ -12,6 +12,8 @@ import { buildShelfItems, type ShelfItem } from "@/models/shelf-items";
 import type { ShelfLayout, ShelfQuery } from "@/models/shelf-query";
 import { SCREEN_MARGIN, SPACING } from "@/styles/layout";
 
+import { useScrollAnchor } from "./use-scroll-anchor";
+
 export interface ShelfListOptions {
     query: ShelfQuery;
     layout: ShelfLayout;
@@ -40,6 +42,7 @@ export function ShelfList(props: ShelfListProps): ReactNode {
 
     const { Row, getRowHeight, splitIntoRows } = LAYOUT_DEFINITIONS[layout];
     const items = buildShelfItems(results.sections, results.books, (books) => splitIntoRows(books, width));
+    const anchorProps = useScrollAnchor(items, width);
 
     function renderItem(item: ShelfItem, index: number): ReactElement {
         return item.type === "row" ? (
@@ -69,6 +72,7 @@ export function ShelfList(props: ShelfListProps): ReactNode {
             onEndReached={props.onEndReached}
             emptyState={props.emptyState}
             footer={footer && results.isComplete ? <View style={styles.block}>{footer}</View> : null}
+            {...anchorProps}
         />
     );
 }
