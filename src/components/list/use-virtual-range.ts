@@ -1,4 +1,4 @@
-import { defaultRangeExtractor, type Range, useVirtualizer } from "@tanstack/react-virtual";
+import { defaultRangeExtractor, type Range, useVirtualizer, type Virtualizer } from "@tanstack/react-virtual";
 import { type RefObject, useDeferredValue, useState } from "react";
 import { useWindowDimensions } from "react-native";
 
@@ -32,16 +32,28 @@ export function useVirtualRange(options: VirtualRangeOptions): VirtualRange {
     const { items, estimatedItemHeight, headerHeight, scrollRef, getKey, onFirstVisibleIndexChange } = options;
     const windowHeight = useWindowDimensions().height;
     const [observers] = useState(createVisibleElementObservers);
-    const screenItemCount = Math.max(1, Math.round(windowHeight / estimatedItemHeight));
+    const [isBackward, setIsBackward] = useState(false);
+    const batchSize = Math.ceil(windowHeight / 2 / estimatedItemHeight);
     const hasNewItems = useDeferredValue(items, []) !== items;
 
     function listMountedIndexes(range: Range): number[] {
         // New results are drawn before their overscan, so that they appear sooner.
         if (hasNewItems && range.startIndex === 0) {
-            return defaultRangeExtractor({ ...range, overscan: 0 });
+            return defaultRangeExtractor(range);
         }
-        // Each commit costs a layout and a paint whatever its size, so items are mounted one screen at a time.
-        return defaultRangeExtractor({ ...range, ...expandToBatches(range, screenItemCount) });
+        // Each commit costs a layout and a paint whatever its size, so items are mounted half a screen at a time.
+        return defaultRangeExtractor({ ...range, ...expandToBatches(range, batchSize, isBackward) });
+    }
+
+    function handleChange(
+        { range, scrollDirection }: Virtualizer<HTMLDivElement, Element>,
+        isScrolling: boolean,
+    ): void {
+        if (isScrolling) {
+            const firstVisibleIndex = range?.startIndex ?? 0;
+            setIsBackward(scrollDirection === "backward" && firstVisibleIndex > 0);
+            onFirstVisibleIndexChange?.(firstVisibleIndex);
+        }
     }
 
     const virtualizer = useVirtualizer({
@@ -52,10 +64,10 @@ export function useVirtualRange(options: VirtualRangeOptions): VirtualRange {
         estimateSize: () => estimatedItemHeight,
         initialRect: { width: 0, height: windowHeight },
         scrollMargin: headerHeight,
-        overscan: screenItemCount,
+        overscan: 0,
         rangeExtractor: listMountedIndexes,
         useFlushSync: false,
-        onChange: ({ range }, isScrolling) => isScrolling && onFirstVisibleIndexChange?.(range?.startIndex ?? 0),
+        onChange: handleChange,
     });
     const virtualItems = virtualizer.getVirtualItems();
     const { index: startIndex = 0, start = headerHeight } = virtualItems[0] ?? {};
