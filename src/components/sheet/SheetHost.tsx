@@ -12,7 +12,7 @@ interface OpenSheet {
 
 const DOUBLE_TAP_TIMEOUT_MS = 300;
 
-/** Provides `useOpenSheet`, and stacks the open sheets and the toast above `children`. A covered layer is not accessible. */
+/** Provides `useOpenSheet`, and stacks sheets and the toast above `children`. A covered layer is not accessible. */
 export function SheetHost({ children }: { children: ReactNode }): ReactNode {
     const [sheets, setSheets] = useState<OpenSheet[]>([]);
     const [isBlockingTouches, setIsBlockingTouches] = useState(false);

@@ -37,8 +37,9 @@ export function CurrentToast({ isAtTop }: { isAtTop: boolean }): ReactNode {
         return null;
     }
     const position = isAtTop ? { top: insets.top + SPACING.sm } : { bottom: insets.bottom + BOTTOM_OFFSET };
+    const Layer = isAtTop ? View : KeyboardStickyView;
     return (
-        <KeyboardStickyView enabled={!isAtTop} style={[styles.layer, position]}>
+        <Layer style={[styles.layer, position]}>
             <View role="alert" style={!toast.onUndo && styles.passive}>
                 <Toast style={styles.toast}>
                     <AppText color="background" style={styles.message}>
@@ -53,6 +54,6 @@ export function CurrentToast({ isAtTop }: { isAtTop: boolean }): ReactNode {
                     )}
                 </Toast>
             </View>
-        </KeyboardStickyView>
+        </Layer>
     );
 }

@@ -20,7 +20,7 @@ const styles = StyleSheet.create({ glyph: { fontFamily: Ionicons.getFontFamily()
 /** A decorative Ionicons glyph. Use `Icon`, which prefers the platform's own symbol. */
 export function FontIcon({ name, size = DEFAULT_ICON_SIZE, color = "text" }: IconProps): ReactNode {
     const colorStyle = useTextColorStyles()[color];
-    // StartupGate has loaded the font. The Ionicons component would look it up again for every icon.
+    // StartupGate loads the font. The Ionicons component would look it up again for every icon.
     return (
         <Text
             aria-hidden
