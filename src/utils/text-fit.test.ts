@@ -11,6 +11,10 @@ test("shrinks until the longest word fits on a line", () => {
     expect(fitFontSize("mmmmmmmmmm", BOX)).toBe(10);
 });
 
+test("breaks a word that would be illegible on one line", () => {
+    expect(fitFontSize("m".repeat(40), BOX)).toBe(8);
+});
+
 test("shrinks until the wrapped lines fit the height", () => {
     expect(fitFontSize("mmmm mmmm mmmm mmmm", BOX)).toBeLessThanOrEqual(15);
 });

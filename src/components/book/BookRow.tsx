@@ -24,6 +24,8 @@ export const BOOK_ROW_HEIGHT = COVER_WIDTH / COVER_ASPECT_RATIO + 2 * SPACING.sm
 const styles = StyleSheet.create({
     row: { paddingVertical: SPACING.sm, flexDirection: "row", alignItems: "center", gap: SPACING.md },
     text: { flex: 1, gap: 1 },
+    // A right-to-left line would otherwise sit at the far side from the others.
+    line: { textAlign: "left" },
 });
 
 /** A book in a list: its cover, title and authors. BookRowsSkeleton is its loading state. */
@@ -37,10 +39,10 @@ export function BookRow({ book, detail, trailing, style, ...props }: BookRowProp
         >
             <BookCover book={book} width={COVER_WIDTH} />
             <View style={styles.text}>
-                <AppText variant="title" numberOfLines={2}>
+                <AppText variant="title" numberOfLines={2} style={styles.line}>
                     {book.title}
                 </AppText>
-                <AppText variant="secondary" color="textMuted" numberOfLines={1}>
+                <AppText variant="secondary" color="textMuted" numberOfLines={1} style={styles.line}>
                     {authors}
                 </AppText>
                 {Boolean(detail) && (
