@@ -120,3 +120,14 @@ for (const layoutName of ["Grid", "Spines"]) {
         await expect(book).toBeInViewport();
     });
 }
+
+test("the grid keeps its last books in view when rotation makes the viewport taller", async ({ page }) => {
+    await page.setViewportSize({ width: 844, height: 390 });
+    await page.getByRole("radio", { name: "Grid" }).click();
+    const lastBook = await scrollToLastBook(page);
+
+    await page.setViewportSize({ width: 390, height: 844 });
+
+    await expect(page.locator("[data-index]", { has: lastBook }).getByRole("button")).toHaveCount(1);
+    await expect(lastBook).toBeInViewport();
+});

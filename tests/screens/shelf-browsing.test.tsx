@@ -94,7 +94,9 @@ describe("a shelf of 900 books", () => {
     });
 
     test("loads the next page on scrolling", async () => {
-        fireEvent.scroll(screen.getByTestId("shelf-list"), { nativeEvent: { contentOffset: { y: 4000 } } });
+        fireEvent.scroll(screen.getByTestId("shelf-list"), {
+            nativeEvent: { contentOffset: { y: 4000 }, layoutMeasurement: { width: 390 } },
+        });
         await advanceTimers(200);
 
         expect(listShownTitles()).toContain("Book 300");

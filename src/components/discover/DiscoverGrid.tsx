@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { OfflineNotice } from "@/components/add-book/OfflineNotice";
 import { Button } from "@/components/controls/Button";
+import { useScrollAnchor } from "@/components/list/use-scroll-anchor";
 import { VirtualList } from "@/components/list/VirtualList";
 import { getGridColumns, getGridRowHeight } from "@/components/shelf/layouts/GridLayoutRow";
 import { EmptyState } from "@/components/ui/EmptyState";
@@ -25,17 +26,24 @@ export function DiscoverGrid({ initialGenre }: { initialGenre: string | null }):
     const paddingBottom = useSafeAreaInsets().bottom + SPACING.lg;
     const [filter, setFilter] = useState<DiscoverFilter>({ genre: initialGenre, publisher: null });
     const { data: result, isFetching, refetch } = useDiscoverBooks(null);
-    const getLibraryMatch = useLibraryMatches(result?.books ?? []);
+    const books = result?.books ?? [];
+    const getLibraryMatch = useLibraryMatches(books);
+    const { columnCount, coverWidth } = getGridColumns(width);
+    const matchingBooks = filterCatalogBooks(books, filter);
+    const rows = splitIntoBatches(matchingBooks, columnCount);
+    const anchorProps = useScrollAnchor(rows, width, (rowBooks) => rowBooks);
     if (!result) {
         return <DiscoverSkeleton width={width} />;
     }
 
-    const { columnCount, coverWidth } = getGridColumns(width);
-    const hasBooks = result.books.length > 0;
-    const cells = filterCatalogBooks(result.books, filter).map((book) => ({ book, match: getLibraryMatch(book) }));
+    const hasBooks = books.length > 0;
     const offlineNotice = (
         <View style={styles.notice}>
-            <OfflineNotice hasBundledBooks={cells.length > 0} isRetrying={isFetching} onRetry={() => void refetch()} />
+            <OfflineNotice
+                hasBundledBooks={matchingBooks.length > 0}
+                isRetrying={isFetching}
+                onRetry={() => void refetch()}
+            />
         </View>
     );
     const noMatchState = (
@@ -51,18 +59,24 @@ export function DiscoverGrid({ initialGenre }: { initialGenre: string | null }):
     return (
         <>
             {hasBooks && (
-                <DiscoverFilters books={result.books} filter={filter} matchCount={cells.length} onChange={setFilter} />
+                <DiscoverFilters books={books} filter={filter} matchCount={matchingBooks.length} onChange={setFilter} />
             )}
             <VirtualList
                 queryHash={JSON.stringify(filter)}
                 role="region"
                 aria-label="Small-press books"
                 estimatedItemHeight={getGridRowHeight(width)}
-                items={splitIntoBatches(cells, columnCount)}
-                renderItem={(item) => <DiscoverGridRow cells={item} coverWidth={coverWidth} />}
+                items={rows}
+                renderItem={(rowBooks) => (
+                    <DiscoverGridRow
+                        cells={rowBooks.map((book) => ({ book, match: getLibraryMatch(book) }))}
+                        coverWidth={coverWidth}
+                    />
+                )}
                 contentContainerStyle={{ paddingHorizontal: SCREEN_MARGIN, paddingTop: SPACING.xs, paddingBottom }}
                 header={result.isOffline ? offlineNotice : null}
                 emptyState={hasBooks ? noMatchState : null}
+                {...anchorProps}
             />
         </>
     );

@@ -18,7 +18,7 @@ export function VirtualList<Item>({
     header,
     footer,
     emptyState,
-    onFirstVisibleIndexChange,
+    onScroll,
     ...listProps
 }: VirtualListProps<Item>): ReactNode {
     const listRef = useRef<FlashListRef<Item>>(null);
@@ -34,14 +34,14 @@ export function VirtualList<Item>({
                 list.scrollToOffset({ offset, animated: false });
             }
         },
-        scrollToIndex: (index) => void listRef.current?.scrollToIndex({ index, animated: false }),
+        scrollToIndex: async (index) => listRef.current?.scrollToIndex({ index, animated: false }),
     }));
 
     function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
         if (nativeEvent.contentOffset.y > 0) {
             setScrolledQueryHash(queryHash);
         }
-        onFirstVisibleIndexChange?.(listRef.current?.getFirstVisibleIndex() ?? 0);
+        onScroll?.(listRef.current?.getFirstVisibleIndex() ?? 0, nativeEvent.layoutMeasurement.width);
     }
 
     return (

@@ -25,7 +25,7 @@ export function VirtualList<Item>({ ref, ...props }: VirtualListProps<Item>): Re
         headerHeight,
         scrollRef,
         getKey,
-        onFirstVisibleIndexChange: props.onFirstVisibleIndexChange,
+        onScroll: props.onScroll,
     });
     const isEndReached = paddingBottom < END_REACHED_THRESHOLD * useWindowDimensions().height;
 

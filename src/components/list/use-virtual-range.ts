@@ -3,15 +3,13 @@ import { type RefObject, useDeferredValue, useState } from "react";
 import { useWindowDimensions } from "react-native";
 
 import { expandToBatches } from "./batch-range";
+import type { VirtualListProps, VirtualListRef } from "./virtual-list-props";
 import { createVisibleElementObservers } from "./visible-element-observers";
 
-interface VirtualRangeOptions {
-    items: readonly unknown[];
-    estimatedItemHeight: number;
+interface VirtualRangeOptions extends Pick<VirtualListProps<unknown>, "items" | "estimatedItemHeight" | "onScroll"> {
     headerHeight: number;
     scrollRef: RefObject<HTMLDivElement | null>;
     getKey: (index: number) => string | number;
-    onFirstVisibleIndexChange?: (index: number) => void;
 }
 
 interface VirtualRange {
@@ -23,13 +21,13 @@ interface VirtualRange {
     paddingBottom: number;
     /** The ref of each item's element, which must have a `data-index`. */
     measureItem: (element: Element | null) => void;
-    scrollToIndex: (index: number) => void;
+    scrollToIndex: VirtualListRef["scrollToIndex"];
 }
 
 /** Web only. Tracks which of `items` are near the viewport of the element in `scrollRef`. */
 export function useVirtualRange(options: VirtualRangeOptions): VirtualRange {
     "use no memo"; // The virtualizer is mutable, so React Compiler would cache its first results.
-    const { items, estimatedItemHeight, headerHeight, scrollRef, getKey, onFirstVisibleIndexChange } = options;
+    const { items, estimatedItemHeight, headerHeight, scrollRef, getKey, onScroll } = options;
     const windowHeight = useWindowDimensions().height;
     const [observers] = useState(createVisibleElementObservers);
     const [isBackward, setIsBackward] = useState(false);
@@ -46,13 +44,13 @@ export function useVirtualRange(options: VirtualRangeOptions): VirtualRange {
     }
 
     function handleChange(
-        { range, scrollDirection }: Virtualizer<HTMLDivElement, Element>,
+        { range, scrollDirection, scrollElement }: Virtualizer<HTMLDivElement, Element>,
         isScrolling: boolean,
     ): void {
         if (isScrolling) {
             const firstVisibleIndex = range?.startIndex ?? 0;
             setIsBackward(scrollDirection === "backward" && firstVisibleIndex > 0);
-            onFirstVisibleIndexChange?.(firstVisibleIndex);
+            onScroll?.(firstVisibleIndex, scrollElement?.offsetWidth ?? 0);
         }
     }
 
@@ -78,6 +76,7 @@ export function useVirtualRange(options: VirtualRangeOptions): VirtualRange {
         paddingTop: start - headerHeight,
         paddingBottom: headerHeight + virtualizer.getTotalSize() - end,
         measureItem: virtualizer.measureElement,
-        scrollToIndex: (index) => virtualizer.scrollToIndex(index, { align: "start" }),
+        scrollToIndex: (index) =>
+            new Promise((onSettled) => virtualizer.scrollToIndex(index, { align: "start", onSettled })),
     };
 }

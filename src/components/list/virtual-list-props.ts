@@ -9,8 +9,8 @@ type ScrollProps = Pick<
 export interface VirtualListRef {
     /** Scrolls back to the start of the mounted item at `index`, if that is above the viewport. */
     revealItemStart: (index: number) => void;
-    /** Puts the item at `index`, mounted or not, at the top of the viewport. */
-    scrollToIndex: (index: number) => void;
+    /** Puts the item at `index`, mounted or not, at the top of the viewport. Resolves when the scroll has ended. */
+    scrollToIndex: (index: number) => Promise<unknown>;
 }
 
 /** The props of VirtualList on every platform. The web has no pull to refresh, so it ignores `refreshControl`. */
@@ -32,8 +32,8 @@ export interface VirtualListProps<Item> extends ScrollProps {
     emptyState?: ReactElement | null;
     /** Called, possibly more than once, while the last item is within END_REACHED_THRESHOLD of the viewport. */
     onEndReached?: (() => void) | null;
-    /** Called with the index of the first visible item after a scroll, possibly when it is unchanged. */
-    onFirstVisibleIndexChange?: (index: number) => void;
+    /** Called at least once for each scroll that changes `firstVisibleIndex`. `listWidth` is in points. */
+    onScroll?: (firstVisibleIndex: number, listWidth: number) => void;
 }
 
 /** In viewport heights. */

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { useScrollAnchor } from "@/components/list/use-scroll-anchor";
 import { VirtualList } from "@/components/list/VirtualList";
 import { LAYOUT_DEFINITIONS } from "@/components/shelf/layouts/shelf-layouts";
 import { useBookPressProps } from "@/components/shelf/layouts/use-book-press-props";
@@ -11,8 +12,6 @@ import type { LoadedShelf } from "@/hooks/shelf/use-shelf-books";
 import { buildShelfItems, type ShelfItem } from "@/models/shelf-items";
 import type { ShelfLayout, ShelfQuery } from "@/models/shelf-query";
 import { SCREEN_MARGIN, SPACING } from "@/styles/layout";
-
-import { useScrollAnchor } from "./use-scroll-anchor";
 
 export interface ShelfListOptions {
     query: ShelfQuery;
@@ -34,6 +33,10 @@ interface ShelfListProps extends ShelfListOptions {
 
 const styles = StyleSheet.create({ block: { paddingTop: SPACING.sm } });
 
+function listBookIds(item: ShelfItem): string[] {
+    return item.type === "row" ? item.books.map((book) => book.id) : [];
+}
+
 /** The virtualized headings and rows of a shelf. It returns to the top when `query` changes. */
 export function ShelfList(props: ShelfListProps): ReactNode {
     const { query, layout, selection, headingAction, footer, results, width } = props;
@@ -42,7 +45,7 @@ export function ShelfList(props: ShelfListProps): ReactNode {
 
     const { Row, getRowHeight, splitIntoRows } = LAYOUT_DEFINITIONS[layout];
     const items = buildShelfItems(results.sections, results.books, (books) => splitIntoRows(books, width));
-    const anchorProps = useScrollAnchor(items, width);
+    const anchorProps = useScrollAnchor(items, width, listBookIds);
 
     function renderItem(item: ShelfItem, index: number): ReactElement {
         return item.type === "row" ? (
