@@ -68,10 +68,7 @@ export function DiscoverGrid({ initialGenre }: { initialGenre: string | null }):
                 estimatedItemHeight={getGridRowHeight(width)}
                 items={rows}
                 renderItem={(rowBooks) => (
-                    <DiscoverGridRow
-                        cells={rowBooks.map((book) => ({ book, match: getLibraryMatch(book) }))}
-                        coverWidth={coverWidth}
-                    />
+                    <DiscoverGridRow books={rowBooks} coverWidth={coverWidth} getLibraryMatch={getLibraryMatch} />
                 )}
                 contentContainerStyle={{ paddingHorizontal: SCREEN_MARGIN, paddingTop: SPACING.xs, paddingBottom }}
                 header={result.isOffline ? offlineNotice : null}

@@ -14,15 +14,11 @@ import { SPACING } from "@/styles/layout";
 
 import { CatalogPreviewSheet } from "./CatalogPreviewSheet";
 
-export interface DiscoverCell {
-    book: CatalogBook;
-    /** The library's copy of `book`, if it has one. */
-    match?: BookSummary;
-}
-
 interface DiscoverGridRowProps {
-    cells: DiscoverCell[];
+    books: CatalogBook[];
     coverWidth: number;
+    /** Returns the library's copy of `book`, if it has one. */
+    getLibraryMatch: (book: CatalogBook) => BookSummary | undefined;
 }
 
 const styles = StyleSheet.create({
@@ -32,11 +28,12 @@ const styles = StyleSheet.create({
 });
 
 /** A row of catalog covers that open their previews. Books that the library has are marked. */
-export function DiscoverGridRow({ cells, coverWidth }: DiscoverGridRowProps): ReactNode {
+export function DiscoverGridRow({ books, coverWidth, getLibraryMatch }: DiscoverGridRowProps): ReactNode {
     const openSheet = useOpenSheet();
     return (
         <View style={styles.row}>
-            {cells.map(({ book, match }, columnIndex) => {
+            {books.map((book, columnIndex) => {
+                const match = getLibraryMatch(book);
                 const caption = match ? "In your library" : formatAuthors(book.authors);
                 return (
                     <Touchable
