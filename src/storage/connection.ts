@@ -31,7 +31,7 @@ export async function runAtomically<Result>(connection: Connection, operation: (
         await connection.run(sql`commit`);
         return result;
     } catch (error) {
-        // On a full disk SQLite has rolled back already, so this fails too. Drizzle would throw that second error.
+        // This fails when SQLite has already rolled back, as it can on a full disk. Drizzle would throw that error.
         await Promise.allSettled([connection.run(sql`rollback`)]);
         throw error;
     }

@@ -24,7 +24,7 @@ export const BOOK_ROW_HEIGHT = COVER_WIDTH / COVER_ASPECT_RATIO + 2 * SPACING.sm
 const styles = StyleSheet.create({
     row: { paddingVertical: SPACING.sm, flexDirection: "row", alignItems: "center", gap: SPACING.md },
     text: { flex: 1, gap: 1 },
-    // A right-to-left line would otherwise sit at the far side from the others.
+    // The default `textAlign` follows the script, so a right-to-left line would align right.
     line: { textAlign: "left" },
 });
 
