@@ -40,6 +40,8 @@ function listBookIds(item: ShelfItem): string[] {
 /** The virtualized headings and rows of a shelf. It returns to the top when `query` changes. */
 export function ShelfList(props: ShelfListProps): ReactNode {
     const { query, layout, selection, headingAction, footer, results, width } = props;
+    // React Compiler would otherwise make renderItem depend on all of `query`, which changes on each keystroke.
+    const { source } = query;
     const getPressProps = useBookPressProps(selection);
     const paddingBottom = useBottomInset() + SPACING.xl;
 
@@ -51,7 +53,7 @@ export function ShelfList(props: ShelfListProps): ReactNode {
         return item.type === "row" ? (
             <Row
                 books={item.books}
-                source={query.source}
+                source={source}
                 width={width}
                 selectedIds={selection.selectedIds}
                 getPressProps={getPressProps}

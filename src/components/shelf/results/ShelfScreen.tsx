@@ -53,6 +53,8 @@ export function ShelfScreen(props: ShelfScreenProps): ReactNode {
     const [searchText, setSearchText] = useState("");
     const [filters, setFilters] = useState(EMPTY_FILTERS);
     const criteria = { source, searchText, filters };
+    // Declared apart from the results, so that React Compiler does not recreate it, and every row, on each keystroke.
+    const sortButton = <SortButton source={source} sort={view.sort} onChange={(sort) => changeView({ sort })} />;
 
     function openMenu(): void {
         const selectAction: SheetAction = {
@@ -105,9 +107,7 @@ export function ShelfScreen(props: ShelfScreenProps): ReactNode {
                     query={{ ...criteria, sort: view.sort }}
                     layout={view.layout}
                     selection={selection}
-                    headingAction={
-                        <SortButton source={source} sort={view.sort} onChange={(sort) => changeView({ sort })} />
-                    }
+                    headingAction={sortButton}
                     footer={props.footer}
                     emptyState={props.emptyState}
                     noMatchState={
