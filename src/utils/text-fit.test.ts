@@ -11,8 +11,12 @@ test("shrinks until the longest word fits on a line", () => {
     expect(fitFontSize("mmmmmmmmmm", BOX)).toBe(10);
 });
 
-test("breaks a word that would be illegible on one line", () => {
-    expect(fitFontSize("m".repeat(40), BOX)).toBe(8);
+test("breaks a word that is wider than maxWordWidth", () => {
+    expect(fitFontSize("m".repeat(40), { ...BOX, maxWordWidth: 12 })).toBe(8);
+});
+
+test("keeps a long word whole when there is no maxWordWidth", () => {
+    expect(fitFontSize("m".repeat(20), BOX)).toBe(5);
 });
 
 test("shrinks until the wrapped lines fit the height", () => {

@@ -9,9 +9,6 @@ const WORD_PATTERN = new RegExp(`([${UNSPACED_RANGES}]|[^\\s${UNSPACED_RANGES}]+
 /** Fitted sizes are multiples of this, because the text engine caches shaping and glyphs per size. */
 export const FONT_SIZE_STEP = 0.5;
 
-/** In em, about 20 letters. A wider word would be illegible on one line. */
-const MAX_WORD_WIDTH = 12;
-
 /** Upper bounds on character widths in the serif face, in em. The first matching pattern applies. */
 const CHARACTER_WIDTHS = [
     { pattern: /[ ilj.,:;'’!]/, width: 0.36 },
@@ -42,6 +39,8 @@ interface TextBox {
     maxFontSize: number;
     /** A multiple of the font size. */
     lineHeight: number;
+    /** In em. A wider word is broken, and does not shrink the text. Without it, no word is broken. */
+    maxWordWidth?: number;
 }
 
 /** The width in em of a run of text between line break opportunities, and of the space after it. */
@@ -80,11 +79,12 @@ export function roundDownFontSize(fontSize: number): number {
     return Math.max(1, Math.floor(fontSize / FONT_SIZE_STEP)) * FONT_SIZE_STEP;
 }
 
-/** Returns the largest font size at which `text` wraps inside `box` with no word up to MAX_WORD_WIDTH broken. */
+/** Returns the largest font size at which `text` wraps inside `box` with no word up to `box.maxWordWidth` broken. */
 export function fitFontSize(text: string, box: TextBox): number {
     const words = measureWords(text);
     const longestWordWidth = Math.max(1, ...words.map((word) => word.width));
-    let fontSize = roundDownFontSize(Math.min(box.maxFontSize, box.width / Math.min(longestWordWidth, MAX_WORD_WIDTH)));
+    const minLineWidth = Math.min(longestWordWidth, box.maxWordWidth ?? Infinity);
+    let fontSize = roundDownFontSize(Math.min(box.maxFontSize, box.width / minLineWidth));
     while (fontSize > 1 && countLines(words, box.width / fontSize) * fontSize * box.lineHeight > box.height) {
         fontSize -= FONT_SIZE_STEP;
     }

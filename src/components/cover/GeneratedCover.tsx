@@ -20,6 +20,9 @@ const MIN_WIDTH_FOR_TITLE = 44;
 const MIN_WIDTH_FOR_AUTHOR = 68;
 const TITLE_LINE_HEIGHT = 1.22;
 
+/** In em, about 20 letters. A wider word would be illegible on one line of a cover. */
+const MAX_WORD_WIDTH = 12;
+
 const styles = StyleSheet.create({
     title: { position: "absolute", top: "7%", left: "13%", right: "5%", fontFamily: FONT_FAMILIES.serif },
     author: { position: "absolute", bottom: "5%", left: "13%", right: "4%", fontWeight: "600" },
@@ -44,6 +47,7 @@ export function GeneratedCover({ book, design, width }: GeneratedCoverProps): Re
         height: width * 0.58,
         maxFontSize: width * (hasTitle ? 0.145 : 0.38),
         lineHeight: TITLE_LINE_HEIGHT,
+        maxWordWidth: MAX_WORD_WIDTH,
     };
     const fontSize = fitFontSize(title, titleBox);
     const author = (book.authors[0] ?? "").toUpperCase();
