@@ -1,14 +1,14 @@
 import type { ReactNode } from "react";
 import { type Control, Controller, useWatch } from "react-hook-form";
-import { StyleSheet, useWindowDimensions, View, type ViewStyle } from "react-native";
 
 import { DateField } from "@/components/date/DateField";
+import { FieldRow } from "@/components/form/FieldRow";
 import { FormTextField } from "@/components/form/FormTextField";
 import { PositionField } from "@/components/form/PositionField";
+import { useRowFieldStyle } from "@/components/form/use-row-field-style";
 import { useToday } from "@/context/today-context";
 import { useBookDetail } from "@/hooks/book/use-book-detail";
 import type { EntryValues } from "@/models/entry-form";
-import { SPACING } from "@/styles/layout";
 
 interface EntryFieldsProps {
     control: Control<EntryValues>;
@@ -16,18 +16,9 @@ interface EntryFieldsProps {
 
 const FIELD_WIDTHS = { narrow: 96, wide: 170 };
 
-const styles = StyleSheet.create({
-    row: { flexDirection: "row", flexWrap: "wrap", columnGap: SPACING.md, rowGap: SPACING.lg },
-});
-
-/** Returns the style of a field in the row. Its basis follows the text scale, so large text gives each field a line. */
-function useFieldStyle(size: keyof typeof FIELD_WIDTHS): ViewStyle {
-    return { flexGrow: 1, flexShrink: 1, flexBasis: FIELD_WIDTHS[size] * useWindowDimensions().fontScale };
-}
-
 function EntryPositionField({ control }: EntryFieldsProps): ReactNode {
     const unit = useWatch({ control, name: "positionUnit" });
-    const fieldStyle = useFieldStyle(unit === "pages" ? "narrow" : "wide");
+    const fieldStyle = useRowFieldStyle(unit === "pages" ? FIELD_WIDTHS.narrow : FIELD_WIDTHS.wide);
     return (
         <Controller
             control={control}
@@ -48,15 +39,15 @@ function EntryPositionField({ control }: EntryFieldsProps): ReactNode {
 
 /** A quote's optional page, location and comment. */
 export function QuoteDetailFields({ control }: EntryFieldsProps): ReactNode {
-    const locationStyle = useFieldStyle("wide");
+    const locationStyle = useRowFieldStyle(FIELD_WIDTHS.wide);
     const { data: detail } = useBookDetail(useWatch({ control, name: "bookId" }));
     const locationLabel = detail?.book.format === "audio" ? "Chapter or time" : "Chapter or location";
     return (
         <>
-            <View style={styles.row}>
+            <FieldRow>
                 <EntryPositionField control={control} />
                 <FormTextField control={control} name="location" label={locationLabel} style={locationStyle} />
-            </View>
+            </FieldRow>
             <FormTextField
                 control={control}
                 name="comment"
@@ -71,9 +62,9 @@ export function QuoteDetailFields({ control }: EntryFieldsProps): ReactNode {
 /** A note's optional page or time, and its date. */
 export function NoteDetailFields({ control }: EntryFieldsProps): ReactNode {
     const today = useToday();
-    const dateStyle = useFieldStyle("wide");
+    const dateStyle = useRowFieldStyle(FIELD_WIDTHS.wide);
     return (
-        <View style={styles.row}>
+        <FieldRow>
             <EntryPositionField control={control} />
             <Controller
                 control={control}
@@ -88,6 +79,6 @@ export function NoteDetailFields({ control }: EntryFieldsProps): ReactNode {
                     />
                 )}
             />
-        </View>
+        </FieldRow>
     );
 }

@@ -1,16 +1,13 @@
 import type { ReactNode } from "react";
 import { type Control, Controller, useWatch } from "react-hook-form";
-import { StyleSheet, View } from "react-native";
 
 import { PartialDateField } from "@/components/date/PartialDateField";
+import { FieldRow } from "@/components/form/FieldRow";
+import { useRowFieldStyle } from "@/components/form/use-row-field-style";
 import type { ReadFormValues } from "@/models/read-form";
-import { SPACING } from "@/styles/layout";
 
-const styles = StyleSheet.create({
-    row: { flexDirection: "row", flexWrap: "wrap", columnGap: SPACING.sm, rowGap: SPACING.lg },
-    // The basis fits a full date on one line, so a narrow screen stacks the fields.
-    field: { flexGrow: 1, flexBasis: 156 },
-});
+/** Fits a full date on one line. Two such fields share a row on a screen that is 360 points wide. */
+const DATE_FIELD_WIDTH = 156;
 
 // A change of either date can resolve the error on `finishedAt`.
 const DATE_RULES = { deps: "finishedAt" as const };
@@ -18,6 +15,7 @@ const DATE_RULES = { deps: "finishedAt" as const };
 /** A Read's start date and, once it is closed, its end date. */
 export function ReadDateFields({ control }: { control: Control<ReadFormValues> }): ReactNode {
     const outcome = useWatch({ control, name: "outcome" });
+    const fieldStyle = useRowFieldStyle(DATE_FIELD_WIDTH);
 
     const renderField = (name: "startedAt" | "finishedAt", label: string): ReactNode => (
         <Controller
@@ -30,16 +28,16 @@ export function ReadDateFields({ control }: { control: Control<ReadFormValues> }
                     value={field.value}
                     error={fieldState.error?.message}
                     onChange={field.onChange}
-                    style={styles.field}
+                    style={fieldStyle}
                 />
             )}
         />
     );
 
     return (
-        <View style={styles.row}>
+        <FieldRow>
             {renderField("startedAt", "Started")}
             {outcome !== "in_progress" && renderField("finishedAt", outcome === "dnf" ? "Stopped" : "Finished")}
-        </View>
+        </FieldRow>
     );
 }
