@@ -3,9 +3,9 @@ import { StyleSheet, View } from "react-native";
 
 import { Touchable } from "@/components/controls/Touchable";
 import { BookCover } from "@/components/cover/BookCover";
+import { CoverCaption } from "@/components/cover/CoverCaption";
 import { GRID_GAP } from "@/components/shelf/layouts/GridLayoutRow";
 import { SelectionMark } from "@/components/shelf/layouts/SelectionMark";
-import { AppText } from "@/components/ui/AppText";
 import { useOpenSheet } from "@/context/sheet-context";
 import type { BookSummary } from "@/models/book";
 import { formatAuthors } from "@/models/book-labels";
@@ -23,7 +23,6 @@ interface DiscoverGridRowProps {
 
 const styles = StyleSheet.create({
     row: { flexDirection: "row", gap: GRID_GAP, paddingBottom: GRID_GAP },
-    cover: { marginBottom: SPACING.xs + 2 },
     mark: { position: "absolute", top: -SPACING.xs, right: -SPACING.xs },
 });
 
@@ -42,14 +41,9 @@ export function DiscoverGridRow({ books, coverWidth, getLibraryMatch }: Discover
                         onPress={() => openSheet(<CatalogPreviewSheet book={book} match={match} />)}
                         style={{ width: coverWidth }}
                     >
-                        <BookCover book={book} width={coverWidth} style={styles.cover} />
+                        <BookCover book={book} width={coverWidth} />
                         {match && <SelectionMark isSelected style={styles.mark} />}
-                        <AppText variant="smallTitle" numberOfLines={1}>
-                            {book.title}
-                        </AppText>
-                        <AppText variant="caption" color={match ? "accent" : "textMuted"} numberOfLines={1}>
-                            {caption}
-                        </AppText>
+                        <CoverCaption title={book.title} subtitle={caption} subtitleColor={match && "accent"} />
                     </Touchable>
                 );
             })}

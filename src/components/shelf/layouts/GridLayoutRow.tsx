@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 import { Touchable } from "@/components/controls/Touchable";
 import { BookCover } from "@/components/cover/BookCover";
-import { AppText } from "@/components/ui/AppText";
+import { CoverCaption } from "@/components/cover/CoverCaption";
 import { formatAuthors } from "@/models/book-labels";
 import { COVER_ASPECT_RATIO } from "@/styles/cover-design";
 import { SPACING } from "@/styles/layout";
@@ -19,7 +19,6 @@ const TARGET_COLUMN_WIDTH = 135;
 
 const styles = StyleSheet.create({
     row: { flexDirection: "row", gap: GRID_GAP, paddingBottom: GRID_GAP },
-    title: { marginTop: SPACING.xs + 2 },
     mark: { position: "absolute", right: SPACING.xs },
 });
 
@@ -50,12 +49,7 @@ export function GridLayoutRow({ books, width, selectedIds, getPressProps }: Layo
                     {...getPressProps(book.id)}
                 >
                     <BookCover book={book} width={coverWidth} />
-                    <AppText variant="smallTitle" numberOfLines={1} style={styles.title}>
-                        {book.title}
-                    </AppText>
-                    <AppText variant="caption" color="textMuted" numberOfLines={1}>
-                        {formatAuthors(book.authors)}
-                    </AppText>
+                    <CoverCaption title={book.title} subtitle={formatAuthors(book.authors)} />
                     {selectedIds && <SelectionMark isSelected={selectedIds.has(book.id)} style={markStyle} />}
                 </Touchable>
             ))}
